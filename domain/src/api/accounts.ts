@@ -1,0 +1,57 @@
+import * as v from 'valibot';
+import {
+  currencyField,
+  defineText,
+  emailField,
+  nameField,
+  regionField,
+  timeZoneField,
+} from '../schema/field-types.ts';
+import type { Field } from '../schema/field.ts';
+import type { RecordOf } from '../schema/registry.ts';
+
+const MAX_PASSWORD_LENGTH = 256;
+
+/** A password that is being verified; the minimum length applies only when one is chosen. */
+export const currentPasswordField: Field<string> = {
+  columnType: 'text',
+  schema: v.pipe(
+    v.string('Enter your password.'),
+    v.nonEmpty('Enter your password.'),
+    v.maxLength(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters.`),
+  ),
+};
+
+export const newPasswordField: Field<string> = {
+  columnType: 'text',
+  schema: v.pipe(currentPasswordField.schema, v.minLength(8, 'Use at least 8 characters.')),
+};
+
+export const signInFields = { email: emailField, password: currentPasswordField };
+
+const newAccountFields = { displayName: nameField, email: emailField, password: newPasswordField };
+
+export const createWorkspaceFields = {
+  ...newAccountFields,
+  workspaceName: nameField,
+  currency: currencyField,
+  timeZone: timeZoneField,
+  region: regionField,
+};
+
+export const joinWorkspaceFields = { ...newAccountFields, inviteCode: defineText(32) };
+
+export interface Tokens {
+  token: string;
+  refreshToken: string;
+}
+
+export interface SignInResponse extends Tokens {
+  member: RecordOf<'members'>;
+  workspace: RecordOf<'workspaces'>;
+}
+
+export interface Invite {
+  inviteCode: string;
+  expiresAt: string;
+}

@@ -1,0 +1,25 @@
+import { defineEntity } from '../schema/entity.ts';
+import { defineLink, emailField, nameField, phoneField } from '../schema/field-types.ts';
+import { makeOptional } from '../schema/field.ts';
+
+export function formatContactName(names: {
+  firstName: string | null;
+  lastName: string | null;
+}): string {
+  return [names.firstName, names.lastName].filter(Boolean).join(' ');
+}
+
+export const contact = defineEntity({
+  label: { singular: 'contact', plural: 'contacts' },
+  writableBy: 'members',
+  fields: {
+    firstName: makeOptional(nameField),
+    lastName: makeOptional(nameField),
+    companyId: makeOptional(defineLink('companies')),
+    phone: makeOptional(phoneField),
+    email: makeOptional(emailField),
+  },
+  searchFields: ['firstName', 'lastName', 'email', 'phone'],
+  check: ({ firstName, lastName }) =>
+    firstName === null && lastName === null ? { firstName: 'Enter a first or last name.' } : null,
+});

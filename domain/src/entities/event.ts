@@ -1,0 +1,35 @@
+import { defineEntity } from '../schema/entity.ts';
+import {
+  amountField,
+  dateField,
+  defineEnum,
+  defineLink,
+  nameField,
+  timeZoneField,
+} from '../schema/field-types.ts';
+import { addComputedDefault, addDefault, makeOptional, makeReadOnly } from '../schema/field.ts';
+import { assignedMemberField, workspaceCurrencyField } from './shared-fields.ts';
+
+export const ACTIVE_EVENT_STATUSES = ['planned', 'confirmed', 'in_progress'] as const;
+export const EVENT_STATUSES = [...ACTIVE_EVENT_STATUSES, 'completed', 'cancelled'] as const;
+export type EventStatus = (typeof EVENT_STATUSES)[number];
+
+export const event = defineEntity({
+  label: { singular: 'event', plural: 'events' },
+  writableBy: 'members',
+  fields: {
+    name: nameField,
+    status: addDefault(defineEnum(EVENT_STATUSES), 'planned'),
+    clientContactId: makeOptional(defineLink('contacts')),
+    /** The client's spending limit. It is never counted as revenue. */
+    budget: addDefault(amountField, 0),
+    currency: workspaceCurrencyField,
+    timeZone: addComputedDefault(timeZoneField, ({ workspace }) => workspace.timeZone),
+    ownerId: assignedMemberField,
+    leadId: makeReadOnly(makeOptional(defineLink('leads'))),
+    /** The range of the event's days, denormalised so that lists and reports can use an index. */
+    firstDay: makeReadOnly(makeOptional(dateField)),
+    lastDay: makeReadOnly(makeOptional(dateField)),
+  },
+  searchFields: ['name'],
+});

@@ -1,0 +1,123 @@
+import { groupBy, listDistinct, sumBy } from '../collections.ts';
+import type { Reader } from '../sql/reader.ts';
+
+/** How much of one item the active events hold on one date. */
+export interface DailyUsage {
+  itemId: string;
+  date: string;
+  qty: number;
+  eventNames: string[];
+}
+
+export interface UsageFilter {
+  itemIds?: readonly string[];
+  dates?: readonly string[];
+  fromDate?: string;
+  excludedEventId?: string;
+}
+
+export interface ItemAvailability {
+  itemId: string;
+  itemName: string;
+  qtyOnHand: number;
+  /** What the event already holds. */
+  allocatedQty: number;
+  /** The most that the event can hold in total. */
+  availableQty: number;
+  /** The other events' usage on the event's most constrained date. */
+  peakUsage: DailyUsage | null;
+}
+
+/** Sorted by date. Cancelled events hold nothing. */
+export async function listDailyUsage(db: Reader, filter: UsageFilter): Promise<DailyUsage[]> {
+  const { itemIds, dates, fromDate, excludedEventId } = filter;
+  if (itemIds?.length === 0 || dates?.length === 0) return [];
+  let query = db
+    .selectFrom('event-days as day')
+    .innerJoin('inventory-allocations as allocation', 'allocation.eventId', 'day.eventId')
+    .innerJoin('events', 'events.id', 'day.eventId')
+    .select(['allocation.itemId', 'allocation.qty', 'day.date', 'events.name'])
+    .where('events.status', '!=', 'cancelled')
+    .orderBy('day.date');
+  if (itemIds) query = query.where('allocation.itemId', 'in', itemIds);
+  if (dates) query = query.where('day.date', 'in', dates);
+  if (fromDate) query = query.where('day.date', '>=', fromDate);
+  if (excludedEventId) query = query.where('events.id', '!=', excludedEventId);
+
+  const usageByKey = new Map<string, DailyUsage>();
+  for (const { itemId, date, qty, name } of await query.execute()) {
+    const key = `${itemId}/${date}`;
+    const usage = usageByKey.get(key) ?? { itemId, date, qty: 0, eventNames: [] };
+    usage.qty += qty;
+    usage.eventNames.push(name);
+    usageByKey.set(key, usage);
+  }
+  return [...usageByKey.values()].map((usage) => ({
+    ...usage,
+    eventNames: listDistinct(usage.eventNames).sort(),
+  }));
+}
+
+export function findPeakUsage(usages: readonly DailyUsage[]): DailyUsage | null {
+  return usages.reduce<DailyUsage | null>(
+    (peak, usage) => (peak && peak.qty >= usage.qty ? peak : usage),
+    null,
+  );
+}
+
+/** `dates` narrows the result to some of the event's days; by default it covers all of them. */
+export async function listEventAvailability(
+  db: Reader,
+  {
+    eventId,
+    itemIds,
+    dates,
+  }: { eventId: string; itemIds: readonly string[]; dates?: readonly string[] },
+): Promise<ItemAvailability[]> {
+  if (itemIds.length === 0) return [];
+  const items = await db
+    .selectFrom('inventory-items')
+    .select(['id', 'name', 'qtyOnHand'])
+    .where('id', 'in', itemIds)
+    .execute();
+  const allocations = await db
+    .selectFrom('inventory-allocations')
+    .select(['itemId', 'qty'])
+    .where('eventId', '=', eventId)
+    .execute();
+  const days = await db
+    .selectFrom('event-days')
+    .select('date')
+    .where('eventId', '=', eventId)
+    .execute();
+  const usages = await listDailyUsage(db, {
+    itemIds,
+    dates: dates ?? days.map((day) => day.date),
+    excludedEventId: eventId,
+  });
+
+  const allocationsByItemId = groupBy(allocations, (allocation) => allocation.itemId);
+  const usagesByItemId = groupBy(usages, (usage) => usage.itemId);
+  return items.map(({ id, name, qtyOnHand }) => {
+    const peakUsage = findPeakUsage(usagesByItemId.get(id) ?? []);
+    return {
+      itemId: id,
+      itemName: name,
+      qtyOnHand,
+      allocatedQty: sumBy(allocationsByItemId.get(id) ?? [], (allocation) => allocation.qty),
+      availableQty: Math.max(0, qtyOnHand - (peakUsage?.qty ?? 0)),
+      peakUsage,
+    };
+  });
+}
+
+export function describeShortage(
+  { itemName, availableQty, qtyOnHand, peakUsage }: ItemAvailability,
+  formatDate: (date: string) => string,
+): string {
+  if (!peakUsage) return `${itemName}: you have only ${qtyOnHand} on hand.`;
+  return (
+    `${itemName}: only ${availableQty} free on ${formatDate(peakUsage.date)}, ` +
+    `with ${peakUsage.qty} of ${qtyOnHand} allocated to ${peakUsage.eventNames.join(', ')}.`
+  );
+}

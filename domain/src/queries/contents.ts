@@ -1,0 +1,46 @@
+import type { EntityName } from '../schema/registry.ts';
+import { listRelationsTo, type Relation } from '../schema/relations.ts';
+import { queryInChunks, type Reader, toUntypedReader } from '../sql/reader.ts';
+
+export interface ReferencingRecord {
+  entityName: EntityName;
+  id: string;
+  createdBy: string | null;
+}
+
+export async function listReferencingRecords(
+  db: Reader,
+  relation: Relation,
+  targetIds: readonly string[],
+): Promise<ReferencingRecord[]> {
+  const rows = await queryInChunks(targetIds, (ids) =>
+    toUntypedReader(db)
+      .selectFrom(relation.source as string)
+      .select(['id', 'createdBy'])
+      .where(relation.fieldName, 'in', ids)
+      .$if(relation.parentType !== undefined, (query) =>
+        query.where('parentType', '=', relation.parentType),
+      )
+      .execute(),
+  );
+  return rows.map(({ id, createdBy }) => ({ entityName: relation.source, id, createdBy }));
+}
+
+/** Lists, once each, every record that deleting `ids` would also delete. */
+export async function listContainedRecords(
+  db: Reader,
+  entityName: EntityName,
+  ids: readonly string[],
+): Promise<ReferencingRecord[]> {
+  const recordByKey = new Map<string, ReferencingRecord>();
+  for (const relation of listRelationsTo(entityName, 'container')) {
+    const children = await listReferencingRecords(db, relation, ids);
+    if (children.length === 0) continue;
+    const childIds = children.map((child) => child.id);
+    const descendants = await listContainedRecords(db, relation.source, childIds);
+    for (const record of [...children, ...descendants]) {
+      recordByKey.set(`${record.entityName}/${record.id}`, record);
+    }
+  }
+  return [...recordByKey.values()];
+}
