@@ -1,0 +1,111 @@
+import type { AnyRecord } from '@crm/domain/schema/entity';
+import { type EntityName, listColumns } from '@crm/domain/schema/registry';
+import {
+  type Expression,
+  type Kysely,
+  type RawBuilder,
+  type SelectQueryBuilder,
+  sql,
+} from 'kysely';
+import { defineStatement, type Statement } from './statement.ts';
+import type { ServerTables } from './tables.ts';
+
+type UntypedTables = Record<string, Record<string, unknown>>;
+
+export interface ChangeRange {
+  /** Exclusive. */
+  after: number;
+  /** Inclusive. */
+  upTo: number;
+}
+
+function toUntyped(db: Kysely<ServerTables>): Kysely<UntypedTables> {
+  return db as unknown as Kysely<UntypedTables>;
+}
+
+/** Caches one statement per combination of arguments. */
+function memoize<Args extends (string | number)[], Result>(
+  create: (...args: Args) => Result,
+): (...args: Args) => Result {
+  const cache = new Map<string, Result>();
+  return (...args) => {
+    const key = args.join();
+    const result = cache.get(key) ?? create(...args);
+    cache.set(key, result);
+    return result;
+  };
+}
+
+function selectRecords(
+  db: Kysely<ServerTables>,
+  entityName: EntityName,
+  workspaceId: Expression<unknown>,
+): SelectQueryBuilder<UntypedTables, string, AnyRecord> {
+  return toUntyped(db)
+    .selectFrom(entityName as string)
+    .select(listColumns(entityName).map((column) => column.name))
+    .where('workspaceId', '=', workspaceId)
+    .$castTo<AnyRecord>();
+}
+
+/** Without the cast, SQLite prepares the statement again for every bound limit. */
+function castLimit(limit: Expression<unknown>): RawBuilder<number> {
+  return sql`cast(${limit} as integer)`;
+}
+
+export const getFindStatement = memoize((entityName: EntityName) =>
+  defineStatement<{ workspaceId: string; id: string }, AnyRecord>((db, bind) =>
+    selectRecords(db, entityName, bind('workspaceId')).where('id', '=', bind('id')),
+  ),
+);
+
+/** Takes `workspaceId`, `after`, `limit`, and one parameter for each of `filterNames`. */
+export const getListStatement = memoize((entityName: EntityName, ...filterNames: string[]) =>
+  defineStatement<Record<string, unknown>, AnyRecord>((db, bind) => {
+    let query = selectRecords(db, entityName, bind('workspaceId'));
+    for (const name of filterNames) query = query.where(name, '=', bind(name));
+    return query
+      .where('id', '>', bind('after'))
+      .orderBy('id')
+      .limit(castLimit(bind('limit')));
+  }),
+);
+
+export const getChangedStatement = memoize((entityName: EntityName) =>
+  defineStatement<
+    ChangeRange & { workspaceId: string; limit: number },
+    AnyRecord & { changeNumber: number }
+  >((db, bind) =>
+    selectRecords(db, entityName, bind('workspaceId'))
+      .select(sql.ref<number>('changeNumber').as('changeNumber'))
+      .where('changeNumber', '>', bind('after'))
+      .where('changeNumber', '<=', bind('upTo'))
+      .orderBy('changeNumber', 'desc')
+      .limit(castLimit(bind('limit'))),
+  ),
+);
+
+/** Takes a flat list of values: for each row, its columns and then its change number. */
+export const getUpsertStatement = memoize(
+  (entityName: EntityName, rowCount: number): Statement<unknown[], unknown> => {
+    const columnNames = [...listColumns(entityName).map((column) => column.name), 'changeNumber'];
+    const constantColumns = new Set(['id', 'workspaceId', 'createdBy', 'createdAt']);
+    const assignments = columnNames
+      .filter((name) => !constantColumns.has(name))
+      .map((name) => [name, sql.ref(`excluded.${name}`)] as const);
+
+    return defineStatement<unknown[]>((db, bind) => {
+      const rows = Array.from({ length: rowCount }, (_, rowIndex) =>
+        Object.fromEntries(
+          columnNames.map((name, index) => [name, bind(rowIndex * columnNames.length + index)]),
+        ),
+      );
+      return toUntyped(db)
+        .insertInto(entityName as string)
+        .values(rows)
+        .onConflict((conflict) =>
+          conflict.columns(['workspaceId', 'id']).doUpdateSet(Object.fromEntries(assignments)),
+        );
+    });
+  },
+);

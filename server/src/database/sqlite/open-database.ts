@@ -1,0 +1,35 @@
+import { mkdir } from 'node:fs/promises';
+import { join } from 'node:path';
+import { createChangeChannel } from '../change-channel.ts';
+import type { Database } from '../database.ts';
+import { migrateToLatest } from '../migrate.ts';
+import { openSqliteConnection } from './connection.ts';
+import { GroupCommitQueue } from './group-commit.ts';
+
+export const SQLITE_FILE_NAME = 'crm.sqlite';
+
+export async function openSqliteDatabase(dataDirectory: string): Promise<Database> {
+  await mkdir(dataDirectory, { recursive: true, mode: 0o700 });
+  const filePath = join(dataDirectory, SQLITE_FILE_NAME);
+
+  const writer = openSqliteConnection(filePath, { readOnly: false });
+  writer.handle.exec(
+    'pragma journal_mode = wal; pragma synchronous = full; pragma temp_store = memory',
+  );
+  const queue = new GroupCommitQueue(writer);
+  await queue.runTransaction(({ db }) => migrateToLatest(db));
+
+  // A separate connection never sees a write before its commit.
+  const reader = openSqliteConnection(filePath, { readOnly: true });
+
+  return {
+    ...createChangeChannel(),
+    reader,
+    runTransaction: (work) => queue.runTransaction(work),
+    async close() {
+      await queue.waitUntilIdle();
+      reader.handle[Symbol.dispose]();
+      writer.handle[Symbol.dispose]();
+    },
+  };
+}

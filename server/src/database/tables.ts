@@ -1,0 +1,37 @@
+import type { EntityTables } from '@crm/domain/schema/registry';
+
+/** The tables that exist only on the server. Their rows are never synced or exported. */
+interface InternalTables {
+  'server-secrets': { name: string; value: string };
+  accounts: {
+    authUid: string;
+    workspaceId: string;
+    memberId: string;
+    /** Lower case. */
+    email: string;
+    passwordHash: string;
+  };
+  sessions: {
+    id: string;
+    authUid: string;
+    workspaceId: string;
+    memberId: string;
+    /** The generation of the newest refresh token that has been used. */
+    generation: number;
+    createdAt: string;
+    refreshedAt: string;
+  };
+  invites: { workspaceId: string; inviteCode: string; expiresAt: string };
+  'change-counters': { workspaceId: string; changeNumber: number };
+  commits: {
+    workspaceId: string;
+    /** The number of the commit's last change. */
+    changeNumber: number;
+    nonce: string;
+    /** Comma-separated. */
+    entityNames: string;
+  };
+  tombstones: { workspaceId: string; entity: string; id: string; changeNumber: number };
+}
+
+export type ServerTables = EntityTables & InternalTables;

@@ -1,0 +1,21 @@
+import { accountsFeature } from './accounts/index.ts';
+import { eventsFeature } from './events/index.ts';
+import type { Feature } from './feature.ts';
+import { guestsFeature } from './guests/index.ts';
+import { inventoryFeature } from './inventory/index.ts';
+import { leadsFeature } from './leads/index.ts';
+import { membersFeature } from './members/index.ts';
+import { reportsFeature } from './reports/index.ts';
+import { workspaceFeature } from './workspace/index.ts';
+
+/** Hooks run in this order. */
+export const features: readonly Feature[] = [
+  accountsFeature,
+  workspaceFeature,
+  membersFeature,
+  leadsFeature,
+  eventsFeature,
+  guestsFeature,
+  inventoryFeature,
+  reportsFeature,
+];

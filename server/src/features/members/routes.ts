@@ -1,0 +1,66 @@
+import { ApiError } from '@crm/domain/api/errors';
+import { member as memberEntity } from '@crm/domain/entities/member';
+import { pickWritableValues } from '@crm/domain/schema/validate';
+import * as v from 'valibot';
+import { jsonObjectSchema } from '../../http/request-schemas.ts';
+import { defineRoute, type Route } from '../../http/route.ts';
+import { describeInput, describeRecord } from '../../records/record-schemas.ts';
+import { getCurrentInvite, replaceInvite } from './invites.ts';
+import { removeMember } from './remove-member.ts';
+import { transferOwnership } from './transfer-ownership.ts';
+
+const inviteSchema = v.object({ inviteCode: v.string(), expiresAt: v.string() });
+
+export const memberRoutes: Route[] = [
+  defineRoute({
+    method: 'get',
+    path: '/v1/invite',
+    summary: 'Read the invite code',
+    access: 'owner',
+    responses: { 200: inviteSchema },
+    handle: async ({ write, http }) => http.json(await write(getCurrentInvite)),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/v1/invite',
+    summary: 'Replace the invite code',
+    access: 'owner',
+    responses: { 200: inviteSchema },
+    handle: async ({ write, http }) => http.json(await write(replaceInvite)),
+  }),
+  defineRoute({
+    method: 'patch',
+    path: '/v1/members/:id',
+    summary: "Change the caller's profile; the Owner can change anyone's",
+    body: jsonObjectSchema,
+    documentedBody: describeInput(memberEntity.fields, 'update'),
+    responses: { 200: describeRecord('members') },
+    async handle({ session, write, id, body, http }) {
+      if (session.member.role !== 'owner' && session.member.id !== id) {
+        throw new ApiError('forbidden', "Only the Owner can change someone else's profile.");
+      }
+      const input = { ...pickWritableValues(memberEntity, body), id };
+      return http.json(await write((transaction) => transaction.updateRecord('members', input)));
+    },
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/v1/members/:id',
+    summary: 'Remove a member and give their open work to the Owner',
+    access: 'owner',
+    responses: { 204: null },
+    async handle({ write, id, http }) {
+      await write((transaction) => removeMember(transaction, id));
+      return http.body(null, 204);
+    },
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/v1/members/:id/make-owner',
+    summary: 'Transfer ownership of the workspace to a member',
+    access: 'owner',
+    responses: { 200: describeRecord('members') },
+    handle: async ({ write, id, http }) =>
+      http.json(await write((transaction) => transferOwnership(transaction, id))),
+  }),
+];

@@ -1,0 +1,39 @@
+import type { RequestListener } from 'node:http';
+import { ApiError } from '@crm/domain/api/errors';
+import { getRequestListener, type HttpBindings } from '@hono/node-server';
+import { Hono } from 'hono';
+import type { Services } from '../services.ts';
+import { sendError } from './error-response.ts';
+import type { Route } from './route.ts';
+import { createWebApp } from './web-app.ts';
+
+export function createRequestListener(
+  services: Services,
+  routes: readonly Route[],
+): RequestListener {
+  const app = new Hono<{ Bindings: HttpBindings }>();
+  for (const route of routes) {
+    app.on(route.method, route.path, (http) => route.handleRequest(services, http));
+  }
+  app.onError((error, http) => sendError(http, error, services.logger));
+
+  // As a fallback rather than a `*` route, the web app adds no middleware cost to API requests.
+  const webApp = createWebApp();
+  app.notFound((http) => {
+    const isPageRequest =
+      ['GET', 'HEAD'].includes(http.req.method) && !http.req.path.startsWith('/v1/');
+    if (isPageRequest) return webApp.fetch(http.req.raw, http.env);
+    return sendError(
+      http,
+      new ApiError('not_found', 'There is nothing at this address.'),
+      services.logger,
+    );
+  });
+
+  const handleRequest = getRequestListener(app.fetch);
+  return (request, response) => {
+    response.setHeader('Cache-Control', 'no-store');
+    response.setHeader('X-Content-Type-Options', 'nosniff');
+    void handleRequest(request, response);
+  };
+}

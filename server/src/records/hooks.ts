@@ -1,0 +1,36 @@
+import type { EntityName, RecordOf } from '@crm/domain/schema/registry';
+import type { Transaction } from './transaction.ts';
+
+export interface Change<Name extends EntityName> {
+  /** Null when the record was created. */
+  previous: RecordOf<Name> | null;
+  current: RecordOf<Name>;
+}
+
+/** A feature's rules for one entity. Each hook receives many records and may throw to roll back. */
+export interface EntityHooks<Name extends EntityName> {
+  /** Sets, on unvalidated create inputs, the defaults that depend on other records. */
+  fillDefaults?(transaction: Transaction, inputs: Record<string, unknown>[]): Promise<void>;
+  afterSave?(transaction: Transaction, changes: Change<Name>[]): Promise<void>;
+  /** Also runs for records that are deleted with their container. */
+  beforeDelete?(transaction: Transaction, records: RecordOf<Name>[]): Promise<void>;
+  afterDelete?(transaction: Transaction, records: RecordOf<Name>[]): Promise<void>;
+  /** Validates the transaction's final state. It runs once, before the commit, and must not write. */
+  guard?(transaction: Transaction, changes: Change<Name>[]): Promise<void>;
+}
+
+export type Hooks = { [Name in EntityName]?: EntityHooks<Name> };
+
+/** True for a created record too. */
+export function hasChanged<Name extends EntityName>(
+  { previous, current }: Change<Name>,
+  fieldName: keyof RecordOf<Name>,
+): boolean {
+  return previous === null || previous[fieldName] !== current[fieldName];
+}
+
+export function listCurrentRecords<Name extends EntityName>(
+  changes: readonly Change<Name>[],
+): RecordOf<Name>[] {
+  return changes.map((change) => change.current);
+}

@@ -1,0 +1,66 @@
+/** For each writable entity: creates the records that it needs and returns minimal valid values. */
+const BUILDER_BY_ENTITY = {
+  companies: () => ({ name: 'Northwind Labs' }),
+  contacts: () => ({ firstName: 'Meera' }),
+  leads: () => ({ title: 'Garden wedding' }),
+  activities: async (createId) => ({ leadId: await createId('leads'), body: 'Called back' }),
+  events: () => ({ name: 'Partner summit' }),
+  'event-days': async (createId) => ({ eventId: await createId('events'), date: '2031-05-01' }),
+  functions: async (createId) => ({
+    eventDayId: await createId('event-days'),
+    title: 'Dinner',
+    startTime: '18:00',
+    endTime: '22:00',
+  }),
+  'checklist-items': async (createId) => ({
+    eventId: await createId('events'),
+    text: 'Book venue',
+  }),
+  guests: async (createId) => ({ eventId: await createId('events'), name: 'Anil Rao' }),
+  vendors: () => ({ name: 'Olive Kitchen', category: 'Catering' }),
+  services: () => ({ name: 'Dinner menu', unitPrice: 8450, unit: 'guest' }),
+  'event-services': async (createId) => ({
+    eventId: await createId('events'),
+    name: 'Lighting',
+    qty: 1,
+    price: 100,
+  }),
+  'inventory-items': () => ({ name: 'Arch', qtyOnHand: 10 }),
+  'inventory-allocations': async (createId) => ({
+    itemId: await createId('inventory-items'),
+    eventId: await createId('events'),
+    qty: 1,
+  }),
+  expenses: async (createId) => ({
+    eventId: await createId('events'),
+    description: 'Flowers',
+    amount: 100,
+  }),
+  tasks: async (createId) => ({
+    title: 'Send quote',
+    parentType: 'lead',
+    parentId: await createId('leads'),
+  }),
+  appointments: () => ({
+    title: 'Menu tasting',
+    startAt: '2031-05-01T14:00:00Z',
+    endAt: '2031-05-01T15:00:00Z',
+  }),
+  attachments: async (createId) => ({
+    parentType: 'lead',
+    parentId: await createId('leads'),
+    fileName: 'plan.pdf',
+    mimeType: 'application/pdf',
+    sizeBytes: 100,
+    blobKey: 'plan',
+  }),
+};
+
+export function buildValidValues(owner, entityName) {
+  const createId = async (name) => (await createValidRecord(owner, name)).id;
+  return BUILDER_BY_ENTITY[entityName](createId, owner);
+}
+
+export async function createValidRecord(owner, entityName) {
+  return owner.createRecord(entityName, await buildValidValues(owner, entityName));
+}
