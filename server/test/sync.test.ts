@@ -44,6 +44,7 @@ test('a held sync returns an empty page at its timeout', async () => {
     tombstones: [],
     cursor,
     more: false,
+    position: 2,
     progress: null,
   });
 });

@@ -2,6 +2,9 @@ import type { AnyRecord } from '../schema/entity.ts';
 
 export const MAX_SYNC_WAIT_SECONDS = 30;
 
+/** A write's response carries this header. The write is synced once `position` reaches its value. */
+export const CHANGE_NUMBER_HEADER = 'Change-Number';
+
 export interface Tombstone {
   entity: string;
   id: string;
@@ -13,6 +16,8 @@ export interface SyncPage {
   tombstones: Tombstone[];
   cursor: string;
   more: boolean;
+  /** The change number up to which the page brings the copy. */
+  position: number;
   /** The completed fraction of an initial sync; null once that has finished. */
   progress: number | null;
 }

@@ -1,31 +1,21 @@
-import type { ExpressionBuilder, ExpressionWrapper, SelectQueryBuilder, SqlBool } from 'kysely';
+import type { SelectQueryBuilder } from 'kysely';
 import { groupBy, sumBy } from '../collections.ts';
-import type { EventStatus } from '../entities/event.ts';
 import type { LeadStage } from '../entities/lead.ts';
 import { addDays, type DateRange } from '../rules/calendar-date.ts';
-import { getZonedDate, toInstant } from '../rules/time-zone.ts';
+import { toInstant } from '../rules/time-zone.ts';
 import type { EntityTables } from '../schema/registry.ts';
-import { type Reader, sumColumn } from '../sql/reader.ts';
+import type { Reader } from '../sql/reader.ts';
+import {
+  type EventProfit,
+  type EventSelection,
+  listEventProfits,
+  type ProfitTotals,
+} from './event-profit.ts';
 
 export interface ReportFilter extends DateRange {
   timeZone: string;
   /** Null covers the whole workspace. */
   ownerId: string | null;
-}
-
-export interface ProfitTotals {
-  currency: string;
-  revenue: number;
-  expenses: number;
-  profit: number;
-}
-
-export interface EventProfit extends ProfitTotals {
-  id: string;
-  name: string;
-  status: EventStatus;
-  /** The event's first day, or the date on which it was created. */
-  date: string;
 }
 
 export interface Report {
@@ -71,50 +61,19 @@ async function countLeadsByStage(
   return counts;
 }
 
-function isEventInRange(
-  eb: ExpressionBuilder<EntityTables, 'events'>,
-  filter: ReportFilter,
-): ExpressionWrapper<EntityTables, 'events', SqlBool> {
+export function selectEventsInRange(db: Reader, filter: ReportFilter): EventSelection {
   const { start, end } = toInstantRange(filter);
-  return eb.or([
-    eb.between('firstDay', filter.from, filter.to),
-    eb('firstDay', 'is', null).and('createdAt', '>=', start).and('createdAt', '<', end),
-  ]);
-}
-
-async function listEventProfits(db: Reader, filter: ReportFilter): Promise<EventProfit[]> {
-  let query = db
+  const query = db
     .selectFrom('events')
-    .select((eb) => [
-      'id',
-      'name',
-      'status',
-      'currency',
-      'firstDay',
-      'createdAt',
-      eb
-        .selectFrom('event-services as line')
-        .select((line) => sumColumn(line.ref('line.total')).as('sum'))
-        .whereRef('line.eventId', '=', 'events.id')
-        .as('serviceTotal'),
-      eb
-        .selectFrom('expenses')
-        .select((expense) => sumColumn(expense.ref('expenses.amount')).as('sum'))
-        .whereRef('expenses.eventId', '=', 'events.id')
-        .as('expenseTotal'),
-    ])
-    .where((eb) => isEventInRange(eb, filter));
-  if (filter.ownerId) query = query.where('ownerId', '=', filter.ownerId);
-
-  const events = (await query.execute()).map((row): EventProfit => {
-    const { id, name, status, currency } = row;
-    // A cancelled event earns nothing, but what was spent on it stays spent.
-    const revenue = status === 'cancelled' ? 0 : (row.serviceTotal ?? 0);
-    const expenses = row.expenseTotal ?? 0;
-    const date = row.firstDay ?? getZonedDate(row.createdAt, filter.timeZone);
-    return { id, name, status, currency, date, revenue, expenses, profit: revenue - expenses };
-  });
-  return events.sort((left, right) => (left.date + left.id < right.date + right.id ? -1 : 1));
+    .where((eb) =>
+      eb.or([
+        eb.between('events.firstDay', filter.from, filter.to),
+        eb('events.firstDay', 'is', null)
+          .and('events.createdAt', '>=', start)
+          .and('events.createdAt', '<', end),
+      ]),
+    );
+  return filter.ownerId ? query.where('events.ownerId', '=', filter.ownerId) : query;
 }
 
 function sumByCurrency(events: readonly EventProfit[]): ProfitTotals[] {
@@ -132,7 +91,7 @@ export async function buildReport(db: Reader, filter: ReportFilter): Promise<Rep
   const [stages, closedCounts, events] = await Promise.all([
     countLeadsByStage(db, filter, 'createdAt'),
     countLeadsByStage(db, filter, 'closedAt'),
-    listEventProfits(db, filter),
+    listEventProfits(selectEventsInRange(db, filter), filter.timeZone),
   ]);
   return {
     stages,

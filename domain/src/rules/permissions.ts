@@ -28,3 +28,8 @@ export function isBlockingDeletion(actor: Actor, contained: { createdBy: string 
 export function resolveReportOwnerId(actor: Actor, requestedOwnerId: string | null): string | null {
   return actor.role === 'owner' ? requestedOwnerId : actor.id;
 }
+
+export function describeBlockedDeletion(entityName: EntityName): string {
+  const { singular } = getEntity(entityName).label;
+  return `This ${singular} holds records that someone else added. Ask the Owner to delete it.`;
+}

@@ -75,6 +75,10 @@ export class ChangeWriter {
     return this.#changedEntities.size > 0;
   }
 
+  get lastChangeNumber(): number {
+    return this.#nextNumber - 1;
+  }
+
   async saveRecords(entityName: EntityName, records: readonly AnyRecord[]): Promise<void> {
     const columns = listColumns(entityName);
     for (const chunk of splitIntoChunks(records, ROWS_PER_STATEMENT)) {
@@ -111,7 +115,7 @@ export class ChangeWriter {
 
   /** Logs the commit. Its nonce lets a sync detect that the database was restored from a backup. */
   async logCommit(): Promise<void> {
-    const counter = { workspaceId: this.#workspaceId, changeNumber: this.#nextNumber - 1 };
+    const counter = { workspaceId: this.#workspaceId, changeNumber: this.lastChangeNumber };
     if (counter.changeNumber !== this.#firstNumber) await setCounter(this.#connection, counter);
     if (!this.hasChanges) return;
     await insertCommit(this.#connection, {

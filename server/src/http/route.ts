@@ -1,4 +1,5 @@
 import { ApiError } from '@crm/domain/api/errors';
+import { CHANGE_NUMBER_HEADER } from '@crm/domain/api/sync';
 import { idField } from '@crm/domain/schema/field-types';
 import type { HttpBindings } from '@hono/node-server';
 import type { Context } from 'hono';
@@ -107,7 +108,13 @@ export function defineRoute<Query, Body>(
         ...(await parseRequest(declaration, services, http)),
         session,
         store: new Store(services.database.reader, workspaceId),
-        write: (work) => writeWorkspace(services, { workspaceId, member }, work),
+        write: (work) =>
+          writeWorkspace(services, { workspaceId, member }, (transaction) => {
+            transaction.commitCallbacks.push((changeNumber) => {
+              http.env.outgoing.setHeader(CHANGE_NUMBER_HEADER, changeNumber);
+            });
+            return work(transaction);
+          }),
       });
     },
   };

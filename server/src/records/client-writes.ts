@@ -1,7 +1,13 @@
 // Writes whose input comes from a client: permissions apply, and read-only fields are dropped.
 import { ApiError, createFieldError } from '@crm/domain/api/errors';
 import { listContainedRecords } from '@crm/domain/queries/contents';
-import { type Actor, canDelete, canWrite, isBlockingDeletion } from '@crm/domain/rules/permissions';
+import {
+  type Actor,
+  canDelete,
+  canWrite,
+  describeBlockedDeletion,
+  isBlockingDeletion,
+} from '@crm/domain/rules/permissions';
 import type { AnyRecord } from '@crm/domain/schema/entity';
 import { type EntityName, getEntity, type RecordOf } from '@crm/domain/schema/registry';
 import { pickWritableValues } from '@crm/domain/schema/validate';
@@ -103,10 +109,7 @@ export async function deleteFromClient(
   const existingIds = [...recordById.keys()];
   const contained = await listContainedRecords(transaction.db, entityName, existingIds);
   if (contained.some((record) => isBlockingDeletion(actor, record))) {
-    throw new ApiError(
-      'forbidden',
-      `This ${singular} holds records that someone else added. Ask the Owner to delete it.`,
-    );
+    throw new ApiError('forbidden', describeBlockedDeletion(entityName));
   }
   await transaction.deleteRecords(entityName, existingIds);
 }

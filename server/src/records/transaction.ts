@@ -38,7 +38,7 @@ export class Transaction extends Store implements WriteContext {
   readonly memberId: string | null;
   readonly now: string;
   /** Run after the commit, for side effects outside the database. They must not throw. */
-  readonly commitCallbacks: (() => void)[] = [];
+  readonly commitCallbacks: ((lastChangeNumber: number) => void)[] = [];
   readonly #writer: ChangeWriter;
   readonly #netChanges = new Map<EntityName, Map<string, Change<EntityName>>>();
 

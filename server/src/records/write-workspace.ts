@@ -36,7 +36,8 @@ async function runWorkspaceTransaction<Result>(
 
   if (committed.writer.hasChanges)
     services.database.publishChange(committed.transaction.workspaceId);
-  for (const runCallback of committed.transaction.commitCallbacks) runCallback();
+  for (const runCallback of committed.transaction.commitCallbacks)
+    runCallback(committed.writer.lastChangeNumber);
   return committed.result;
 }
 

@@ -116,6 +116,7 @@ export async function readSyncPage(
     ...contents,
     cursor: encodeCursor({ position, commit: latestCommit, backfill }),
     more: position < latestCommit.changeNumber || backfill !== null,
+    position,
     progress:
       backfill && backfill.sentCount / Math.max(backfill.sentCount, backfill.totalCount ?? 0),
   };

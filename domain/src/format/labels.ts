@@ -1,0 +1,24 @@
+import type { EventStatus } from '../entities/event.ts';
+import type { LeadStage } from '../entities/lead.ts';
+
+export const LEAD_STAGE_LABELS: Record<LeadStage, string> = {
+  new: 'New',
+  contacted: 'Contacted',
+  qualified: 'Qualified',
+  proposal: 'Proposal',
+  won: 'Won',
+  lost: 'Lost',
+};
+
+export const EVENT_STATUS_LABELS: Record<EventStatus, string> = {
+  planned: 'Planned',
+  confirmed: 'Confirmed',
+  in_progress: 'In progress',
+  completed: 'Completed',
+  cancelled: 'Cancelled',
+};
+
+/** Joins the parts of a subtitle, skipping the absent ones. */
+export function joinDetails(...details: (string | null | undefined | false)[]): string {
+  return details.filter(Boolean).join(' · ');
+}
