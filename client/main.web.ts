@@ -1,0 +1,6 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { createBrowserPorts } from './src/adapters/browser/browser-ports.ts';
+import { createApp } from './src/create-app.tsx';
+
+registerRootComponent(createApp(createBrowserPorts()));

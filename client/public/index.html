@@ -1,0 +1,18 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <title>Event CRM</title>
+    <link rel="icon" href="/icon.svg" />
+    <link rel="stylesheet" href="/generated/page.css" />
+  </head>
+  <body>
+    <noscript>Turn on JavaScript to use Event CRM.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,25 @@
+import type { Ports, SecretStore } from '../../data/ports.ts';
+import { getRegion } from '../device-region.ts';
+import { createXhrTransport } from '../xhr-transport.ts';
+import { BrowserDateTimeInput } from './date-time-input.tsx';
+import { openBrowserDatabase } from './sql-database.ts';
+
+const SECRET_KEY = 'credentials';
+
+const browserSecrets: SecretStore = {
+  readSecret: async () => localStorage.getItem(SECRET_KEY),
+  writeSecret: async (secret) => localStorage.setItem(SECRET_KEY, secret),
+  deleteSecret: async () => localStorage.removeItem(SECRET_KEY),
+};
+
+export function createBrowserPorts(): Ports {
+  return {
+    transport: createXhrTransport(location.origin),
+    sql: openBrowserDatabase(),
+    secrets: browserSecrets,
+    preferences: localStorage,
+    getRandomBytes: (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)),
+    getRegion,
+    DateTimeInput: BrowserDateTimeInput,
+  };
+}

@@ -1,0 +1,23 @@
+@import '@fontsource-variable/inter/wght.css';
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+
+body {
+  overflow: hidden;
+  -webkit-font-smoothing: antialiased;
+}
+
+#root {
+  display: flex;
+}
+
+/* Drawn inside the element, because cards clip their content. The colour suits both themes. */
+:where(:focus-visible) {
+  outline: 2px solid #1f9480;
+  outline-offset: -2px;
+}

@@ -1,0 +1,18 @@
+import { getRandomBytes } from 'expo-crypto';
+import type { Ports } from '../../data/ports.ts';
+import { getRegion } from '../device-region.ts';
+import { PhoneDateTimeInput } from './date-time-input.tsx';
+import { openPhoneDatabase } from './sql-database.ts';
+import { phonePreferences, phoneSecrets } from './storage.ts';
+
+/** The entry point adds the transport, which decides the server and the pinning. */
+export function createPhonePorts(): Omit<Ports, 'transport'> {
+  return {
+    sql: openPhoneDatabase(),
+    secrets: phoneSecrets,
+    preferences: phonePreferences,
+    getRandomBytes,
+    getRegion,
+    DateTimeInput: PhoneDateTimeInput,
+  };
+}

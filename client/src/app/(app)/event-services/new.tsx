@@ -1,0 +1,1 @@
+export { ServiceLineFormScreen as default } from '../../../features/service-lines/service-line-form.tsx';

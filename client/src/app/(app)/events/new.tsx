@@ -1,0 +1,1 @@
+export { NewEventForm as default } from '../../../features/events/new-event-form.tsx';

@@ -1,0 +1,1 @@
+export { EditFunctionScreen as default } from '../../../../features/schedule/function-form.tsx';

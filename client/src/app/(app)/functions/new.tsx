@@ -1,0 +1,1 @@
+export { NewFunctionScreen as default } from '../../../features/schedule/function-form.tsx';

@@ -1,0 +1,1 @@
+export { VendorForm as default } from '../../../features/vendors/vendor-form.tsx';

@@ -1,0 +1,16 @@
+import type { EntityName, RecordOf } from '@crm/domain/schema/registry';
+
+/** Indexes for the screens' queries. References and search text are indexed without being listed. */
+export const COPY_INDEXES: { [Name in EntityName]?: (keyof RecordOf<Name>)[][] } = {
+  leads: [
+    ['stage', 'updatedAt'],
+    ['stage', 'currency', 'value'],
+    ['stage', 'followUpAt'],
+    ['createdAt', 'stage'],
+    ['closedAt', 'stage'],
+  ],
+  events: [['firstDay']],
+  'event-days': [['date']],
+  tasks: [['status', 'dueAt']],
+  appointments: [['startAt']],
+};

@@ -1,0 +1,49 @@
+import type { SqliteValue, SqlRow } from '@crm/domain/sql/rows';
+import type { ComponentType } from 'react';
+import type { Transport } from './transport.ts';
+
+export interface SqlStatement {
+  sql: string;
+  parameters?: SqliteValue[];
+}
+
+/** The device's SQLite database. Calls run one at a time, in order. */
+export interface SqlDatabase {
+  runQuery(statement: SqlStatement): Promise<SqlRow[]>;
+  runTransaction(statements: SqlStatement[]): Promise<void>;
+}
+
+/** Holds one secret of at most 2 KB. */
+export interface SecretStore {
+  readSecret(): Promise<string | null>;
+  writeSecret(secret: string): Promise<void>;
+  deleteSecret(): Promise<void>;
+}
+
+/** Device settings that are not secret and outlive a sign-out. */
+export interface Preferences {
+  getItem(key: string): string | null;
+  setItem(key: string, value: string): void;
+}
+
+export interface DateTimeInputProps {
+  mode: 'date' | 'time';
+  label: string;
+  /** `YYYY-MM-DD` or `HH:MM`. */
+  value: string | null;
+  onChange: (value: string | null) => void;
+  onSubmit?: () => void;
+}
+
+/** What an entry point passes to the app. No port has a default. */
+export interface Ports {
+  transport: Transport;
+  sql: SqlDatabase;
+  secrets: SecretStore;
+  preferences: Preferences;
+  getRandomBytes: (byteCount: number) => Uint8Array;
+  /** The device's country, if it reports one. */
+  getRegion: () => string | null;
+  /** The platform's own date or time picker. */
+  DateTimeInput: ComponentType<DateTimeInputProps>;
+}

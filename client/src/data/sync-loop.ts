@@ -1,0 +1,133 @@
+import type { SyncPage } from '@crm/domain/api/sync';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { type Api, isApiError } from './api.ts';
+import type { Copy } from './copy/copy.ts';
+import type { QueryCache } from './query-cache.ts';
+import { waitForState, waitForTimeout } from './wait.ts';
+
+const LONG_POLL_SECONDS = 25;
+const RESPONSE_TIMEOUT_MS = 10_000;
+/** A full page over a slow connection takes far longer than a small response. */
+const FULL_PAGE_TIMEOUT_MS = 90_000;
+const MIN_RETRY_DELAY_MS = 500;
+const MAX_RETRY_DELAY_MS = 5000;
+
+export interface SyncState {
+  /** `offline` means that the last sync request failed, whatever the device reports. */
+  connection: 'online' | 'offline';
+  lastSyncedAt: string | null;
+  /** The completed fraction of an initial sync; null when the copy is complete. */
+  progress: number | null;
+  /** The change number that the screens' queries reflect. */
+  position: number;
+  /** The change number of this device's latest write. */
+  awaitedPosition: number;
+}
+
+const INITIAL_STATE: SyncState = {
+  connection: 'online',
+  lastSyncedAt: null,
+  progress: null,
+  position: 0,
+  awaitedPosition: 0,
+};
+
+/** Keeps one sync request in flight and applies each page to the copy. */
+export class SyncLoop {
+  readonly store: StoreApi<SyncState> = createStore(() => INITIAL_STATE);
+  readonly #api: Api;
+  readonly #copy: Copy;
+  readonly #queries: QueryCache;
+  #attempt = new AbortController();
+  #isRunning = false;
+  #loop: Promise<void> = Promise.resolve();
+
+  constructor(api: Api, copy: Copy, queries: QueryCache) {
+    this.#api = api;
+    this.#copy = copy;
+    this.#queries = queries;
+  }
+
+  start(): void {
+    if (this.#isRunning) return;
+    const { lastSyncedAt, progress } = this.#copy.state;
+    this.store.setState({ ...INITIAL_STATE, lastSyncedAt, progress });
+    this.#isRunning = true;
+    this.#loop = this.#runLoop();
+  }
+
+  async stop(): Promise<void> {
+    this.#isRunning = false;
+    this.#attempt.abort();
+    await this.#loop;
+  }
+
+  /** Abandons the held request or the retry delay, and asks again at once. */
+  reconnect(): void {
+    this.#attempt.abort();
+  }
+
+  /** Resolves to false when the change is still not in the copy after `timeoutMs`. */
+  waitForChange(changeNumber: number, timeoutMs: number): Promise<boolean> {
+    if (changeNumber > 0) this.store.setState({ awaitedPosition: changeNumber });
+    return waitForState(this.store, ({ position }) => position >= changeNumber, timeoutMs);
+  }
+
+  async #runLoop(): Promise<void> {
+    let failureCount = 0;
+    let previousPage: SyncPage | null = null;
+    while (this.#isRunning) {
+      this.#attempt = new AbortController();
+      const { signal } = this.#attempt;
+      // The first request after a start or a failure is not held, so the status updates at once.
+      const isHeld: boolean = previousPage?.more === false;
+      const expectsFullPage: boolean = previousPage?.more === true || failureCount > 0;
+      try {
+        previousPage = await this.#syncPage({ isHeld, expectsFullPage, signal });
+        failureCount = 0;
+      } catch {
+        previousPage = null;
+        // Proxies drop idle connections, so a failed held request is retried before it counts.
+        if (signal.aborted || isHeld) continue;
+        this.store.setState({ connection: 'offline' });
+        await waitForTimeout(
+          Math.min(MIN_RETRY_DELAY_MS * 2 ** failureCount++, MAX_RETRY_DELAY_MS),
+          signal,
+        );
+      }
+    }
+  }
+
+  /** Returns null when the server no longer knows the cursor and a refill has started. */
+  async #syncPage(options: {
+    isHeld: boolean;
+    expectsFullPage: boolean;
+    signal: AbortSignal;
+  }): Promise<SyncPage | null> {
+    const waitSeconds = options.isHeld ? LONG_POLL_SECONDS : 0;
+    const since = encodeURIComponent(this.#copy.state.cursor ?? '');
+    try {
+      const { body: page } = await this.#api.send<SyncPage>({
+        method: 'GET',
+        path: `/v1/sync?since=${since}&wait=${waitSeconds}`,
+        timeoutMs:
+          waitSeconds * 1000 +
+          (options.expectsFullPage ? FULL_PAGE_TIMEOUT_MS : RESPONSE_TIMEOUT_MS),
+        signal: options.signal,
+      });
+      await this.#queries.invalidateTables(await this.#copy.applyPage(page));
+      const { lastSyncedAt, progress } = this.#copy.state;
+      this.store.setState({
+        connection: 'online',
+        lastSyncedAt,
+        progress,
+        position: page.position,
+      });
+      return page;
+    } catch (error) {
+      if (!isApiError(error, 'resync') || since === '') throw error;
+      await this.#copy.startRefill();
+      return null;
+    }
+  }
+}

@@ -1,0 +1,65 @@
+import type { Reader } from '@crm/domain/sql/reader';
+import { router } from 'expo-router';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactNode } from 'react';
+import { useSyncState } from '../../data/client-context.tsx';
+import { useLiveQuery } from '../../data/use-live-query.ts';
+import { useViewer } from '../../data/viewer.ts';
+import { useToday } from '../../ui/clock.ts';
+import { formatLongDate } from '../../ui/date-format.ts';
+import { EmptyState } from '../../ui/empty-state.tsx';
+import { ListSection } from '../../ui/list/list-section.tsx';
+import { Screen, ScrollBody } from '../../ui/screen/screen.tsx';
+import { SectionColumns } from '../../ui/section.tsx';
+import { listUpcomingEvents } from '../events/event-queries.ts';
+import { EventRow } from '../events/event-row.tsx';
+import { CREATE_EVENT_ACTION } from '../events/events-screen.tsx';
+import { ADD_LEAD_ACTION } from '../leads/leads-screen.tsx';
+import { FollowUpsSection } from './follow-ups-section.tsx';
+
+async function isWorkspaceEmpty(db: Reader): Promise<boolean> {
+  const entityNames = ['events', 'leads', 'appointments'] as const;
+  const firstRecords = await Promise.all(
+    entityNames.map((name) => db.selectFrom(name).select('id').limit(1).executeTakeFirst()),
+  );
+  return firstRecords.every((record) => record === undefined);
+}
+
+export function DashboardScreen(): ReactNode {
+  const today = useToday();
+  const { workspace } = useViewer();
+  const isEmpty = useLiveQuery(isWorkspaceEmpty);
+  const isSynced = useSyncState((state) => state.progress === null);
+
+  return (
+    <Screen
+      title="Today"
+      overline={formatLongDate(today)}
+      primaryAction={isEmpty === false && ADD_LEAD_ACTION}
+    >
+      <ScrollBody>
+        {isEmpty && isSynced && (
+          <EmptyState
+            icon={Sparkles}
+            title={`Welcome to ${workspace.name}`}
+            message="Start with an event that is already booked, or with an enquiry that you hope to win."
+            actions={[CREATE_EVENT_ACTION, ADD_LEAD_ACTION]}
+          />
+        )}
+        {isEmpty === false && (
+          <SectionColumns>
+            <ListSection
+              title="Upcoming events"
+              action={{ label: 'All', onPress: () => router.navigate('/events') }}
+              listRows={listUpcomingEvents}
+              filter={today}
+              renderRow={(event) => <EventRow event={event} />}
+              emptyMessage="No events are coming up."
+            />
+            <FollowUpsSection />
+          </SectionColumns>
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,7 @@
+import { expensesTab } from '../expenses/expenses-tab.tsx';
+import { scheduleTab } from '../schedule/schedule-tab.tsx';
+import { serviceLinesTab } from '../service-lines/service-lines-tab.tsx';
+import type { EventTab } from './event-tab.ts';
+
+/** In display order. The first is the default. */
+export const EVENT_TABS: [EventTab, ...EventTab[]] = [scheduleTab, serviceLinesTab, expensesTab];

@@ -1,0 +1,58 @@
+import type { RecordOf } from '@crm/domain/schema/registry';
+import type { ReactNode } from 'react';
+import { DateField } from '../../ui/form/date-time-field.tsx';
+import { FieldRow } from '../../ui/form/field-row.tsx';
+import { FormScreen } from '../../ui/form/form-screen.tsx';
+import { MoneyField } from '../../ui/form/number-field.tsx';
+import { TextField } from '../../ui/form/text-field.tsx';
+import { useRecordForm } from '../../ui/form/use-record-form.ts';
+import { goBack } from '../../ui/navigation.ts';
+import { useDeleteAction } from '../../ui/record-actions.ts';
+import { EventChildLoader } from '../events/event-child-loader.tsx';
+import { VendorField } from '../vendors/vendor-field.tsx';
+
+function ExpenseForm({
+  event,
+  expense,
+}: {
+  event: RecordOf<'events'>;
+  expense: RecordOf<'expenses'> | null;
+}): ReactNode {
+  const backPath = `/events/${event.id}?tab=expenses`;
+  const form = useRecordForm('expenses', expense, { eventId: event.id });
+  const deleteAction = useDeleteAction({
+    entityName: 'expenses',
+    record: expense,
+    onDeleted: () => goBack(backPath),
+  });
+  return (
+    <FormScreen
+      title={expense ? 'Edit expense' : 'New expense'}
+      overline={event.name}
+      form={form}
+      backPath={backPath}
+      menuActions={[deleteAction]}
+    >
+      <TextField
+        form={form}
+        name="description"
+        label="Description"
+        placeholder="e.g. Venue deposit"
+        autoFocus={!expense}
+      />
+      <FieldRow>
+        <MoneyField form={form} name="amount" label="Amount" currency={event.currency} />
+        <DateField form={form} name="paidAt" label="Paid on" />
+      </FieldRow>
+      <VendorField form={form} name="vendorId" label="Vendor" />
+    </FormScreen>
+  );
+}
+
+export function ExpenseFormScreen(): ReactNode {
+  return (
+    <EventChildLoader entityName="expenses">
+      {(event, expense) => <ExpenseForm event={event} expense={expense} />}
+    </EventChildLoader>
+  );
+}

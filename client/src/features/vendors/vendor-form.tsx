@@ -1,0 +1,55 @@
+import type { RecordOf } from '@crm/domain/schema/registry';
+import type { ReactNode } from 'react';
+import { useLiveQuery } from '../../data/use-live-query.ts';
+import { FormScreen } from '../../ui/form/form-screen.tsx';
+import { SuggestedTextField } from '../../ui/form/suggested-text-field.tsx';
+import { TextField } from '../../ui/form/text-field.tsx';
+import { type RecordForm, useRecordForm } from '../../ui/form/use-record-form.ts';
+import { goBack } from '../../ui/navigation.ts';
+import { useDeleteAction } from '../../ui/record-actions.ts';
+import { RecordLoader } from '../../ui/screen/record-loader.tsx';
+import { listVendorCategories } from './vendor-queries.ts';
+
+const COMMON_CATEGORIES = ['Catering', 'Venue', 'Flowers', 'Music', 'Photography', 'Lighting'];
+
+export function VendorFields({ form }: { form: RecordForm<'vendors'> }): ReactNode {
+  const usedCategories = useLiveQuery(listVendorCategories) ?? [];
+  return (
+    <>
+      <TextField form={form} name="name" label="Name" kind="name" autoFocus />
+      <SuggestedTextField
+        form={form}
+        name="category"
+        label="Category"
+        suggestions={[...usedCategories, ...COMMON_CATEGORIES]}
+      />
+      <TextField form={form} name="phone" label="Phone" kind="phone" />
+      <TextField form={form} name="email" label="E-mail" kind="email" />
+    </>
+  );
+}
+
+export function VendorForm({ vendor }: { vendor?: RecordOf<'vendors'> }): ReactNode {
+  const form = useRecordForm('vendors', vendor);
+  const deleteAction = useDeleteAction({
+    entityName: 'vendors',
+    record: vendor,
+    onDeleted: () => goBack('/vendors'),
+  });
+  return (
+    <FormScreen
+      title={vendor ? 'Edit vendor' : 'New vendor'}
+      form={form}
+      backPath="/vendors"
+      menuActions={[deleteAction]}
+    >
+      <VendorFields form={form} />
+    </FormScreen>
+  );
+}
+
+export function EditVendorScreen(): ReactNode {
+  return (
+    <RecordLoader entityName="vendors">{(vendor) => <VendorForm vendor={vendor} />}</RecordLoader>
+  );
+}

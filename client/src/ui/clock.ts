@@ -1,0 +1,34 @@
+import { useSyncExternalStore } from 'react';
+import { getDeviceDate } from './device-time.ts';
+
+const TICK_INTERVAL_MS = 1000;
+const MILLISECONDS_PER_MINUTE = 60_000;
+
+const listeners = new Set<() => void>();
+let interval: ReturnType<typeof setInterval> | undefined;
+
+/** One timer serves all subscribers. React re-renders one only when its own value changes. */
+function subscribeToClock(listener: () => void): () => void {
+  if (listeners.size === 0)
+    interval = setInterval(() => listeners.forEach((notify) => notify()), TICK_INTERVAL_MS);
+  listeners.add(listener);
+  return () => {
+    listeners.delete(listener);
+    if (listeners.size === 0) clearInterval(interval);
+  };
+}
+
+function getCurrentMinute(): string {
+  const timestamp = Date.now();
+  return new Date(timestamp - (timestamp % MILLISECONDS_PER_MINUTE)).toISOString();
+}
+
+/** The current instant, truncated to the minute. */
+export function useNow(): string {
+  return useSyncExternalStore(subscribeToClock, getCurrentMinute);
+}
+
+/** The device's date. It rolls over at midnight while the app is open. */
+export function useToday(): string {
+  return useSyncExternalStore(subscribeToClock, () => getDeviceDate(getCurrentMinute()));
+}

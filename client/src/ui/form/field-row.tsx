@@ -1,0 +1,15 @@
+import { Children, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+/** Lays short fields out side by side, and wraps them when the screen is too narrow. */
+export function FieldRow({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <View style={{ flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 16 }}>
+      {Children.map(
+        children,
+        (child) =>
+          child && <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: 140 }}>{child}</View>,
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,96 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { FAB_CLEARANCE, useGutter, useIsWide } from '../layout.ts';
+import { createStyles, RADIUS } from '../theme.ts';
+import { type TableColumn, TableHeader, TableRow } from './table.tsx';
+
+/** With scroll anchoring on, FlashList jumps when rows are reordered. */
+export const NO_SCROLL_ANCHORING = { disabled: true };
+
+interface RecordListProps<Row> {
+  /** Undefined while loading. */
+  rows: readonly Row[] | undefined;
+  loadMore?: () => void;
+  /** Rows are recycled, so they must not keep state. */
+  renderRow: (row: Row) => ReactNode;
+  /** Replaces `renderRow` on a wide screen. */
+  table?: { columns: readonly TableColumn<Row>[]; onRowPress?: (row: Row) => unknown };
+  /** Scrolls with the list. */
+  header?: ReactNode;
+  emptyState: ReactElement;
+}
+
+/** A virtualised list, drawn as one card. */
+export function RecordList<Row extends { id: string }>({
+  rows,
+  loadMore,
+  renderRow,
+  table,
+  header,
+  emptyState,
+}: RecordListProps<Row>): ReactNode {
+  const styles = useStyles();
+  const gutter = useGutter();
+  const activeTable = useIsWide() ? table : undefined;
+  if (!rows) return null;
+
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={(row) => row.id}
+      renderItem={({ item, index }) => (
+        <View
+          style={[
+            styles.row,
+            index === 0 && !activeTable && styles.firstRow,
+            index === rows.length - 1 && styles.lastRow,
+          ]}
+        >
+          {activeTable ? (
+            <TableRow columns={activeTable.columns} row={item} onPress={activeTable.onRowPress} />
+          ) : (
+            renderRow(item)
+          )}
+        </View>
+      )}
+      ListHeaderComponent={
+        <>
+          {header && <View style={styles.header}>{header}</View>}
+          {activeTable && rows.length > 0 && (
+            <View style={[styles.row, styles.firstRow]}>
+              <TableHeader columns={activeTable.columns} />
+            </View>
+          )}
+        </>
+      }
+      ListEmptyComponent={emptyState}
+      onEndReached={loadMore}
+      onEndReachedThreshold={1.5}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{
+        paddingHorizontal: gutter,
+        paddingTop: 12,
+        paddingBottom: FAB_CLEARANCE,
+      }}
+    />
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  header: { marginBottom: 12, gap: 12 },
+  row: {
+    backgroundColor: colors.surface,
+    borderColor: colors.outlineVariant,
+    borderWidth: 1,
+    borderTopWidth: 0,
+    overflow: 'hidden',
+  },
+  firstRow: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+  },
+  lastRow: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+}));

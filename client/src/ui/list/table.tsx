@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { View, type ViewStyle } from 'react-native';
+import { Text } from '../text.tsx';
+import { RowFrame } from './list-row.tsx';
+
+export interface TableColumn<Row> {
+  title: string;
+  /** The column's share of the width; 1 by default. */
+  flex?: number;
+  isNumeric?: boolean;
+  /** A string is shown as one line of text. */
+  renderCell: (row: Row) => ReactNode;
+}
+
+function getCellStyle<Row>({ flex = 1, isNumeric }: TableColumn<Row>): ViewStyle {
+  return {
+    flex,
+    minWidth: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: isNumeric ? 'flex-end' : 'flex-start',
+  };
+}
+
+export function TableHeader<Row>({ columns }: { columns: readonly TableColumn<Row>[] }): ReactNode {
+  return (
+    <RowFrame>
+      {columns.map((column) => (
+        <View key={column.title} style={getCellStyle(column)}>
+          <Text variant="label" tone="muted" numberOfLines={1}>
+            {column.title}
+          </Text>
+        </View>
+      ))}
+    </RowFrame>
+  );
+}
+
+interface TableRowProps<Row> {
+  columns: readonly TableColumn<Row>[];
+  row: Row;
+  onPress?: (row: Row) => unknown;
+}
+
+export function TableRow<Row>({ columns, row, onPress }: TableRowProps<Row>): ReactNode {
+  return (
+    <RowFrame onPress={onPress && ((): unknown => onPress(row))}>
+      {columns.map((column, index) => {
+        const content = column.renderCell(row);
+        return (
+          <View key={column.title} style={getCellStyle(column)}>
+            {typeof content === 'string' ? (
+              <Text
+                variant={index === 0 ? 'strong' : 'body'}
+                isTabular={column.isNumeric}
+                numberOfLines={1}
+              >
+                {content}
+              </Text>
+            ) : (
+              content
+            )}
+          </View>
+        );
+      })}
+    </RowFrame>
+  );
+}

@@ -1,0 +1,94 @@
+import { ApiError } from '@crm/domain/api/errors';
+import { groupBy } from '@crm/domain/collections';
+import { formatCount } from '@crm/domain/format/count';
+import { listContainedRecords, type ReferencingRecord } from '@crm/domain/queries/contents';
+import {
+  canDelete,
+  describeBlockedDeletion,
+  isBlockingDeletion,
+} from '@crm/domain/rules/permissions';
+import { type EntityName, getEntity } from '@crm/domain/schema/registry';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import { useClient } from '../data/client-context.tsx';
+import { useViewer } from '../data/viewer.ts';
+import { deleteRecord } from '../data/writes.ts';
+import { confirmAction } from './dialogs/confirm-action.tsx';
+import type { MenuAction } from './menu-button.tsx';
+import { openEditForm, openNewForm } from './navigation.ts';
+import type { IconAction } from './screen/screen-header.tsx';
+import { showToast } from './toast.tsx';
+
+export function createAddAction(
+  label: string,
+  entityName: EntityName,
+  params?: Record<string, string>,
+): IconAction {
+  return {
+    label,
+    icon: Plus,
+    needsConnection: true,
+    onPress: () => openNewForm(entityName, params),
+  };
+}
+
+export function createEditAction(entityName: EntityName, id: string): IconAction {
+  return {
+    label: 'Edit',
+    icon: Pencil,
+    needsConnection: true,
+    onPress: () => openEditForm(entityName, id),
+  };
+}
+
+function describeDeletion(contents: ReferencingRecord[]): string {
+  const counts = [...groupBy(contents, (record) => getEntity(record.entityName))]
+    .filter(([entity]) => entity.writableBy !== 'server')
+    .map(([{ label }, records]) => formatCount(records.length, label.singular, label.plural));
+  const warning = 'This cannot be undone.';
+  return counts.length > 0 ? `This also deletes ${counts.join(', ')}. ${warning}` : warning;
+}
+
+interface DeleteOptions {
+  entityName: EntityName;
+  record: { id: string; createdBy: string | null } | null | undefined;
+  onDeleted?: () => void;
+}
+
+/** Returns false when there is no record, or the viewer may not delete it. */
+export function useDeleteAction({
+  entityName,
+  record,
+  onDeleted,
+}: DeleteOptions): MenuAction | false {
+  const client = useClient();
+  const { member } = useViewer();
+  if (!record || !canDelete(member, entityName, record)) return false;
+  const { singular } = getEntity(entityName).label;
+
+  async function confirmAndDelete(id: string): Promise<void> {
+    const contents = await listContainedRecords(client.copy.db, entityName, [id]);
+    if (contents.some((contained) => isBlockingDeletion(member, contained))) {
+      throw new ApiError('forbidden', describeBlockedDeletion(entityName));
+    }
+    const isConfirmed = await confirmAction({
+      title: `Delete this ${singular}?`,
+      message: describeDeletion(contents),
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await deleteRecord(client, entityName, id);
+    onDeleted?.();
+    showToast(`The ${singular} was deleted.`);
+  }
+
+  return {
+    label: `Delete ${singular}`,
+    icon: Trash,
+    isDestructive: true,
+    needsConnection: true,
+    onPress: () => confirmAndDelete(record.id),
+  };
+}

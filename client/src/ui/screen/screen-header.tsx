@@ -1,0 +1,90 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { type Action, Button, IconButton } from '../button.tsx';
+import { useGutter, useIsWide } from '../layout.ts';
+import { type MenuAction, MenuButton } from '../menu-button.tsx';
+import { goBack } from '../navigation.ts';
+import { Fill, Row } from '../stack.tsx';
+import { Text } from '../text.tsx';
+
+export type IconAction = Action & { icon: LucideIcon };
+
+export interface ScreenHeaderProps {
+  title: string;
+  /** Small text above the title. */
+  overline?: string;
+  subtitle?: ReactNode;
+  badge?: ReactNode;
+  /** Shows a back button, which opens this path when there is no history. */
+  backPath?: string;
+  /** A floating button on a phone; a filled button on a wide screen. */
+  primaryAction?: IconAction | false;
+  /** Icon buttons on a phone; labelled buttons on a wide screen. */
+  actions?: (IconAction | false)[];
+  menuActions?: (MenuAction | false)[];
+}
+
+export function ScreenHeader({
+  title,
+  overline,
+  subtitle,
+  badge,
+  backPath,
+  primaryAction,
+  actions = [],
+  menuActions = [],
+}: ScreenHeaderProps): ReactNode {
+  const isWide = useIsWide();
+  const gutter = useGutter();
+  const ActionButton = isWide ? Button : IconButton;
+  // A record's name can be long, so on a phone it gets a row of its own.
+  const hasOwnTitleRow = !isWide && backPath !== undefined && Boolean(badge ?? subtitle);
+
+  const titleBlock = (
+    <>
+      {overline && <Text variant="secondary">{overline}</Text>}
+      <Row style={hasOwnTitleRow && styles.spreadRow}>
+        <Text variant="title" role="heading" numberOfLines={2} style={styles.title}>
+          {title}
+        </Text>
+        {badge}
+      </Row>
+      {subtitle ? (
+        <Text variant="secondary" numberOfLines={2} style={styles.subtitle}>
+          {subtitle}
+        </Text>
+      ) : null}
+    </>
+  );
+
+  return (
+    <View style={{ paddingHorizontal: gutter, paddingTop: isWide ? 20 : 8, paddingBottom: 8 }}>
+      <Row gap={4} style={styles.toolbar}>
+        {backPath !== undefined && (
+          <View style={styles.backButton}>
+            <IconButton label="Back" icon={ArrowLeft} onPress={() => goBack(backPath)} />
+          </View>
+        )}
+        <Fill>{!hasOwnTitleRow && titleBlock}</Fill>
+        <Row gap={isWide ? 8 : 0} style={!isWide && styles.iconButtons}>
+          {actions.map((action) => action && <ActionButton key={action.label} {...action} />)}
+          {isWide && primaryAction && <Button {...primaryAction} variant="primary" />}
+          <MenuButton title={title} actions={menuActions} />
+        </Row>
+      </Row>
+      {hasOwnTitleRow && titleBlock}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { minHeight: 48 },
+  // Negative margins align the icons, not their touch targets, with the content.
+  backButton: { marginLeft: -10 },
+  iconButtons: { marginRight: -10 },
+  spreadRow: { justifyContent: 'space-between' },
+  title: { flexShrink: 1 },
+  subtitle: { marginTop: 4 },
+});

@@ -1,0 +1,89 @@
+import { useIsFocused } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Platform, ScrollView, View } from 'react-native';
+import { FAB } from 'react-native-paper';
+import { useIsActionDisabled } from '../button.tsx';
+import { FAB_CLEARANCE, useGutter, useIsWide } from '../layout.ts';
+import { createStyles, useAppTheme } from '../theme.ts';
+import { runAction } from '../toast.tsx';
+import { type IconAction, ScreenHeader, type ScreenHeaderProps } from './screen-header.tsx';
+
+export interface ScreenProps extends ScreenHeaderProps {
+  children?: ReactNode;
+}
+
+function FloatingButton({ action }: { action: IconAction }): ReactNode {
+  const { colors } = useAppTheme();
+  const styles = useStyles();
+  const isDisabled = useIsActionDisabled(action);
+  const { icon: Icon, label, onPress } = action;
+  return (
+    <FAB
+      mode="flat"
+      icon={({ color }) => <Icon size={24} color={color} />}
+      color={colors.onPrimary}
+      accessibilityLabel={label}
+      disabled={isDisabled}
+      onPress={() => runAction(onPress)}
+      style={styles.floatingButton}
+    />
+  );
+}
+
+export function Screen({ children, ...headerProps }: ScreenProps): ReactNode {
+  const styles = useStyles();
+  const isWide = useIsWide();
+  const isFocused = useIsFocused();
+  const { title, primaryAction } = headerProps;
+  return (
+    <View style={styles.screen}>
+      {Platform.OS === 'web' && isFocused && <title>{title}</title>}
+      <ScreenHeader {...headerProps} />
+      {children}
+      {!isWide && primaryAction && <FloatingButton action={primaryAction} />}
+    </View>
+  );
+}
+
+/** A screen that is under More on a phone, and in the sidebar on a wide screen. */
+export function SecondaryScreen(props: ScreenProps): ReactNode {
+  return <Screen {...props} backPath={useIsWide() ? undefined : '/more'} />;
+}
+
+/** Fixed content between a screen's header and its list, such as search and filters. */
+export function Toolbar({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <View style={{ paddingHorizontal: useGutter(), paddingVertical: 4, gap: 8 }}>{children}</View>
+  );
+}
+
+/** The scrolling content of a screen that is not one long list. */
+export function ScrollBody({
+  maxWidth,
+  gap = 12,
+  children,
+}: {
+  maxWidth?: number;
+  gap?: number;
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{
+        maxWidth,
+        gap,
+        paddingHorizontal: useGutter(),
+        paddingTop: 8,
+        paddingBottom: FAB_CLEARANCE,
+      }}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  floatingButton: { position: 'absolute', right: 16, bottom: 16, backgroundColor: colors.primary },
+}));

@@ -1,0 +1,50 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { IconButton } from './button.tsx';
+import { TextInput } from './text-input.tsx';
+import { useAppTheme } from './theme.ts';
+
+interface SearchFieldProps {
+  label: string;
+  value: string;
+  onChange: (value: string) => void;
+  onSubmit?: () => void;
+  autoFocus?: boolean;
+}
+
+export function SearchField({
+  label,
+  value,
+  onChange,
+  onSubmit,
+  autoFocus,
+}: SearchFieldProps): ReactNode {
+  const { colors } = useAppTheme();
+  return (
+    <TextInput
+      role="searchbox"
+      aria-label={label}
+      placeholder={label}
+      value={value}
+      onChangeText={onChange}
+      onSubmitEditing={onSubmit}
+      autoFocus={autoFocus}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      maxLength={200}
+      leading={<Search size={18} color={colors.onSurfaceVariant} />}
+      trailing={
+        value !== '' && (
+          <IconButton
+            label="Clear search"
+            icon={X}
+            color={colors.onSurfaceVariant}
+            onPress={() => onChange('')}
+          />
+        )
+      }
+    />
+  );
+}
