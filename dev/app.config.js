@@ -1,0 +1,3 @@
+const { expo } = require('../client/app.json');
+
+module.exports = expo;

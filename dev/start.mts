@@ -1,0 +1,46 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { cp } from 'node:fs/promises';
+import { join } from 'node:path';
+import { openSqliteDatabase } from '@crm/server/database/sqlite/open-database';
+import { createServer } from '@crm/server/server';
+import { readSettings } from '@crm/server/settings';
+import { pino } from 'pino';
+
+const appPort = process.env.APP_PORT ?? '8081';
+const appUrl = `http://localhost:${appPort}`;
+
+const settings = readSettings({
+  DATA_DIR: join(import.meta.dirname, 'data'),
+  PUBLIC_URL: appUrl,
+  ...process.env,
+});
+const database = await openSqliteDatabase(settings.dataDirectory);
+const server = await createServer(settings, {
+  database,
+  logger: pino(),
+  clock: { now: () => new Date() },
+});
+
+// Expo serves static files only from inside its own project.
+await cp(join(import.meta.dirname, '../client/public'), join(import.meta.dirname, 'public'), {
+  recursive: true,
+});
+
+const expo = spawn('expo', ['start', import.meta.dirname, '--port', appPort], {
+  stdio: 'inherit',
+  env: {
+    ...process.env,
+    DEV_SERVER_URL: server.url,
+    EXPO_NO_TELEMETRY: '1',
+    EXPO_OFFLINE: '1',
+    EXPO_PUBLIC_USE_RN_FETCH: '1',
+  },
+});
+console.log(`\nOpen ${appUrl}\nThe API is at ${server.url}\n`);
+
+for (const signal of ['SIGINT', 'SIGTERM'] as const) process.once(signal, () => expo.kill(signal));
+const [exitCode] = await once(expo, 'exit');
+await server.close();
+await database.close();
+process.exitCode = exitCode ?? 0;
