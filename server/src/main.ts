@@ -1,7 +1,8 @@
 import { pino } from 'pino';
 import { openSqliteDatabase } from './database/sqlite/open-database.ts';
+import { runCommand } from './operator-error.ts';
 import { createServer } from './server.ts';
-import { readSettings, SettingsError } from './settings.ts';
+import { readSettings } from './settings.ts';
 
 async function startServer(): Promise<void> {
   const settings = readSettings(process.env);
@@ -19,10 +20,4 @@ async function startServer(): Promise<void> {
   }
 }
 
-try {
-  await startServer();
-} catch (error) {
-  if (!(error instanceof SettingsError)) throw error;
-  console.error(error.message);
-  process.exit(1);
-}
+await runCommand(startServer);

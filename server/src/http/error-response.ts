@@ -2,6 +2,7 @@ import { ApiError, type ErrorBody, STATUS_BY_ERROR_CODE } from '@crm/domain/api/
 import { routePath } from 'hono/route';
 import type { Logger } from 'pino';
 import { DatabaseUnavailableError } from '../database/database.ts';
+import { RateLimitError } from './rate-limit-error.ts';
 import type { HttpContext } from './route.ts';
 
 function toApiError(error: unknown): ApiError {
@@ -20,6 +21,7 @@ export function sendError(http: HttpContext, error: unknown, logger: Logger): Re
     // The route pattern is logged instead of the URL, which may hold a signature.
     logger.error({ err: error, method: http.req.method, route: routePath(http) }, 'Request failed');
   }
+  if (error instanceof RateLimitError) http.header('Retry-After', String(error.retryAfterSeconds));
   const { code, message, fields } = toApiError(error);
   const body: ErrorBody = { error: { code, message, fields } };
   return http.json(body, STATUS_BY_ERROR_CODE[code]);
