@@ -1,5 +1,6 @@
 import type { SqliteValue, SqlRow } from '@crm/domain/sql/rows';
 import type { ComponentType } from 'react';
+import type { TextSharing } from './text-sharing.ts';
 import type { Transport } from './transport.ts';
 
 export interface SqlStatement {
@@ -41,6 +42,7 @@ export interface Ports {
   sql: SqlDatabase;
   secrets: SecretStore;
   preferences: Preferences;
+  textSharing: TextSharing;
   getRandomBytes: (byteCount: number) => Uint8Array;
   /** The device's country, if it reports one. */
   getRegion: () => string | null;

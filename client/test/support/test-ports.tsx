@@ -105,6 +105,7 @@ export function createTestPorts(serverUrl) {
       getItem: (key) => storage.get(key) ?? null,
       setItem: (key, value) => storage.set(key, value),
     },
+    textSharing: { shareText: jest.fn(async () => {}), copyText: jest.fn(async () => {}) },
     getRandomBytes: (byteCount) => new Uint8Array(randomBytes(byteCount)),
     getRegion: () => 'US',
     DateTimeInput: DateTimeTextInput,

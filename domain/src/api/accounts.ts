@@ -54,4 +54,6 @@ export interface SignInResponse extends Tokens {
 export interface Invite {
   inviteCode: string;
   expiresAt: string;
+  /** Opens the sign-up screen with the code filled in. */
+  url: string;
 }

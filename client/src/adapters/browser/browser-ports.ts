@@ -3,6 +3,7 @@ import { getRegion } from '../device-region.ts';
 import { createXhrTransport } from '../xhr-transport.ts';
 import { BrowserDateTimeInput } from './date-time-input.tsx';
 import { openBrowserDatabase } from './sql-database.ts';
+import { browserTextSharing } from './text-sharing.ts';
 
 const SECRET_KEY = 'credentials';
 
@@ -18,6 +19,7 @@ export function createBrowserPorts(): Ports {
     sql: openBrowserDatabase(),
     secrets: browserSecrets,
     preferences: localStorage,
+    textSharing: browserTextSharing,
     getRandomBytes: (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)),
     getRegion,
     DateTimeInput: BrowserDateTimeInput,

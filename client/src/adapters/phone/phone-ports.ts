@@ -4,6 +4,7 @@ import { getRegion } from '../device-region.ts';
 import { PhoneDateTimeInput } from './date-time-input.tsx';
 import { openPhoneDatabase } from './sql-database.ts';
 import { phonePreferences, phoneSecrets } from './storage.ts';
+import { phoneTextSharing } from './text-sharing.ts';
 
 /** The entry point adds the transport, which decides the server and the pinning. */
 export function createPhonePorts(): Omit<Ports, 'transport'> {
@@ -11,6 +12,7 @@ export function createPhonePorts(): Omit<Ports, 'transport'> {
     sql: openPhoneDatabase(),
     secrets: phoneSecrets,
     preferences: phonePreferences,
+    textSharing: phoneTextSharing,
     getRandomBytes,
     getRegion,
     DateTimeInput: PhoneDateTimeInput,

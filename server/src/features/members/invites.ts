@@ -17,11 +17,12 @@ function generateCode(): string {
   ).join('');
 }
 
-export async function replaceInvite({
-  connection,
-  workspaceId,
-  now,
-}: Transaction): Promise<Invite> {
+function addSignUpUrl({ services }: Transaction, invite: Omit<Invite, 'url'>): Invite {
+  return { ...invite, url: `${services.publicUrl}/sign-up?inviteCode=${invite.inviteCode}` };
+}
+
+export async function replaceInvite(transaction: Transaction): Promise<Invite> {
+  const { connection, workspaceId, now } = transaction;
   const invite = {
     inviteCode: generateCode(),
     expiresAt: new Date(Date.parse(now) + INVITE_LIFETIME_MS).toISOString(),
@@ -31,7 +32,7 @@ export async function replaceInvite({
     .values({ ...invite, workspaceId })
     .onConflict((conflict) => conflict.column('workspaceId').doUpdateSet(invite))
     .execute();
-  return invite;
+  return addSignUpUrl(transaction, invite);
 }
 
 /** Creates an invite when the workspace has no unexpired one. */
@@ -42,7 +43,7 @@ export async function getCurrentInvite(transaction: Transaction): Promise<Invite
     .where('workspaceId', '=', transaction.workspaceId)
     .where('expiresAt', '>', transaction.now)
     .executeTakeFirst();
-  return invite ?? replaceInvite(transaction);
+  return invite ? addSignUpUrl(transaction, invite) : replaceInvite(transaction);
 }
 
 /** Throws a 400 error when `inviteCode` is unknown or expired. */

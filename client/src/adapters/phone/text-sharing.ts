@@ -1,0 +1,12 @@
+import { setStringAsync } from 'expo-clipboard';
+import { Share } from 'react-native';
+import type { TextSharing } from '../../data/text-sharing.ts';
+
+export const phoneTextSharing: TextSharing = {
+  async shareText(text) {
+    await Share.share({ message: text });
+  },
+  async copyText(text) {
+    await setStringAsync(text);
+  },
+};

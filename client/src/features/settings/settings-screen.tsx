@@ -1,0 +1,67 @@
+import Building from 'lucide-react-native/icons/building';
+import User from 'lucide-react-native/icons/user';
+import type { ReactNode } from 'react';
+import { useViewer } from '../../data/viewer.ts';
+import { CardList } from '../../ui/card.tsx';
+import { FORM_MAX_WIDTH } from '../../ui/form/form-screen.tsx';
+import { toOptions } from '../../ui/options.ts';
+import { ScrollBody, SecondaryScreen } from '../../ui/screen/screen.tsx';
+import { Section } from '../../ui/section.tsx';
+import { SegmentedControl } from '../../ui/segmented-control.tsx';
+import { type Appearance, useAppearance } from '../../ui/theme-provider.tsx';
+import { SettingsRow } from './settings-row.tsx';
+import { SignOutRow } from './sign-out-row.tsx';
+
+const APPEARANCE_OPTIONS = toOptions<Appearance>({
+  system: 'Automatic',
+  light: 'Light',
+  dark: 'Dark',
+});
+
+export function SettingsScreen(): ReactNode {
+  const { member, workspace } = useViewer();
+  const { appearance, setAppearance } = useAppearance();
+  const isOwner = member.role === 'owner';
+
+  return (
+    <SecondaryScreen title="Settings">
+      <ScrollBody maxWidth={FORM_MAX_WIDTH}>
+        <Section title="You">
+          <CardList>
+            <SettingsRow
+              title="Profile"
+              subtitle={member.displayName}
+              icon={User}
+              path="/settings/profile"
+            />
+          </CardList>
+        </Section>
+        {isOwner && (
+          <Section title="Your business">
+            <CardList>
+              <SettingsRow
+                title="Workspace"
+                subtitle={`${workspace.name} · ${workspace.currency}`}
+                icon={Building}
+                path="/settings/workspace"
+              />
+            </CardList>
+          </Section>
+        )}
+        <Section title="Appearance">
+          <SegmentedControl
+            label="Appearance"
+            options={APPEARANCE_OPTIONS}
+            value={appearance}
+            onChange={setAppearance}
+          />
+        </Section>
+        <Section title="Account">
+          <CardList>
+            <SignOutRow />
+          </CardList>
+        </Section>
+      </ScrollBody>
+    </SecondaryScreen>
+  );
+}
