@@ -1,7 +1,13 @@
 import { expensesTab } from '../expenses/expenses-tab.tsx';
+import { guestsTab } from '../guests/guests-tab.tsx';
 import { scheduleTab } from '../schedule/schedule-tab.tsx';
 import { serviceLinesTab } from '../service-lines/service-lines-tab.tsx';
 import type { EventTab } from './event-tab.ts';
 
 /** In display order. The first is the default. */
-export const EVENT_TABS: [EventTab, ...EventTab[]] = [scheduleTab, serviceLinesTab, expensesTab];
+export const EVENT_TABS: [EventTab, ...EventTab[]] = [
+  scheduleTab,
+  guestsTab,
+  serviceLinesTab,
+  expensesTab,
+];

@@ -1,0 +1,1 @@
+export { GuestFormScreen as default } from '../../../features/guests/guest-form.tsx';
