@@ -71,7 +71,8 @@ export function InstantField<V>({
   label,
   hint,
   isClearable,
-}: DateTimeFieldProps<V>): ReactNode {
+  onChange,
+}: DateTimeFieldProps<V> & { onChange?: (instant: string | null) => void }): ReactNode {
   const { DateTimeInput } = useClient().ports;
   const today = useToday();
   const { value, setValue, error } = useField<string>(form, name);
@@ -83,6 +84,7 @@ export function InstantField<V>({
     const instant = nextDate && fromDeviceTime(nextDate, nextTime ?? DEFAULT_TIME);
     setEnteredParts({ instant, date: nextDate, time: nextTime });
     setValue(instant);
+    onChange?.(instant);
   }
 
   return (

@@ -1,0 +1,34 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactNode } from 'react';
+import { EmptyState } from '../../ui/empty-state.tsx';
+import { createAddAction } from '../../ui/record-actions.ts';
+import type { IconAction } from '../../ui/screen/screen-header.tsx';
+import type { EventTab, EventTabProps } from '../events/event-tab.ts';
+import { TaskList } from './task-list.tsx';
+
+function createAddTaskAction(label: string, eventId: string): IconAction {
+  return createAddAction(label, 'tasks', { parentType: 'event', parentId: eventId });
+}
+
+function EventTasks({ event }: EventTabProps): ReactNode {
+  return (
+    <TaskList
+      filter={{ parentId: event.id }}
+      emptyState={
+        <EmptyState
+          icon={CircleCheck}
+          title="No tasks yet"
+          message="Give each job for this event to a person, with a due date and a reminder."
+          actions={[createAddTaskAction('Add the first task', event.id)]}
+        />
+      }
+    />
+  );
+}
+
+export const tasksTab: EventTab = {
+  key: 'tasks',
+  label: 'Tasks',
+  Content: EventTasks,
+  getActions: (event) => ({ primaryAction: createAddTaskAction('Add task', event.id) }),
+};
