@@ -73,9 +73,11 @@ export class Api {
       if (!isApiError(error, 'unauthenticated')) throw error;
     }
     if (this.credentials?.token === token) {
-      this.#pendingRefresh ??= this.#refreshTokens().finally(() => {
-        this.#pendingRefresh = null;
-      });
+      this.#pendingRefresh ??= this.#ports.tabs
+        .runExclusively('token-refresh', () => this.#refreshTokens())
+        .finally(() => {
+          this.#pendingRefresh = null;
+        });
       await this.#pendingRefresh;
     }
     return sendRequest({ Authorization: `Bearer ${this.#requireCredentials().token}` });

@@ -3,7 +3,7 @@ import { createContext, type ReactNode, use, useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import type { Client } from './client.ts';
-import { restoreSession, type SessionState } from './session.ts';
+import { adoptStoredSession, restoreSession, type SessionState } from './session.ts';
 import type { SyncState } from './sync-loop.ts';
 
 const ClientContext = createContext<Client | null>(null);
@@ -21,8 +21,16 @@ export function ClientProvider({
     const subscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'active') client.sync.reconnect();
     });
+    const unsubscribeFromNetwork = client.ports.subscribeToNetworkChanges(() =>
+      client.sync.reconnect(),
+    );
+    const unsubscribeFromTabs = client.ports.tabs.subscribe(({ type }) => {
+      if (type === 'credentials-changed') void adoptStoredSession(client);
+    });
     return (): void => {
       subscription.remove();
+      unsubscribeFromNetwork();
+      unsubscribeFromTabs();
       void client.sync.stop();
     };
   }, [client]);

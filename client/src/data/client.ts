@@ -27,7 +27,7 @@ export function createClient(ports: Ports): Client {
     api,
     copy,
     queries,
-    sync: new SyncLoop(api, copy, queries),
+    sync: new SyncLoop(api, copy, queries, ports.tabs),
     session: createStore<SessionState>(() => ({ status: 'loading' })),
     pendingUpdates: createStore<PendingUpdates>(() => ({})),
   };

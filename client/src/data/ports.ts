@@ -1,5 +1,6 @@
 import type { SqliteValue, SqlRow } from '@crm/domain/sql/rows';
 import type { ComponentType } from 'react';
+import type { Tabs } from './tabs.ts';
 import type { TextSharing } from './text-sharing.ts';
 import type { Transport } from './transport.ts';
 
@@ -42,6 +43,9 @@ export interface Ports {
   sql: SqlDatabase;
   secrets: SecretStore;
   preferences: Preferences;
+  tabs: Tabs;
+  /** A hint to check the connection. Returns a function that unsubscribes. */
+  subscribeToNetworkChanges: (listener: () => void) => () => void;
   textSharing: TextSharing;
   getRandomBytes: (byteCount: number) => Uint8Array;
   /** The device's country, if it reports one. */

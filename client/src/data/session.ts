@@ -3,6 +3,8 @@ import type { Client } from './client.ts';
 import { type Credentials, loadCredentials, saveCredentials } from './credentials.ts';
 
 const SIGN_OUT_TIMEOUT_MS = 5000;
+/** Lets a signed-out start finish an interrupted erase without opening the database every time. */
+const HAS_COPY_KEY = 'has-copy';
 
 /** `expired` means that the server refused the refresh token. */
 export type SignOutReason = 'requested' | 'expired';
@@ -13,7 +15,14 @@ export type SessionState =
   | { status: 'signed-out'; reason: SignOutReason | null }
   | { status: 'signed-in'; memberId: string };
 
+/** Session changes run one at a time, so that a sign-out's erase cannot hit the next sign-in's copy. */
+function changeSession({ ports }: Client, applyChange: () => Promise<void>): Promise<void> {
+  return ports.tabs.runExclusively('session', applyChange);
+}
+
 async function activateSession(client: Client, credentials: Credentials): Promise<void> {
+  await client.sync.stop();
+  client.ports.preferences.setItem(HAS_COPY_KEY, 'true');
   await client.copy.open(credentials.memberId);
   client.queries.queryClient.clear();
   client.api.credentials = credentials;
@@ -21,15 +30,46 @@ async function activateSession(client: Client, credentials: Credentials): Promis
   client.session.setState({ status: 'signed-in', memberId: credentials.memberId }, true);
 }
 
+async function deactivateSession(client: Client, reason: SignOutReason | null): Promise<void> {
+  client.api.credentials = null;
+  client.session.setState({ status: 'signed-out', reason }, true);
+  await client.sync.stop();
+  await client.queries.queryClient.cancelQueries();
+  client.queries.queryClient.clear();
+}
+
+async function eraseCopy(client: Client): Promise<void> {
+  await client.copy.erase();
+  client.ports.preferences.setItem(HAS_COPY_KEY, 'false');
+}
+
+async function applyCredentials(client: Client, credentials: Credentials | null): Promise<void> {
+  if (credentials) return activateSession(client, credentials);
+  const hasCopy =
+    client.api.credentials !== null || client.ports.preferences.getItem(HAS_COPY_KEY) === 'true';
+  await deactivateSession(client, null);
+  if (hasCopy) await eraseCopy(client);
+}
+
+function reportFailure(client: Client, error: unknown): void {
+  client.session.setState({ status: 'failed', error }, true);
+}
+
 /** Needs no network, so that the app opens offline. */
-export async function restoreSession(client: Client): Promise<void> {
-  try {
+export function restoreSession(client: Client): Promise<void> {
+  return changeSession(client, async () => {
+    await applyCredentials(client, await loadCredentials(client.ports.secrets));
+  }).catch((error: unknown) => reportFailure(client, error));
+}
+
+/** Follows another tab's sign-in, sign-out or token refresh. */
+export function adoptStoredSession(client: Client): Promise<void> {
+  return changeSession(client, async () => {
     const credentials = await loadCredentials(client.ports.secrets);
-    if (credentials) await activateSession(client, credentials);
-    else client.session.setState({ status: 'signed-out', reason: null }, true);
-  } catch (error) {
-    client.session.setState({ status: 'failed', error }, true);
-  }
+    const isSameMember = credentials?.memberId === client.api.credentials?.memberId;
+    if (isSameMember) client.api.credentials = credentials;
+    else await applyCredentials(client, credentials);
+  }).catch((error: unknown) => reportFailure(client, error));
 }
 
 export async function startSession(
@@ -44,19 +84,21 @@ export async function startSession(
   });
   const { token, refreshToken, member } = response.body;
   const credentials = { token, refreshToken, memberId: member.id };
-  await saveCredentials(client.ports.secrets, credentials);
-  await activateSession(client, credentials);
+  await changeSession(client, async () => {
+    await saveCredentials(client.ports.secrets, credentials);
+    await activateSession(client, credentials);
+  });
 }
 
 /** Erases the credentials and the copy from this device. */
-export async function endSession(client: Client, reason: SignOutReason): Promise<void> {
-  client.api.credentials = null;
-  client.session.setState({ status: 'signed-out', reason }, true);
-  await client.ports.secrets.deleteSecret();
-  await client.sync.stop();
-  await client.queries.queryClient.cancelQueries();
-  client.queries.queryClient.clear();
-  await client.copy.erase();
+export function endSession(client: Client, reason: SignOutReason): Promise<void> {
+  return changeSession(client, async () => {
+    // Cleared first, so that a token refresh in flight cannot store the credentials again.
+    client.api.credentials = null;
+    await client.ports.secrets.deleteSecret();
+    await deactivateSession(client, reason);
+    await eraseCopy(client);
+  });
 }
 
 export async function signOut(client: Client): Promise<void> {

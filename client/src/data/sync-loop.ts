@@ -2,8 +2,10 @@ import type { SyncPage } from '@crm/domain/api/sync';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { type Api, isApiError } from './api.ts';
 import type { Copy } from './copy/copy.ts';
+import { PinningError } from './pinning.ts';
 import type { QueryCache } from './query-cache.ts';
-import { waitForState, waitForTimeout } from './wait.ts';
+import type { SyncStatus, TabEvent, Tabs } from './tabs.ts';
+import { waitForAbort, waitForState, waitForTimeout } from './wait.ts';
 
 const LONG_POLL_SECONDS = 25;
 const RESPONSE_TIMEOUT_MS = 10_000;
@@ -12,14 +14,7 @@ const FULL_PAGE_TIMEOUT_MS = 90_000;
 const MIN_RETRY_DELAY_MS = 500;
 const MAX_RETRY_DELAY_MS = 5000;
 
-export interface SyncState {
-  /** `offline` means that the last sync request failed, whatever the device reports. */
-  connection: 'online' | 'offline';
-  lastSyncedAt: string | null;
-  /** The completed fraction of an initial sync; null when the copy is complete. */
-  progress: number | null;
-  /** The change number that the screens' queries reflect. */
-  position: number;
+export interface SyncState extends SyncStatus {
   /** The change number of this device's latest write. */
   awaitedPosition: number;
 }
@@ -32,20 +27,27 @@ const INITIAL_STATE: SyncState = {
   awaitedPosition: 0,
 };
 
-/** Keeps one sync request in flight and applies each page to the copy. */
+/**
+ * Keeps one sync request in flight and applies each page to the copy. In a tab that does not own
+ * the copy, it mirrors the owner's status instead.
+ */
 export class SyncLoop {
   readonly store: StoreApi<SyncState> = createStore(() => INITIAL_STATE);
   readonly #api: Api;
   readonly #copy: Copy;
   readonly #queries: QueryCache;
+  readonly #tabs: Tabs;
+  /** Another tab may have written the copy since this one read its cursor. */
+  #isCopyStateStale = false;
   #attempt = new AbortController();
   #isRunning = false;
   #loop: Promise<void> = Promise.resolve();
 
-  constructor(api: Api, copy: Copy, queries: QueryCache) {
+  constructor(api: Api, copy: Copy, queries: QueryCache, tabs: Tabs) {
     this.#api = api;
     this.#copy = copy;
     this.#queries = queries;
+    this.#tabs = tabs;
   }
 
   start(): void {
@@ -53,7 +55,8 @@ export class SyncLoop {
     const { lastSyncedAt, progress } = this.#copy.state;
     this.store.setState({ ...INITIAL_STATE, lastSyncedAt, progress });
     this.#isRunning = true;
-    this.#loop = this.#runLoop();
+    const unsubscribe = this.#tabs.subscribe((event) => void this.#handleTabEvent(event));
+    this.#loop = this.#runLoop().finally(unsubscribe);
   }
 
   async stop(): Promise<void> {
@@ -73,23 +76,61 @@ export class SyncLoop {
     return waitForState(this.store, ({ position }) => position >= changeNumber, timeoutMs);
   }
 
+  async #handleTabEvent(event: TabEvent): Promise<void> {
+    const isCopyOwner = this.#tabs.isCopyOwner();
+    if (event.type === 'sync-status' && !isCopyOwner) {
+      await this.#applyStatus(event.status, event.changedTables);
+    } else if (event.type === 'sync-requested' && isCopyOwner) {
+      this.#isCopyStateStale = true;
+      this.reconnect();
+    } else if (event.type === 'ownership-changed') {
+      this.#isCopyStateStale = true;
+      this.reconnect();
+      // The previous owner may have stored a page without reporting it.
+      await this.#queries.queryClient.invalidateQueries();
+    }
+  }
+
+  async #applyStatus(status: SyncStatus, changedTables: string[]): Promise<void> {
+    await this.#queries.invalidateTables(new Set(changedTables));
+    this.store.setState(status);
+  }
+
+  #publishStatus(
+    { connection, position }: Pick<SyncStatus, 'connection' | 'position'>,
+    changedTables: string[] = [],
+  ): Promise<void> {
+    const { lastSyncedAt, progress } = this.#copy.state;
+    const status = { connection, position, lastSyncedAt, progress };
+    this.#tabs.broadcastMessage({ type: 'sync-status', status, changedTables });
+    return this.#applyStatus(status, changedTables);
+  }
+
   async #runLoop(): Promise<void> {
     let failureCount = 0;
     let previousPage: SyncPage | null = null;
     while (this.#isRunning) {
       this.#attempt = new AbortController();
       const { signal } = this.#attempt;
+      if (!this.#tabs.isCopyOwner()) {
+        this.#tabs.broadcastMessage({ type: 'sync-requested' });
+        await waitForAbort(signal);
+        continue;
+      }
       // The first request after a start or a failure is not held, so the status updates at once.
       const isHeld: boolean = previousPage?.more === false;
       const expectsFullPage: boolean = previousPage?.more === true || failureCount > 0;
       try {
         previousPage = await this.#syncPage({ isHeld, expectsFullPage, signal });
         failureCount = 0;
-      } catch {
+      } catch (error) {
         previousPage = null;
         // Proxies drop idle connections, so a failed held request is retried before it counts.
         if (signal.aborted || isHeld) continue;
-        this.store.setState({ connection: 'offline' });
+        await this.#publishStatus({
+          connection: error instanceof PinningError ? 'unverified' : 'offline',
+          position: this.store.getState().position,
+        });
         await waitForTimeout(
           Math.min(MIN_RETRY_DELAY_MS * 2 ** failureCount++, MAX_RETRY_DELAY_MS),
           signal,
@@ -104,6 +145,10 @@ export class SyncLoop {
     expectsFullPage: boolean;
     signal: AbortSignal;
   }): Promise<SyncPage | null> {
+    if (this.#isCopyStateStale) {
+      await this.#copy.open(this.#copy.state.memberId);
+      this.#isCopyStateStale = false;
+    }
     const waitSeconds = options.isHeld ? LONG_POLL_SECONDS : 0;
     const since = encodeURIComponent(this.#copy.state.cursor ?? '');
     try {
@@ -115,14 +160,8 @@ export class SyncLoop {
           (options.expectsFullPage ? FULL_PAGE_TIMEOUT_MS : RESPONSE_TIMEOUT_MS),
         signal: options.signal,
       });
-      await this.#queries.invalidateTables(await this.#copy.applyPage(page));
-      const { lastSyncedAt, progress } = this.#copy.state;
-      this.store.setState({
-        connection: 'online',
-        lastSyncedAt,
-        progress,
-        position: page.position,
-      });
+      const changedTables = [...(await this.#copy.applyPage(page))];
+      await this.#publishStatus({ connection: 'online', position: page.position }, changedTables);
       return page;
     } catch (error) {
       if (!isApiError(error, 'resync') || since === '') throw error;

@@ -2,13 +2,22 @@ import type { StoreApi } from 'zustand/vanilla';
 
 /** Resolves after `delayMs`, or earlier when `signal` aborts. */
 export function waitForTimeout(delayMs: number, signal: AbortSignal): Promise<void> {
+  if (signal.aborted) return Promise.resolve();
   return new Promise((resolve) => {
-    const timeout = setTimeout(resolve, delayMs);
-    signal.addEventListener('abort', () => {
+    const timeout = setTimeout(stopWaiting, delayMs);
+    signal.addEventListener('abort', stopWaiting);
+
+    function stopWaiting(): void {
       clearTimeout(timeout);
+      signal.removeEventListener('abort', stopWaiting);
       resolve();
-    });
+    }
   });
+}
+
+export function waitForAbort(signal: AbortSignal): Promise<void> {
+  if (signal.aborted) return Promise.resolve();
+  return new Promise((resolve) => signal.addEventListener('abort', () => resolve()));
 }
 
 /** Resolves to true once `isExpected` holds, or to false after `timeoutMs`. */

@@ -7,7 +7,7 @@ import {
 } from '@crm/domain/schema/registry';
 import { pickChangedValues, pickWritableValues } from '@crm/domain/schema/validate';
 import { v7 as createUuid } from 'uuid';
-import type { ApiRequest, ApiResponse } from './api.ts';
+import { type ApiRequest, type ApiResponse, isApiError } from './api.ts';
 import type { Client } from './client.ts';
 import { ConnectionError } from './transport.ts';
 
@@ -31,7 +31,7 @@ export async function sendWrite<Body>(
     return response;
   } catch (error) {
     // The sync loop owns the connection status, so it is asked to check now.
-    if (error instanceof ConnectionError) sync.reconnect();
+    if (error instanceof ConnectionError || isApiError(error, 'unavailable')) sync.reconnect();
     throw error;
   }
 }

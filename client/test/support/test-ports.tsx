@@ -3,6 +3,7 @@ import { request as sendHttpRequest } from 'node:http';
 import { DatabaseSync } from 'node:sqlite';
 import { text as readText } from 'node:stream/consumers';
 import { TextInput } from 'react-native';
+import { createSingleTab } from '../../src/adapters/single-tab.ts';
 import { ConnectionError } from '../../src/data/transport.ts';
 
 /** Real HTTP to the real server, with switches for network failures. */
@@ -96,6 +97,8 @@ export function createTestPorts(serverUrl) {
   return {
     transport: new TestTransport(serverUrl),
     sql: createMemoryDatabase(),
+    tabs: createSingleTab(),
+    subscribeToNetworkChanges: () => () => {},
     secrets: {
       readSecret: async () => storage.get('secret') ?? null,
       writeSecret: async (secret) => void storage.set('secret', secret),

@@ -1,8 +1,11 @@
 import type { Ports, SecretStore } from '../../data/ports.ts';
 import { getRegion } from '../device-region.ts';
 import { createXhrTransport } from '../xhr-transport.ts';
+import { createBrowserTabs } from './browser-tabs.ts';
 import { BrowserDateTimeInput } from './date-time-input.tsx';
-import { openBrowserDatabase } from './sql-database.ts';
+import { subscribeToNetworkChanges } from './network-changes.ts';
+import { BrowserDatabase } from './sql-database.ts';
+import { trackTabRole } from './tab-role.ts';
 import { browserTextSharing } from './text-sharing.ts';
 
 const SECRET_KEY = 'credentials';
@@ -14,9 +17,12 @@ const browserSecrets: SecretStore = {
 };
 
 export function createBrowserPorts(): Ports {
+  const tabRole = trackTabRole();
   return {
     transport: createXhrTransport(location.origin),
-    sql: openBrowserDatabase(),
+    sql: new BrowserDatabase(tabRole),
+    tabs: createBrowserTabs(tabRole, SECRET_KEY),
+    subscribeToNetworkChanges,
     secrets: browserSecrets,
     preferences: localStorage,
     textSharing: browserTextSharing,

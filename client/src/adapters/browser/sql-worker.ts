@@ -1,11 +1,43 @@
-// Bundled by scripts/build-web-assets.ts, because SQLite's OPFS storage works only in a worker.
+// Bundled by scripts/build-web-assets.mts, because SQLite's OPFS storage works only in a worker.
 import type { SqlRow } from '@crm/domain/sql/rows';
-import initializeSqlite, { type Database } from '@sqlite.org/sqlite-wasm';
-import type { SqlCommand, SqlRequest, SqlResponse } from './sql-messages.ts';
+import initializeSqlite, {
+  type Database,
+  type SAHPoolUtil,
+  type Sqlite3Static,
+} from '@sqlite.org/sqlite-wasm';
+import type { SqlCommand, SqlRequest, SqlResponse, SqlStorage } from './sql-messages.ts';
 
-async function openDatabase(): Promise<Database> {
+const OPEN_ATTEMPT_COUNT = 20;
+const OPEN_RETRY_DELAY_MS = 250;
+
+/** Resolves once the previous owner's worker has ended. This worker holds the lock until it ends. */
+function acquireFileLock(): Promise<void> {
+  return new Promise((resolve) => {
+    void navigator.locks.request('copy-file', () => {
+      resolve();
+      return new Promise(() => {});
+    });
+  });
+}
+
+/** The browser may close a terminated worker's files slightly after it releases its locks. */
+async function openFilePool(sqlite: Sqlite3Static): Promise<SAHPoolUtil> {
+  const options = { preserveOnInitFailure: true, forceReinitIfPreviouslyFailed: true };
+  await acquireFileLock();
+  for (let attempt = 1; ; attempt++) {
+    try {
+      return await sqlite.installOpfsSAHPoolVfs(options);
+    } catch (error) {
+      if (attempt === OPEN_ATTEMPT_COUNT) throw error;
+      await new Promise((resolve) => setTimeout(resolve, OPEN_RETRY_DELAY_MS));
+    }
+  }
+}
+
+async function openDatabase(storage: SqlStorage): Promise<Database> {
   const sqlite = await initializeSqlite();
-  const pool = await sqlite.installOpfsSAHPoolVfs({ preserveOnInitFailure: true });
+  if (storage === 'memory') return new sqlite.oo1.DB(':memory:');
+  const pool = await openFilePool(sqlite);
   const database = new pool.OpfsSAHPoolDb('/copy.sqlite');
   database.exec(`
     pragma page_size = 32768;
@@ -16,7 +48,9 @@ async function openDatabase(): Promise<Database> {
   return database;
 }
 
-const openedDatabase = openDatabase();
+const openedDatabase = openDatabase(self.name as SqlStorage);
+// Raises the worker's `error` event, so that the next request starts a new worker.
+openedDatabase.catch(reportError);
 
 function runCommand(database: Database, command: SqlCommand): SqlRow[] {
   if ('query' in command)

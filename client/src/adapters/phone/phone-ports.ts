@@ -1,7 +1,9 @@
 import { getRandomBytes } from 'expo-crypto';
 import type { Ports } from '../../data/ports.ts';
 import { getRegion } from '../device-region.ts';
+import { createSingleTab } from '../single-tab.ts';
 import { PhoneDateTimeInput } from './date-time-input.tsx';
+import { subscribeToNetworkChanges } from './network-changes.ts';
 import { openPhoneDatabase } from './sql-database.ts';
 import { phonePreferences, phoneSecrets } from './storage.ts';
 import { phoneTextSharing } from './text-sharing.ts';
@@ -10,6 +12,8 @@ import { phoneTextSharing } from './text-sharing.ts';
 export function createPhonePorts(): Omit<Ports, 'transport'> {
   return {
     sql: openPhoneDatabase(),
+    tabs: createSingleTab(),
+    subscribeToNetworkChanges,
     secrets: phoneSecrets,
     preferences: phonePreferences,
     textSharing: phoneTextSharing,

@@ -1,6 +1,6 @@
 import type { SyncPage } from '@crm/domain/api/sync';
 import type { EntityName, EntityTables } from '@crm/domain/schema/registry';
-import { decodeRows, toSqliteValue } from '@crm/domain/sql/rows';
+import { decodeRows, type SqlRow, toSqliteValue } from '@crm/domain/sql/rows';
 import { createSqliteDialect } from '@crm/domain/sql/sqlite-dialect';
 import { Kysely } from 'kysely';
 import type { SqlDatabase, SqlStatement } from '../ports.ts';
@@ -17,21 +17,27 @@ export class Copy {
   readonly db: Kysely<EntityTables>;
   state: CopyState = createEmptyState('');
   readonly #database: SqlDatabase;
+  #opening: Promise<void> = Promise.resolve();
 
   constructor(database: SqlDatabase) {
     this.#database = database;
     const dialect = createSqliteDialect(async (sql, parameters) =>
-      decodeRows(await database.runQuery({ sql, parameters: parameters.map(toSqliteValue) })),
+      decodeRows(await this.#readRows({ sql, parameters: parameters.map(toSqliteValue) })),
     );
     this.db = new Kysely({ dialect });
   }
 
   /** Erases another member's copy, and starts a refill when the declarations have changed. */
-  async open(memberId: string): Promise<void> {
+  open(memberId: string): Promise<void> {
+    this.#opening = this.#loadState(memberId);
+    return this.#opening;
+  }
+
+  async #loadState(memberId: string): Promise<void> {
     const { state, schemaSignature } = await readMetadata(this.#database);
     if (state && state.memberId !== memberId) {
       await this.erase();
-      return this.open(memberId);
+      return this.#loadState(memberId);
     }
     this.state = state ?? createEmptyState(memberId);
     if (schemaSignature === SCHEMA_SIGNATURE) return;
@@ -71,6 +77,18 @@ export class Copy {
     // Dropped rows would otherwise remain in the file's free pages and in the write-ahead log.
     await this.#database.runQuery({ sql: 'vacuum' });
     await this.#database.runQuery({ sql: 'pragma wal_checkpoint(truncate)' });
+  }
+
+  /** A tab that falls back to an empty database reopens the copy, and its pending reads repeat. */
+  async #readRows(statement: SqlStatement): Promise<SqlRow[]> {
+    const opening = this.#opening;
+    try {
+      await opening;
+      return await this.#database.runQuery(statement);
+    } catch (error) {
+      if (this.#opening === opening) throw error;
+      return this.#readRows(statement);
+    }
   }
 
   async #commit(statements: SqlStatement[], stateChanges: Partial<CopyState>): Promise<void> {

@@ -4,10 +4,12 @@ import { StatusBar } from 'expo-status-bar';
 import type { LucideIcon } from 'lucide-react-native';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSyncState } from '../../data/client-context.tsx';
+import { PINNING_ERROR_MESSAGE } from '../../data/pinning.ts';
 import type { SyncState } from '../../data/sync-loop.ts';
 import { useToday } from '../../ui/clock.ts';
 import { formatDate, formatTime } from '../../ui/date-format.ts';
@@ -25,6 +27,7 @@ function describeStatus(
   { connection, lastSyncedAt, progress }: SyncState,
   today: string,
 ): { icon: LucideIcon; message: string } | null {
+  if (connection === 'unverified') return { icon: ShieldAlert, message: PINNING_ERROR_MESSAGE };
   const incompleteNote = progress !== null && 'totals are incomplete';
   if (connection === 'offline') {
     const syncNote = lastSyncedAt && `last synced ${formatSyncTime(lastSyncedAt, today)}`;

@@ -1,0 +1,17 @@
+import type { Tabs } from '../data/tabs.ts';
+import { createOperationQueue, type EnqueueOperation } from './operation-queue.ts';
+
+/** For an app that shares its copy with no other instance. */
+export function createSingleTab(): Tabs {
+  const queueByLockName = new Map<string, EnqueueOperation>();
+  return {
+    isCopyOwner: () => true,
+    broadcastMessage: () => {},
+    subscribe: () => () => {},
+    runExclusively(lockName, operation) {
+      const enqueueOperation = queueByLockName.get(lockName) ?? createOperationQueue();
+      queueByLockName.set(lockName, enqueueOperation);
+      return enqueueOperation(operation);
+    },
+  };
+}
