@@ -1,0 +1,34 @@
+import { createAllocations } from './allocations.mts';
+import { createAppointments } from './appointments.mts';
+import { type Catalog, createCatalog } from './catalog.mts';
+import { createChecklists } from './checklists.mts';
+import { createContacts } from './contacts.mts';
+import { createEvents, type EventIds } from './events.mts';
+import { createFinances } from './finances.mts';
+import { createGuests } from './guests.mts';
+import { createLeads, type LeadIds } from './leads.mts';
+import { createSchedules } from './schedules.mts';
+import { createTasks } from './tasks.mts';
+import { createTeam, type Team } from './team.mts';
+
+export interface Sample extends Team, Catalog {
+  leadIds: LeadIds;
+  eventIds: EventIds;
+}
+
+/** Creates a new workspace through the API at `serverUrl`, and returns its signed-in clients. */
+export async function createSample(serverUrl: string): Promise<Sample> {
+  const team = await createTeam(serverUrl);
+  const catalog = await createCatalog(team);
+  const contactLinks = await createContacts(team);
+  const leadIds = await createLeads(team, contactLinks);
+  const eventIds = await createEvents(team, leadIds, contactLinks);
+  await createSchedules(team, eventIds);
+  await createGuests(team, eventIds);
+  await createChecklists(team, eventIds);
+  await createFinances(team, eventIds, catalog);
+  await createAllocations(team, eventIds, catalog);
+  await createTasks(team, eventIds, leadIds);
+  await createAppointments(team, eventIds, leadIds, contactLinks);
+  return { ...team, ...catalog, leadIds, eventIds };
+}
