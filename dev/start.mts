@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { cp } from 'node:fs/promises';
 import { join } from 'node:path';
+import { createDiskFileStore } from '@crm/server/adapters/disk-file-store';
 import { openSqliteDatabase } from '@crm/server/database/sqlite/open-database';
 import { createServer } from '@crm/server/server';
 import { readSettings } from '@crm/server/settings';
@@ -18,6 +19,7 @@ const settings = readSettings({
 const database = await openSqliteDatabase(settings.dataDirectory);
 const server = await createServer(settings, {
   database,
+  files: createDiskFileStore(settings.dataDirectory),
   logger: pino(),
   clock: { now: () => new Date() },
 });

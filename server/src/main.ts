@@ -1,4 +1,5 @@
 import { pino } from 'pino';
+import { createDiskFileStore } from './adapters/disk-file-store.ts';
 import { openSqliteDatabase } from './database/sqlite/open-database.ts';
 import { runCommand } from './operator-error.ts';
 import { createServer } from './server.ts';
@@ -10,6 +11,7 @@ async function startServer(): Promise<void> {
   const database = await openSqliteDatabase(settings.dataDirectory);
   const server = await createServer(settings, {
     database,
+    files: createDiskFileStore(settings.dataDirectory),
     logger,
     clock: { now: () => new Date() },
   });

@@ -1,6 +1,7 @@
 import type { KeyObject } from 'node:crypto';
 import type { Logger } from 'pino';
 import type { Database } from './database/database.ts';
+import type { FileStore } from './file-store.ts';
 import type { Hooks } from './records/hooks.ts';
 import type { Settings } from './settings.ts';
 
@@ -11,6 +12,7 @@ export interface Clock {
 /** What an entry point passes to the server. No port has a default. */
 export interface ServerPorts {
   database: Database;
+  files: FileStore;
   clock: Clock;
   logger: Logger;
 }

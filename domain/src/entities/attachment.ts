@@ -1,3 +1,4 @@
+import { MAX_ATTACHMENT_BYTES } from '../rules/attachment-files.ts';
 import { defineEntity } from '../schema/entity.ts';
 import {
   defineEnum,
@@ -8,16 +9,29 @@ import {
 } from '../schema/field-types.ts';
 import { addComputedDefault, makeImmutable, makeOptional, makeReadOnly } from '../schema/field.ts';
 
-export const MAX_ATTACHMENT_BYTES = 20 * 1024 * 1024;
+/** One line here gives an entity attachments, with their validation and cascaded deletion. */
+export const ENTITY_BY_PARENT_TYPE = {
+  lead: 'leads',
+  task: 'tasks',
+  event: 'events',
+  expense: 'expenses',
+} as const;
+
+export type AttachmentParentType = keyof typeof ENTITY_BY_PARENT_TYPE;
+
+export interface AttachmentParent {
+  parentType: AttachmentParentType;
+  parentId: string;
+}
 
 export const attachment = defineEntity({
   label: { singular: 'attachment', plural: 'attachments' },
   writableBy: 'members',
   fields: {
-    parentType: makeImmutable(defineEnum(['lead', 'task', 'event', 'expense'])),
-    parentId: makeImmutable(
-      defineParent({ lead: 'leads', task: 'tasks', event: 'events', expense: 'expenses' }),
+    parentType: makeImmutable(
+      defineEnum(Object.keys(ENTITY_BY_PARENT_TYPE) as AttachmentParentType[]),
     ),
+    parentId: makeImmutable(defineParent(ENTITY_BY_PARENT_TYPE)),
     fileName: nameField,
     mimeType: makeImmutable(nameField),
     sizeBytes: makeImmutable(defineInteger(1, MAX_ATTACHMENT_BYTES)),

@@ -22,6 +22,16 @@ interface InternalTables {
     refreshedAt: string;
   };
   invites: { workspaceId: string; inviteCode: string; expiresAt: string };
+  blobs: {
+    workspaceId: string;
+    blobKey: string;
+    mimeType: string;
+    sizeBytes: number;
+    /** Only ever advances, in this order. */
+    status: 'pending' | 'uploaded' | 'attached' | 'deleted';
+    /** When the sweep may delete the file and this row; null while attached. */
+    expiresAt: string | null;
+  };
   'change-counters': { workspaceId: string; changeNumber: number };
   commits: {
     workspaceId: string;

@@ -1,4 +1,5 @@
 import { accountsFeature } from './accounts/index.ts';
+import { attachmentsFeature } from './attachments/index.ts';
 import { eventsFeature } from './events/index.ts';
 import type { Feature } from './feature.ts';
 import { guestsFeature } from './guests/index.ts';
@@ -17,5 +18,6 @@ export const features: readonly Feature[] = [
   eventsFeature,
   guestsFeature,
   inventoryFeature,
+  attachmentsFeature,
   reportsFeature,
 ];

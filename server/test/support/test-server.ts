@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after } from 'node:test';
 import { pino } from 'pino';
+import { createDiskFileStore } from '../../src/adapters/disk-file-store.ts';
 import { openSqliteDatabase } from '../../src/database/sqlite/open-database.ts';
 import { createServer } from '../../src/server.ts';
 import { readSettings } from '../../src/settings.ts';
@@ -29,8 +30,10 @@ export async function startTestServer(environment = {}) {
   const settings = readSettings({ PORT: '0', DATA_DIR: dataDirectory, ...environment });
   const database = await openSqliteDatabase(dataDirectory);
   const clock = createTestClock();
+  const files = createDiskFileStore(dataDirectory);
   const server = await createServer(settings, {
     database,
+    files,
     clock,
     logger: pino({ level: 'error' }),
   });
@@ -43,6 +46,7 @@ export async function startTestServer(environment = {}) {
     url: server.url,
     dataDirectory,
     database,
+    files,
     clock,
     anonymous: new ApiClient(server.url),
     signUpOwner: (values = {}) => signUpOwner(server.url, values),

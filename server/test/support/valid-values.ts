@@ -1,3 +1,5 @@
+import { uploadFile } from './attachments.ts';
+
 /** For each writable entity: creates the records that it needs and returns minimal valid values. */
 const BUILDER_BY_ENTITY = {
   companies: () => ({ name: 'Northwind Labs' }),
@@ -46,14 +48,8 @@ const BUILDER_BY_ENTITY = {
     startAt: '2031-05-01T14:00:00Z',
     endAt: '2031-05-01T15:00:00Z',
   }),
-  attachments: async (createId) => ({
-    parentType: 'lead',
-    parentId: await createId('leads'),
-    fileName: 'plan.pdf',
-    mimeType: 'application/pdf',
-    sizeBytes: 100,
-    blobKey: 'plan',
-  }),
+  attachments: async (createId, owner) =>
+    uploadFile(owner, { parentType: 'lead', parentId: await createId('leads') }),
 };
 
 export function buildValidValues(owner, entityName) {

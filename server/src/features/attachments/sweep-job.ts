@@ -1,0 +1,50 @@
+import { setTimeout as waitForTimeout } from 'node:timers/promises';
+import type { Services } from '../../services.ts';
+import { type BlobRow, updateBlob } from './blobs.ts';
+
+const SWEEP_INTERVAL_MS = 10 * 60 * 1000;
+const BATCH_SIZE = 200;
+
+type SweepPorts = Pick<Services, 'database' | 'files' | 'clock'>;
+
+/** A row outlives its file, so a crash at any point leaves the work for the next sweep. */
+async function deleteBlob({ database, files }: SweepPorts, blob: BlobRow): Promise<void> {
+  const { workspaceId, blobKey, status } = blob;
+  // Fails when a request has completed or attached the upload since `blob` was read.
+  const isMarked = await database.runTransaction((connection) =>
+    updateBlob(connection, blob, status, { status: 'deleted' }),
+  );
+  if (!isMarked) return;
+  await files.deleteFile(blob);
+  await database.runTransaction(({ db }) =>
+    db
+      .deleteFrom('blobs')
+      .where((where) => where.and({ workspaceId, blobKey }))
+      .execute(),
+  );
+}
+
+/** Deletes abandoned uploads and the files of deleted attachments. Processes may run it at once. */
+export async function sweepBlobs(ports: SweepPorts): Promise<void> {
+  const selectExpiredBlobs = ports.database.reader.db
+    .selectFrom('blobs')
+    .selectAll()
+    .where('expiresAt', '<=', ports.clock.now().toISOString())
+    .limit(BATCH_SIZE);
+  let blobs: BlobRow[];
+  do {
+    blobs = await selectExpiredBlobs.execute();
+    await Promise.all(blobs.map((blob) => deleteBlob(ports, blob)));
+  } while (blobs.length === BATCH_SIZE);
+  await ports.files.deletePartialFiles();
+}
+
+export async function runSweepJob(services: Services): Promise<void> {
+  const { logger, shutdownSignal: signal } = services;
+  while (!signal.aborted) {
+    await sweepBlobs(services).catch((error: unknown) =>
+      logger.warn({ err: error }, 'Sweeping files failed'),
+    );
+    await waitForTimeout(SWEEP_INTERVAL_MS, null, { signal }).catch(() => null);
+  }
+}
