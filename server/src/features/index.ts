@@ -1,5 +1,6 @@
 import { accountsFeature } from './accounts/index.ts';
 import { attachmentsFeature } from './attachments/index.ts';
+import { contactsFeature } from './contacts/index.ts';
 import { eventsFeature } from './events/index.ts';
 import type { Feature } from './feature.ts';
 import { guestsFeature } from './guests/index.ts';
@@ -14,6 +15,7 @@ export const features: readonly Feature[] = [
   accountsFeature,
   workspaceFeature,
   membersFeature,
+  contactsFeature,
   leadsFeature,
   eventsFeature,
   guestsFeature,

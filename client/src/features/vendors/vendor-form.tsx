@@ -5,8 +5,6 @@ import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { SuggestedTextField } from '../../ui/form/suggested-text-field.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { type RecordForm, useRecordForm } from '../../ui/form/use-record-form.ts';
-import { goBack } from '../../ui/navigation.ts';
-import { useDeleteAction } from '../../ui/record-actions.ts';
 import { RecordLoader } from '../../ui/screen/record-loader.tsx';
 import { listVendorCategories } from './vendor-queries.ts';
 
@@ -31,17 +29,11 @@ export function VendorFields({ form }: { form: RecordForm<'vendors'> }): ReactNo
 
 export function VendorForm({ vendor }: { vendor?: RecordOf<'vendors'> }): ReactNode {
   const form = useRecordForm('vendors', vendor);
-  const deleteAction = useDeleteAction({
-    entityName: 'vendors',
-    record: vendor,
-    onDeleted: () => goBack('/vendors'),
-  });
   return (
     <FormScreen
       title={vendor ? 'Edit vendor' : 'New vendor'}
       form={form}
-      backPath="/vendors"
-      menuActions={[deleteAction]}
+      backPath={vendor ? `/vendors/${vendor.id}` : '/vendors'}
     >
       <VendorFields form={form} />
     </FormScreen>

@@ -1,0 +1,1 @@
+export { CompanyForm as default } from '../../../features/contacts/company-form.tsx';

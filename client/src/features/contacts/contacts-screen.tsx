@@ -1,0 +1,49 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Merge from 'lucide-react-native/icons/merge';
+import { type ReactNode, useState } from 'react';
+import { toOptions } from '../../ui/options.ts';
+import { createAddAction } from '../../ui/record-actions.ts';
+import { Screen, Toolbar } from '../../ui/screen/screen.tsx';
+import { SearchField } from '../../ui/search-field.tsx';
+import { SegmentedControl } from '../../ui/segmented-control.tsx';
+import { CompanyList } from './company-list.tsx';
+import { ContactList } from './contact-list.tsx';
+
+const SEGMENT_OPTIONS = toOptions({ contacts: 'Contacts', companies: 'Companies' });
+
+const SEGMENTS = {
+  contacts: { addLabel: 'Add contact', searchLabel: 'Search contacts', List: ContactList },
+  companies: { addLabel: 'Add company', searchLabel: 'Search companies', List: CompanyList },
+};
+
+const FIND_DUPLICATES_ACTION = {
+  label: 'Find duplicate contacts',
+  icon: Merge,
+  onPress: (): void => router.push('/contacts/duplicates'),
+};
+
+export function ContactsScreen(): ReactNode {
+  const { segment } = useLocalSearchParams<{ segment?: string }>();
+  const [searchText, setSearchText] = useState('');
+  const entityName = segment === 'companies' ? 'companies' : 'contacts';
+  const { addLabel, searchLabel, List } = SEGMENTS[entityName];
+
+  return (
+    <Screen
+      title="Contacts"
+      primaryAction={createAddAction(addLabel, entityName)}
+      menuActions={[FIND_DUPLICATES_ACTION]}
+    >
+      <Toolbar>
+        <SegmentedControl
+          label="List"
+          options={SEGMENT_OPTIONS}
+          value={entityName}
+          onChange={(value) => router.setParams({ segment: value })}
+        />
+        <SearchField label={searchLabel} value={searchText} onChange={setSearchText} />
+      </Toolbar>
+      <List searchText={searchText} />
+    </Screen>
+  );
+}
