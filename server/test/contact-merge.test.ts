@@ -20,8 +20,10 @@ const mergeContacts = (survivor, duplicate, { discardedValues = {}, actor = owne
 for (const { source, fieldName } of listRelationsTo('contacts', 'link')) {
   test(`the survivor has the ${source} of both contacts`, async () => {
     const [survivor, duplicate] = [await createContact(), await createContact()];
-    await createValidRecord(owner, source, { [fieldName]: survivor.id });
-    await createValidRecord(owner, source, { [fieldName]: duplicate.id });
+    for (const contact of [survivor, duplicate]) {
+      const { id } = await createValidRecord(owner, source);
+      await owner.updateRecord(source, id, { [fieldName]: contact.id });
+    }
     await mergeContacts(survivor, duplicate);
     assert.equal((await owner.listRecords(source, { [fieldName]: survivor.id })).length, 2);
   });
