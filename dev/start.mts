@@ -3,10 +3,10 @@ import { once } from 'node:events';
 import { cp } from 'node:fs/promises';
 import { join } from 'node:path';
 import { createDiskFileStore } from '@crm/server/adapters/disk-file-store';
-import { openSqliteDatabase } from '@crm/server/database/sqlite/open-database';
+import { openDatabase } from '@crm/server/database/open-database';
+import { createLogger } from '@crm/server/logger';
 import { createServer } from '@crm/server/server';
 import { readSettings } from '@crm/server/settings';
-import { pino } from 'pino';
 
 const appPort = process.env.APP_PORT ?? '8081';
 const appUrl = `http://localhost:${appPort}`;
@@ -16,11 +16,11 @@ const settings = readSettings({
   PUBLIC_URL: appUrl,
   ...process.env,
 });
-const database = await openSqliteDatabase(settings.dataDirectory);
+const database = await openDatabase(settings);
 const server = await createServer(settings, {
   database,
   files: createDiskFileStore(settings.dataDirectory),
-  logger: pino(),
+  logger: createLogger(),
   clock: { now: () => new Date() },
 });
 

@@ -1,25 +1,45 @@
-import { pino } from 'pino';
 import { createDiskFileStore } from './adapters/disk-file-store.ts';
-import { openSqliteDatabase } from './database/sqlite/open-database.ts';
+import { openDatabase } from './database/open-database.ts';
+import { createLogger } from './logger.ts';
 import { runCommand } from './operator-error.ts';
 import { createServer } from './server.ts';
 import { readSettings } from './settings.ts';
 
+const SHUTDOWN_TIMEOUT_MS = 9000;
+
 async function startServer(): Promise<void> {
   const settings = readSettings(process.env);
-  const logger = pino();
-  const database = await openSqliteDatabase(settings.dataDirectory);
+  const logger = createLogger();
+  const database = await openDatabase(settings);
   const server = await createServer(settings, {
     database,
     files: createDiskFileStore(settings.dataDirectory),
     logger,
     clock: { now: () => new Date() },
   });
-  logger.info(`Listening on ${server.url}`);
 
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => void server.close().then(() => database.close()));
+  async function stopServer(): Promise<void> {
+    setTimeout(() => {
+      logger.error('Shutdown timed out');
+      process.exit(1);
+    }, SHUTDOWN_TIMEOUT_MS).unref();
+    await server.close();
+    await database.close();
+    logger.info('Stopped');
+    process.exit(0);
   }
+
+  // Under `npm start`, Ctrl+C arrives twice: from the terminal and from npm.
+  let stopping: Promise<void> | undefined;
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.on(signal, () => void (stopping ??= stopServer()));
+  }
+  // Node's own report would print the error's message and properties, which may hold users' data.
+  process.on('uncaughtException', (error) => {
+    logger.fatal({ err: error }, 'Uncaught exception');
+    process.exit(1);
+  });
+  logger.info(`Listening on ${server.url}`);
 }
 
 await runCommand(startServer);

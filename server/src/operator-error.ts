@@ -1,10 +1,11 @@
 /** A failure that the operator can fix. The message is one sentence, printed without a stack. */
 export class OperatorError extends Error {}
 
-/** Returns a system error code such as `ENOENT`, or else the error's message. */
+/** Returns the root cause's system error code, such as `ENOENT`, or else its message. */
 export function describeCause(error: unknown): string {
   if (!(error instanceof Error)) return String(error);
-  const isSystemError = 'code' in error && /^E[A-Z_]+$/.test(String(error.code));
+  if (error.cause) return describeCause(error.cause);
+  const isSystemError = 'code' in error && /^E[A-Z]+$/.test(String(error.code));
   return isSystemError ? String(error.code) : error.message;
 }
 

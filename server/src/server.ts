@@ -1,8 +1,7 @@
-import { once, setMaxListeners } from 'node:events';
-import { createServer as createHttpServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import { setMaxListeners } from 'node:events';
 import { loadSigningKey } from './database/signing-key.ts';
 import { features } from './features/index.ts';
+import { closeHttpServer, openHttpServer } from './http/http-server.ts';
 import { createOpenApiRoute, healthRoute } from './http/meta-routes.ts';
 import { createRequestListener } from './http/request-listener.ts';
 import type { Route } from './http/route.ts';
@@ -11,8 +10,6 @@ import { recordRoutes } from './records/record-routes.ts';
 import type { ServerPorts, Services } from './services.ts';
 import type { Settings } from './settings.ts';
 import { syncRoute } from './sync/sync-route.ts';
-
-const IDLE_SWEEP_INTERVAL_MS = 20;
 
 export interface RunningServer {
   /** The address that the server listens on. */
@@ -32,10 +29,7 @@ export const routes: readonly Route[] = [
 
 export async function createServer(settings: Settings, ports: ServerPorts): Promise<RunningServer> {
   const signingKey = await loadSigningKey(ports.database);
-  const httpServer = createHttpServer().listen(settings.port, settings.host);
-  await once(httpServer, 'listening');
-  const { address, family, port } = httpServer.address() as AddressInfo;
-  const url = `http://${family === 'IPv6' ? `[${address}]` : address}:${port}`;
+  const { httpServer, url } = await openHttpServer(settings, ports.logger);
 
   const shutdown = new AbortController();
   // Every held sync listens to this signal.
@@ -58,13 +52,7 @@ export async function createServer(settings: Settings, ports: ServerPorts): Prom
     url,
     async close() {
       shutdown.abort();
-      // `close` drops only the connections that are idle at the moment of the call.
-      const idleSweep = setInterval(
-        () => httpServer.closeIdleConnections(),
-        IDLE_SWEEP_INTERVAL_MS,
-      );
-      await Promise.all([httpServer[Symbol.asyncDispose](), ...jobs]);
-      clearInterval(idleSweep);
+      await Promise.all([closeHttpServer(httpServer), ...jobs]);
     },
   };
 }

@@ -16,15 +16,15 @@ function rejectUnsupported(): never {
   throw new Error('This dialect runs single statements; transactions and streams are unsupported');
 }
 
-/** A Kysely dialect over any SQLite binding. The owner of `execute` manages transactions. */
-export function createSqliteDialect(execute: ExecuteSql): Dialect {
+/** The owner of `execute` manages transactions. */
+export function createStatementDriver(execute: ExecuteSql): Driver {
   const connection: DatabaseConnection = {
     executeQuery: async <Row>(query: CompiledQuery): Promise<QueryResult<Row>> => ({
       rows: (await execute(query.sql, query.parameters)) as Row[],
     }),
     streamQuery: rejectUnsupported,
   };
-  const driver: Driver = {
+  return {
     init: () => Promise.resolve(),
     acquireConnection: () => Promise.resolve(connection),
     releaseConnection: () => Promise.resolve(),
@@ -33,9 +33,13 @@ export function createSqliteDialect(execute: ExecuteSql): Dialect {
     commitTransaction: rejectUnsupported,
     rollbackTransaction: rejectUnsupported,
   };
+}
+
+/** A Kysely dialect over any SQLite binding. */
+export function createSqliteDialect(execute: ExecuteSql): Dialect {
   return {
     createAdapter: () => new SqliteAdapter(),
-    createDriver: () => driver,
+    createDriver: () => createStatementDriver(execute),
     createIntrospector: (db) => new SqliteIntrospector(db),
     createQueryCompiler: () => new SqliteQueryCompiler(),
   };

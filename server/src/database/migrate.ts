@@ -1,12 +1,60 @@
-import fs from 'node:fs/promises';
-import path from 'node:path';
+// Kysely's Migrator is not used, because it can neither join a transaction that is already open
+// nor apply a chosen set of migrations, which a backup needs.
+import { readdir } from 'node:fs/promises';
+import { basename } from 'node:path';
 import type { Kysely } from 'kysely';
-import { FileMigrationProvider, Migrator } from 'kysely/migration';
+import { OperatorError } from '../operator-error.ts';
 import type { ServerTables } from './tables.ts';
 
-export async function migrateToLatest(db: Kysely<ServerTables>): Promise<void> {
-  const migrationFolder = path.join(import.meta.dirname, 'migrations');
-  const provider = new FileMigrationProvider({ fs, path, migrationFolder });
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
-  if (error) throw error;
+const MIGRATIONS_URL = new URL('migrations/', import.meta.url);
+
+interface Migration {
+  up(db: Kysely<ServerTables>): Promise<void>;
+}
+
+export async function listAppliedMigrations(db: Kysely<ServerTables>): Promise<string[]> {
+  const rows = await db.selectFrom('migrations').select('name').orderBy('name').execute();
+  return rows.map((row) => row.name);
+}
+
+/** Throws an `OperatorError` when `appliedNames` holds a migration that this version lacks. */
+export async function listPendingMigrations(appliedNames: string[]): Promise<string[]> {
+  const knownNames = (await readdir(MIGRATIONS_URL)).map((file) => basename(file, '.ts')).sort();
+  if (appliedNames.some((name) => !knownNames.includes(name))) {
+    throw new OperatorError(
+      'This data was written by a newer version of Event CRM, so upgrade before opening it.',
+    );
+  }
+  return knownNames.filter((name) => !appliedNames.includes(name));
+}
+
+export async function createMigrationsTable(db: Kysely<ServerTables>): Promise<void> {
+  await db.schema
+    .createTable('migrations')
+    .ifNotExists()
+    .addColumn('name', 'text', (column) => column.primaryKey())
+    .execute();
+}
+
+export async function applyMigrations(db: Kysely<ServerTables>, names: string[]): Promise<void> {
+  for (const name of names) {
+    const migration = (await import(new URL(`${name}.ts`, MIGRATIONS_URL).href)) as Migration;
+    await migration.up(db);
+    await db.insertInto('migrations').values({ name }).execute();
+  }
+}
+
+/**
+ * Call this in a transaction that excludes other processes' migrations. `beforeUpgrade` runs before
+ * an existing database is changed, and receives the name of the first pending migration.
+ */
+export async function migrateToLatest(
+  db: Kysely<ServerTables>,
+  beforeUpgrade?: (migrationName: string) => Promise<unknown>,
+): Promise<void> {
+  await createMigrationsTable(db);
+  const appliedNames = await listAppliedMigrations(db);
+  const pendingNames = await listPendingMigrations(appliedNames);
+  if (appliedNames.length > 0 && pendingNames[0]) await beforeUpgrade?.(pendingNames[0]);
+  await applyMigrations(db, pendingNames);
 }

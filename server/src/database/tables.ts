@@ -2,6 +2,7 @@ import type { EntityTables } from '@crm/domain/schema/registry';
 
 /** The tables that exist only on the server. Their rows are never synced or exported. */
 interface InternalTables {
+  migrations: { name: string };
   'server-secrets': { name: string; value: string };
   accounts: {
     authUid: string;
@@ -32,7 +33,7 @@ interface InternalTables {
     /** When the sweep may delete the file and this row; null while attached. */
     expiresAt: string | null;
   };
-  'change-counters': { workspaceId: string; changeNumber: number };
+  'change-counters': { workspaceId: string; changeNumber: number; restoredAt: string | null };
   commits: {
     workspaceId: string;
     /** The number of the commit's last change. */

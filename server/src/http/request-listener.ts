@@ -5,7 +5,8 @@ import { Hono } from 'hono';
 import type { Services } from '../services.ts';
 import { sendError } from './error-response.ts';
 import type { Route } from './route.ts';
-import { createWebApp } from './web-app.ts';
+import { listDefaultHeaders } from './security-headers.ts';
+import { createWebApp, WEB_BUILD_DIRECTORY } from './web-app.ts';
 
 export function createRequestListener(
   services: Services,
@@ -18,7 +19,7 @@ export function createRequestListener(
   app.onError((error, http) => sendError(http, error, services.logger));
 
   // As a fallback rather than a `*` route, the web app adds no middleware cost to API requests.
-  const webApp = createWebApp();
+  const webApp = createWebApp(WEB_BUILD_DIRECTORY);
   app.notFound((http) => {
     const isPageRequest =
       ['GET', 'HEAD'].includes(http.req.method) && !http.req.path.startsWith('/v1/');
@@ -31,9 +32,9 @@ export function createRequestListener(
   });
 
   const handleRequest = getRequestListener(app.fetch);
+  const defaultHeaders = listDefaultHeaders(services.publicUrl);
   return (request, response) => {
-    response.setHeader('Cache-Control', 'no-store');
-    response.setHeader('X-Content-Type-Options', 'nosniff');
+    for (const [name, value] of defaultHeaders) response.setHeader(name, value);
     void handleRequest(request, response);
   };
 }

@@ -10,6 +10,7 @@ import { writeWorkspace } from '../records/write-workspace.ts';
 import type { Services } from '../services.ts';
 import { authenticateRequest, type Session } from './authenticate.ts';
 import { readJsonObject } from './request-body.ts';
+import { assertWithinRequestRate } from './request-rate.ts';
 import { parseInput } from './request-schemas.ts';
 
 const DEFAULT_MAX_BODY_BYTES = 1024 * 1024;
@@ -100,6 +101,7 @@ export function defineRoute<Query, Body>(
     async handleRequest(services, http) {
       const session = await authenticateRequest(services, http.env.incoming.headers.authorization);
       const { member } = session;
+      await assertWithinRequestRate(services, member);
       if (declaration.access === 'owner' && member.role !== 'owner') {
         throw new ApiError('forbidden', 'Only the Owner can do this.');
       }
@@ -107,7 +109,7 @@ export function defineRoute<Query, Body>(
       return declaration.handle({
         ...(await parseRequest(declaration, services, http)),
         session,
-        store: new Store(services.database.reader, workspaceId),
+        store: new Store(services.database.getWorkspaceReader(workspaceId), workspaceId),
         write: (work) =>
           writeWorkspace(services, { workspaceId, member }, (transaction) => {
             transaction.commitCallbacks.push((changeNumber) => {

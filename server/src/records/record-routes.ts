@@ -3,6 +3,7 @@ import { idField } from '@crm/domain/schema/field-types';
 import { ENTITY_NAMES, type EntityName, getEntity } from '@crm/domain/schema/registry';
 import { v7 as createUuid } from 'uuid';
 import * as v from 'valibot';
+import { sendCompressibleJson } from '../http/compressed-json.ts';
 import {
   defineIntegerParameter,
   jsonObjectSchema,
@@ -45,7 +46,10 @@ function createReadRoutes(entityName: EntityName): Route[] {
         // The extra row shows whether there is a next page.
         const records = await store.listRecords(entityName, { filters, after, limit: limit + 1 });
         const items = records.slice(0, limit);
-        return http.json({ items, next: records.length > limit ? items.at(-1)?.id : null });
+        return sendCompressibleJson(http, {
+          items,
+          next: records.length > limit ? items.at(-1)?.id : null,
+        });
       },
     }),
     defineRoute({

@@ -22,7 +22,7 @@ type LockWorkspace = (
 
 async function runWorkspaceTransaction<Result>(
   services: Services,
-  member: Author['member'],
+  { workspaceId, member }: Author,
   lockWorkspace: LockWorkspace,
   work: Work<Result>,
 ): Promise<Result> {
@@ -32,10 +32,9 @@ async function runWorkspaceTransaction<Result>(
     const result = await work(transaction);
     await transaction.prepareCommit();
     return { result, transaction, writer };
-  });
+  }, workspaceId);
 
-  if (committed.writer.hasChanges)
-    services.database.publishChange(committed.transaction.workspaceId);
+  if (committed.writer.hasChanges) services.database.publishChange(workspaceId);
   for (const runCallback of committed.transaction.commitCallbacks)
     runCallback(committed.writer.lastChangeNumber);
   return committed.result;
@@ -53,7 +52,7 @@ export function writeWorkspace<Result>(
     const workspace = await new Store(connection, workspaceId).getRecord('workspaces', workspaceId);
     return { writer, workspace };
   };
-  return runWorkspaceTransaction(services, member, lockWorkspace, work);
+  return runWorkspaceTransaction(services, { workspaceId, member }, lockWorkspace, work);
 }
 
 /** Creates a workspace and runs `work` in the same transaction. `work` must create its Owner. */
@@ -62,8 +61,8 @@ export function writeNewWorkspace<Result>(
   input: CreateInput<'workspaces'> & WriteContext['workspace'],
   work: Work<Result>,
 ): Promise<Result> {
+  const id = createUuid();
   const createWorkspace: LockWorkspace = async (connection) => {
-    const id = createUuid();
     const context = {
       workspaceId: id,
       workspace: input,
@@ -79,5 +78,10 @@ export function writeNewWorkspace<Result>(
     await writer.saveRecords('workspaces', [workspace]);
     return { writer, workspace };
   };
-  return runWorkspaceTransaction(services, null, createWorkspace, work);
+  return runWorkspaceTransaction(
+    services,
+    { workspaceId: id, member: null },
+    createWorkspace,
+    work,
+  );
 }

@@ -1,22 +1,28 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { createInterface } from 'node:readline';
+import { createTestEnvironment } from './test-environment.ts';
 
 /** The production entry point in a child process, with a temporary data directory. */
 export class ServerProcess {
   url = '';
-  #environment;
+  /** Pass this to `startServerProcess` for a second process on the same data. */
+  environment;
+  logLines = [];
+  #removeStorage;
   #child;
 
-  constructor(environment) {
-    this.#environment = environment;
+  constructor({ environment, removeStorage }) {
+    this.environment = environment;
+    this.#removeStorage = removeStorage;
   }
 
   get dataDirectory() {
-    return this.#environment.DATA_DIR;
+    return this.environment.DATA_DIR;
+  }
+
+  get exitCode() {
+    return this.#child.exitCode;
   }
 
   get pid() {
@@ -25,17 +31,18 @@ export class ServerProcess {
 
   /** After `stop`, this starts the server again on the same port and data. */
   async start() {
-    const PORT = this.url ? new URL(this.url).port : '0';
-    this.#child = spawn(process.execPath, ['--import', '@crm/server/main', '--eval', ''], {
-      env: { PATH: process.env.PATH, PORT, ...this.#environment },
+    const PORT = this.url ? new URL(this.url).port : this.environment.PORT;
+    this.#child = spawn(process.execPath, ['--eval', "import('@crm/server/main')"], {
+      env: { PATH: process.env.PATH, ...this.environment, PORT },
       stdio: ['ignore', 'pipe', 'inherit'],
     });
     this.url = await new Promise((resolve, reject) => {
       this.#child.once('exit', (code) => reject(new Error(`The server exited with code ${code}`)));
       createInterface(this.#child.stdout).on('line', (line) => {
+        this.logLines.push(line);
         const url = /Listening on (http[^"]+)/.exec(line)?.[1];
         if (url) resolve(url);
-        if (line.includes('"level":50')) process.stderr.write(`${line}\n`);
+        if (/"level":[56]0/.test(line)) process.stderr.write(`${line}\n`);
       });
     });
   }
@@ -48,13 +55,12 @@ export class ServerProcess {
 
   async dispose() {
     await this.stop('SIGKILL');
-    await rm(this.dataDirectory, { recursive: true, force: true });
+    await this.#removeStorage();
   }
 }
 
-export async function startServerProcess(environment = {}) {
-  const DATA_DIR = environment.DATA_DIR ?? (await mkdtemp(join(tmpdir(), 'crm-test-')));
-  const server = new ServerProcess({ ...environment, DATA_DIR });
+export async function startServerProcess(overrides = {}) {
+  const server = new ServerProcess(await createTestEnvironment(overrides));
   await server.start();
   return server;
 }

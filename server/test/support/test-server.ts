@@ -1,13 +1,11 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { after } from 'node:test';
 import { pino } from 'pino';
 import { createDiskFileStore } from '../../src/adapters/disk-file-store.ts';
-import { openSqliteDatabase } from '../../src/database/sqlite/open-database.ts';
+import { openDatabase } from '../../src/database/open-database.ts';
 import { createServer } from '../../src/server.ts';
 import { readSettings } from '../../src/settings.ts';
 import { ApiClient, signUpOwner } from './api-client.ts';
+import { createTestEnvironment } from './test-environment.ts';
 
 /** Follows the system clock until `setTime` fixes it. */
 function createTestClock() {
@@ -25,10 +23,11 @@ function createTestClock() {
 }
 
 /** Starts the real server on a free port. It stops when the calling test or file ends. */
-export async function startTestServer(environment = {}) {
-  const dataDirectory = environment.DATA_DIR ?? (await mkdtemp(join(tmpdir(), 'crm-test-')));
-  const settings = readSettings({ PORT: '0', DATA_DIR: dataDirectory, ...environment });
-  const database = await openSqliteDatabase(dataDirectory);
+export async function startTestServer(overrides = {}) {
+  const { environment, removeStorage } = await createTestEnvironment(overrides);
+  const settings = readSettings(environment);
+  const { dataDirectory } = settings;
+  const database = await openDatabase(settings);
   const clock = createTestClock();
   const files = createDiskFileStore(dataDirectory);
   const server = await createServer(settings, {
@@ -40,10 +39,11 @@ export async function startTestServer(environment = {}) {
   after(async () => {
     await server.close();
     await database.close();
-    await rm(dataDirectory, { recursive: true, force: true });
+    await removeStorage();
   });
   return {
     url: server.url,
+    environment,
     dataDirectory,
     database,
     files,

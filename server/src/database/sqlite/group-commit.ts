@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
-import type { Connection } from '../database.ts';
+import { type Connection, NO_WORKSPACE } from '../database.ts';
 import type { SqliteConnection } from './connection.ts';
+import { RoundRobinQueue } from './round-robin-queue.ts';
 
 /** A group takes no further transactions after this long, so replies are not held up. */
 const MAX_GROUP_DURATION_MS = 20;
@@ -17,20 +18,23 @@ interface QueuedTransaction {
  */
 export class GroupCommitQueue {
   readonly #connection: SqliteConnection;
-  readonly #queue: QueuedTransaction[] = [];
+  readonly #queue = new RoundRobinQueue<QueuedTransaction>();
   #draining: Promise<void> | null = null;
 
   constructor(connection: SqliteConnection) {
     this.#connection = connection;
   }
 
-  runTransaction<Result>(work: (connection: Connection) => Promise<Result>): Promise<Result> {
+  runTransaction<Result>(
+    work: (connection: Connection) => Promise<Result>,
+    workspaceId: string = NO_WORKSPACE,
+  ): Promise<Result> {
     const { promise, resolve, reject } = Promise.withResolvers<Result>();
     const run = async (): Promise<() => void> => {
       const result = await work(this.#connection);
       return () => resolve(result);
     };
-    this.#queue.push({ run, reject });
+    this.#queue.addItem(workspaceId, { run, reject });
     this.#draining ??= this.#drainQueue();
     return promise;
   }
@@ -40,7 +44,7 @@ export class GroupCommitQueue {
   }
 
   async #drainQueue(): Promise<void> {
-    while (this.#queue.length > 0) {
+    while (!this.#queue.isEmpty) {
       // Lets the requests that have already arrived join this group.
       await setImmediate();
       await this.#commitGroup();
@@ -54,17 +58,19 @@ export class GroupCommitQueue {
     const group: QueuedTransaction[] = [];
     const replies: (() => void)[] = [];
     try {
+      await execute('begin immediate', []);
       do {
-        const transaction = this.#queue.shift();
+        const transaction = this.#queue.takeNext();
         if (!transaction) break;
         group.push(transaction);
-        if (group.length === 1) await execute('begin immediate', []);
         replies.push(await this.#runInSavepoint(transaction));
       } while (performance.now() < deadline);
       await execute('commit', []);
       for (const sendReply of replies) sendReply();
     } catch (error) {
-      for (const transaction of group) transaction.reject(error);
+      // When `begin` fails, all fail together, instead of each waiting for the lock in turn.
+      const failed = group.length > 0 ? group : this.#queue.takeAll();
+      for (const transaction of failed) transaction.reject(error);
       // If the rollback fails too, the next `begin` fails and this line runs again.
       if (handle.isOpen && handle.isTransaction) await execute('rollback', []).catch(() => {});
     }

@@ -1,10 +1,12 @@
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
+import { backup } from 'node:sqlite';
 import { createChangeChannel } from '../change-channel.ts';
 import type { Database } from '../database.ts';
 import { migrateToLatest } from '../migrate.ts';
 import { openSqliteConnection } from './connection.ts';
 import { GroupCommitQueue } from './group-commit.ts';
+import { createRequestCounter } from './request-counter.ts';
 
 export const SQLITE_FILE_NAME = 'crm.sqlite';
 
@@ -17,15 +19,19 @@ export async function openSqliteDatabase(dataDirectory: string): Promise<Databas
     'pragma journal_mode = wal; pragma synchronous = full; pragma temp_store = memory',
   );
   const queue = new GroupCommitQueue(writer);
-  await queue.runTransaction(({ db }) => migrateToLatest(db));
 
   // A separate connection never sees a write before its commit.
   const reader = openSqliteConnection(filePath, { readOnly: true });
+  await queue.runTransaction(({ db }) =>
+    migrateToLatest(db, (name) => backup(reader.handle, `${filePath}.before-${name}`)),
+  );
 
   return {
     ...createChangeChannel(),
     reader,
-    runTransaction: (work) => queue.runTransaction(work),
+    getWorkspaceReader: () => reader,
+    runTransaction: (work, workspaceId) => queue.runTransaction(work, workspaceId),
+    countRequest: createRequestCounter(),
     async close() {
       await queue.waitUntilIdle();
       reader.handle[Symbol.dispose]();

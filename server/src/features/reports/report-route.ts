@@ -5,6 +5,7 @@ import { buildReport, type ReportFilter } from '@crm/domain/queries/report';
 import { resolveReportOwnerId } from '@crm/domain/rules/permissions';
 import { dateField, idField } from '@crm/domain/schema/field-types';
 import * as v from 'valibot';
+import { sendCompressibleJson } from '../../http/compressed-json.ts';
 import { defineRoute, type MemberRequest, type Route } from '../../http/route.ts';
 
 export const reportQuerySchema = v.object({
@@ -54,5 +55,8 @@ export const reportRoute: Route = defineRoute({
     }),
   },
   handle: async (request) =>
-    request.http.json(await buildReport(request.store.db, await resolveReportFilter(request))),
+    sendCompressibleJson(
+      request.http,
+      await buildReport(request.store.db, await resolveReportFilter(request)),
+    ),
 });
