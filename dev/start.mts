@@ -7,6 +7,7 @@ import { openDatabase } from '@crm/server/database/open-database';
 import { createLogger } from '@crm/server/logger';
 import { createServer } from '@crm/server/server';
 import { readSettings } from '@crm/server/settings';
+import { startMailbox } from './mailbox.mts';
 
 const appPort = process.env.APP_PORT ?? '8081';
 const appUrl = `http://localhost:${appPort}`;
@@ -14,11 +15,14 @@ const appUrl = `http://localhost:${appPort}`;
 const settings = readSettings({
   DATA_DIR: join(import.meta.dirname, 'data'),
   PUBLIC_URL: appUrl,
+  MAIL_OUTSIDERS: 'all',
   ...process.env,
 });
 const database = await openDatabase(settings);
+const mailbox = await startMailbox();
 const server = await createServer(settings, {
   database,
+  mailer: mailbox.mailer,
   files: createDiskFileStore(settings.dataDirectory),
   logger: createLogger(),
   clock: { now: () => new Date() },
@@ -39,7 +43,7 @@ const expo = spawn('expo', ['start', import.meta.dirname, '--port', appPort], {
     EXPO_PUBLIC_USE_RN_FETCH: '1',
   },
 });
-console.log(`\nOpen ${appUrl}\nThe API is at ${server.url}\n`);
+console.log(`\nOpen ${appUrl}\nThe API is at ${server.url}\nMail arrives at ${mailbox.url}\n`);
 
 for (const signal of ['SIGINT', 'SIGTERM'] as const) process.once(signal, () => expo.kill(signal));
 const [exitCode] = await once(expo, 'exit');

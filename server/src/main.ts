@@ -1,4 +1,5 @@
 import { createDiskFileStore } from './adapters/disk-file-store.ts';
+import { createSmtpMailer } from './adapters/smtp-mailer.ts';
 import { openDatabase } from './database/open-database.ts';
 import { createLogger } from './logger.ts';
 import { runCommand } from './operator-error.ts';
@@ -13,6 +14,7 @@ async function startServer(): Promise<void> {
   const database = await openDatabase(settings);
   const server = await createServer(settings, {
     database,
+    mailer: settings.smtp && createSmtpMailer(settings.smtp),
     files: createDiskFileStore(settings.dataDirectory),
     logger,
     clock: { now: () => new Date() },

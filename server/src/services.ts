@@ -2,6 +2,7 @@ import type { KeyObject } from 'node:crypto';
 import type { Logger } from 'pino';
 import type { Database } from './database/database.ts';
 import type { FileStore } from './file-store.ts';
+import type { Mailer } from './mailer.ts';
 import type { Hooks } from './records/hooks.ts';
 import type { Settings } from './settings.ts';
 
@@ -13,6 +14,8 @@ export interface Clock {
 export interface ServerPorts {
   database: Database;
   files: FileStore;
+  /** Null when the server sends no mail. */
+  mailer: Mailer | null;
   clock: Clock;
   logger: Logger;
 }

@@ -27,6 +27,8 @@ export const newPasswordField: Field<string> = {
   schema: v.pipe(currentPasswordField.schema, v.minLength(8, 'Use at least 8 characters.')),
 };
 
+export const emailFields = { email: emailField };
+
 export const signInFields = { email: emailField, password: currentPasswordField };
 
 const newAccountFields = { displayName: nameField, email: emailField, password: newPasswordField };

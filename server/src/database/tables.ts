@@ -19,9 +19,40 @@ interface InternalTables {
     memberId: string;
     /** The generation of the newest refresh token that has been used. */
     generation: number;
+    /** As the device sent it at sign-in. */
+    userAgent: string | null;
     createdAt: string;
     refreshedAt: string;
   };
+  'password-resets': {
+    authUid: string;
+    /** Of the client address that requested the code. */
+    addressHash: string;
+    workspaceId: string;
+    codeHash: string;
+    failureCount: number;
+    expiresAt: string;
+  };
+  /** The client addresses from which an account has signed in. */
+  'known-addresses': {
+    authUid: string;
+    addressHash: string;
+    workspaceId: string;
+    expiresAt: string;
+  };
+  throttles: { keyHash: string; useCount: number; expiresAt: string };
+  'queued-mails': {
+    id: string;
+    workspaceId: string;
+    queueName: 'recovery' | 'workspace';
+    /** The mail's index among those that were queued together. */
+    batchIndex: number;
+    encryptedMessage: string;
+    attemptCount: number;
+    nextAttemptAt: string;
+    expiresAt: string;
+  };
+  'server-state': { name: string; value: string };
   invites: { workspaceId: string; inviteCode: string; expiresAt: string };
   blobs: {
     workspaceId: string;

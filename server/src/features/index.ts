@@ -6,6 +6,7 @@ import type { Feature } from './feature.ts';
 import { guestsFeature } from './guests/index.ts';
 import { inventoryFeature } from './inventory/index.ts';
 import { leadsFeature } from './leads/index.ts';
+import { mailFeature } from './mail/index.ts';
 import { membersFeature } from './members/index.ts';
 import { reportsFeature } from './reports/index.ts';
 import { workspaceFeature } from './workspace/index.ts';
@@ -15,6 +16,7 @@ export const features: readonly Feature[] = [
   accountsFeature,
   workspaceFeature,
   membersFeature,
+  mailFeature,
   contactsFeature,
   leadsFeature,
   eventsFeature,

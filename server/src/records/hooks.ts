@@ -17,6 +17,8 @@ export interface EntityHooks<Name extends EntityName> {
   afterDelete?(transaction: Transaction, records: RecordOf<Name>[]): Promise<void>;
   /** Validates the transaction's final state. It runs once, before the commit, and must not write. */
   guard?(transaction: Transaction, changes: Change<Name>[]): Promise<void>;
+  /** Receives the transaction's net changes, once. It may queue mail but must not write records. */
+  beforeCommit?(transaction: Transaction, changes: Change<Name>[]): Promise<void>;
 }
 
 export type Hooks = { [Name in EntityName]?: EntityHooks<Name> };

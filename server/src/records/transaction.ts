@@ -145,8 +145,11 @@ export class Transaction extends Store implements WriteContext {
   /** Runs the guards and logs the commit. Only the code that opened the transaction calls it. */
   async prepareCommit(): Promise<void> {
     for (const [entityName, changeById] of this.#netChanges) {
-      for (const hooks of this.#listHooks(entityName))
-        await hooks.guard?.(this, [...changeById.values()]);
+      const changes = [...changeById.values()];
+      for (const hooks of this.#listHooks(entityName)) {
+        await hooks.guard?.(this, changes);
+        await hooks.beforeCommit?.(this, changes);
+      }
     }
     await this.#writer.logCommit();
   }

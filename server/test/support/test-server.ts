@@ -1,6 +1,7 @@
 import { after } from 'node:test';
 import { pino } from 'pino';
 import { createDiskFileStore } from '../../src/adapters/disk-file-store.ts';
+import { createSmtpMailer } from '../../src/adapters/smtp-mailer.ts';
 import { openDatabase } from '../../src/database/open-database.ts';
 import { createServer } from '../../src/server.ts';
 import { readSettings } from '../../src/settings.ts';
@@ -32,6 +33,7 @@ export async function startTestServer(overrides = {}) {
   const files = createDiskFileStore(dataDirectory);
   const server = await createServer(settings, {
     database,
+    mailer: settings.smtp && createSmtpMailer(settings.smtp),
     files,
     clock,
     logger: pino({ level: 'error' }),

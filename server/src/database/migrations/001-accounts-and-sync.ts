@@ -16,6 +16,7 @@ async function createAccountTables(db: Kysely<unknown>): Promise<void> {
     email: 'text?',
     role: 'text',
     removedAt: 'text?',
+    isTaskMailEnabled: 'boolean',
   });
 
   await createTable(
@@ -35,6 +36,7 @@ async function createAccountTables(db: Kysely<unknown>): Promise<void> {
       workspaceId: 'text',
       memberId: 'text',
       generation: 'bigint',
+      userAgent: 'text?',
       createdAt: 'text',
       refreshedAt: 'text',
     },

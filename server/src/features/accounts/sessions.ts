@@ -41,6 +41,7 @@ export async function startSession(
     workspaceId,
     memberId,
     generation: 0,
+    userAgent: null,
     createdAt: now,
     refreshedAt: now,
   };

@@ -3,7 +3,7 @@ import {
   joinWorkspaceFields,
   type SignInResponse,
 } from '@crm/domain/api/accounts';
-import { createFieldError } from '@crm/domain/api/errors';
+import { ApiError, createFieldError } from '@crm/domain/api/errors';
 import type { Values } from '@crm/domain/schema/entity';
 import type { RecordOf } from '@crm/domain/schema/registry';
 import { v7 as createUuid } from 'uuid';
@@ -14,6 +14,7 @@ import type { Transaction } from '../../records/transaction.ts';
 import { writeNewWorkspace, writeWorkspace } from '../../records/write-workspace.ts';
 import type { Services } from '../../services.ts';
 import { getInvitedWorkspaceId } from '../members/invites.ts';
+import { claimFirstWorkspace } from '../workspace/first-workspace.ts';
 import { hashPassword } from './password.ts';
 import { signInAccount, signInResponseSchema } from './sign-in.ts';
 
@@ -68,9 +69,16 @@ async function createWorkspace(
     passwordHash: await hashPassword(input.password),
   };
   const workspace = { name: workspaceName, ownerId: owner.id, currency, timeZone, region };
-  return writeNewWorkspace(services, workspace, (transaction) =>
-    addMember(services, transaction, owner),
-  );
+  return writeNewWorkspace(services, workspace, async (transaction) => {
+    const isFirstWorkspace = await claimFirstWorkspace(transaction);
+    if (!isFirstWorkspace && services.settings.signUp === 'invite-only') {
+      throw new ApiError(
+        'forbidden',
+        'This server takes no new workspaces. Ask your team for an invite code, and join with it.',
+      );
+    }
+    return addMember(services, transaction, owner);
+  });
 }
 
 async function joinWorkspace(

@@ -1,10 +1,12 @@
+import { emailFields } from '@crm/domain/api/accounts';
 import { ApiError } from '@crm/domain/api/errors';
 import { member as memberEntity } from '@crm/domain/entities/member';
 import { pickWritableValues } from '@crm/domain/schema/validate';
 import * as v from 'valibot';
-import { jsonObjectSchema } from '../../http/request-schemas.ts';
+import { jsonObjectSchema, toObjectSchema } from '../../http/request-schemas.ts';
 import { defineRoute, type Route } from '../../http/route.ts';
 import { describeInput, describeRecord } from '../../records/record-schemas.ts';
+import { mailInvitation } from './invitation-mail.ts';
 import { getCurrentInvite, replaceInvite } from './invites.ts';
 import { removeMember } from './remove-member.ts';
 import { transferOwnership } from './transfer-ownership.ts';
@@ -27,6 +29,18 @@ export const memberRoutes: Route[] = [
     access: 'owner',
     responses: { 200: inviteSchema },
     handle: async ({ write, http }) => http.json(await write(replaceInvite)),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/v1/invite/send',
+    summary: 'Send the invite code by e-mail',
+    access: 'owner',
+    body: toObjectSchema(emailFields),
+    responses: { 204: null },
+    async handle({ session, write, body, http }) {
+      await write((transaction) => mailInvitation(transaction, session.member, body.email));
+      return http.body(null, 204);
+    },
   }),
   defineRoute({
     method: 'patch',
