@@ -1,3 +1,4 @@
+import type { SharedLink } from '@crm/domain/api/links';
 import type { EntityTables } from '@crm/domain/schema/registry';
 
 /** The tables that exist only on the server. Their rows are never synced or exported. */
@@ -64,6 +65,7 @@ interface InternalTables {
     /** When the sweep may delete the file and this row; null while attached. */
     expiresAt: string | null;
   };
+  links: Omit<SharedLink, 'url'> & { workspaceId: string; token: string };
   'change-counters': { workspaceId: string; changeNumber: number; restoredAt: string | null };
   commits: {
     workspaceId: string;

@@ -1,11 +1,13 @@
 import { accountsFeature } from './accounts/index.ts';
 import { attachmentsFeature } from './attachments/index.ts';
+import { calendarFeature } from './calendar/index.ts';
 import { contactsFeature } from './contacts/index.ts';
 import { eventsFeature } from './events/index.ts';
 import type { Feature } from './feature.ts';
 import { guestsFeature } from './guests/index.ts';
 import { inventoryFeature } from './inventory/index.ts';
 import { leadsFeature } from './leads/index.ts';
+import { linksFeature } from './links/index.ts';
 import { mailFeature } from './mail/index.ts';
 import { membersFeature } from './members/index.ts';
 import { reportsFeature } from './reports/index.ts';
@@ -24,4 +26,6 @@ export const features: readonly Feature[] = [
   inventoryFeature,
   attachmentsFeature,
   reportsFeature,
+  linksFeature,
+  calendarFeature,
 ];

@@ -4,17 +4,11 @@ import { ENTITY_NAMES, type EntityName, getEntity } from '@crm/domain/schema/reg
 import { v7 as createUuid } from 'uuid';
 import * as v from 'valibot';
 import { sendCompressibleJson } from '../http/compressed-json.ts';
-import {
-  defineIntegerParameter,
-  jsonObjectSchema,
-  newRecordSchema,
-} from '../http/request-schemas.ts';
+import { jsonObjectSchema, newRecordSchema } from '../http/request-schemas.ts';
 import { defineRoute, type Route } from '../http/route.ts';
 import { createFromClient, deleteFromClient, updateFromClient } from './client-writes.ts';
+import { buildPage, describePage, pageEntries } from './paging.ts';
 import { describeInput, describeRecord } from './record-schemas.ts';
-
-const DEFAULT_PAGE_SIZE = 100;
-const MAX_PAGE_SIZE = 1000;
 
 /** The query parameters that filter a list: each reference and enum field. */
 export function createFilterEntries(entityName: EntityName): Record<string, v.GenericSchema> {
@@ -34,22 +28,12 @@ function createReadRoutes(entityName: EntityName): Route[] {
       summary: `List ${label.plural}`,
       query: v.object({
         ...createFilterEntries(entityName),
-        limit: defineIntegerParameter({
-          min: 1,
-          max: MAX_PAGE_SIZE,
-          defaultValue: DEFAULT_PAGE_SIZE,
-        }),
-        after: v.optional(idField.schema),
+        ...pageEntries,
       }),
-      responses: { 200: v.object({ items: v.array(recordSchema), next: v.nullable(v.string()) }) },
+      responses: { 200: describePage(recordSchema) },
       async handle({ store, query: { limit, after = '', ...filters }, http }) {
-        // The extra row shows whether there is a next page.
         const records = await store.listRecords(entityName, { filters, after, limit: limit + 1 });
-        const items = records.slice(0, limit);
-        return sendCompressibleJson(http, {
-          items,
-          next: records.length > limit ? items.at(-1)?.id : null,
-        });
+        return sendCompressibleJson(http, buildPage(records, limit));
       },
     }),
     defineRoute({

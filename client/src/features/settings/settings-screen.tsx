@@ -1,4 +1,5 @@
 import Building from 'lucide-react-native/icons/building';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 import { useViewer } from '../../data/viewer.ts';
@@ -33,6 +34,12 @@ export function SettingsScreen(): ReactNode {
               subtitle={member.displayName}
               icon={User}
               path="/settings/profile"
+            />
+            <SettingsRow
+              title="Calendar feed"
+              subtitle="For Google, Apple and Outlook"
+              icon={CalendarDays}
+              path="/settings/calendar"
             />
           </CardList>
         </Section>

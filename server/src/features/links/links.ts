@@ -1,0 +1,111 @@
+import { randomBytes } from 'node:crypto';
+import { createFieldError } from '@crm/domain/api/errors';
+import { getSubjectEntity, type LinkKind, type SharedLink } from '@crm/domain/api/links';
+import { listDistinct } from '@crm/domain/collections';
+import { getEntity } from '@crm/domain/schema/registry';
+import { queryInChunks } from '@crm/domain/sql/reader';
+import { v7 as createUuid } from 'uuid';
+import type { ServerTables } from '../../database/tables.ts';
+import type { Transaction } from '../../records/transaction.ts';
+import { processInChunks } from '../../records/yielding-chunks.ts';
+
+const TOKEN_BYTE_COUNT = 18;
+
+export type LinkRow = ServerTables['links'];
+
+export interface LinkTargets {
+  kind: LinkKind;
+  /** `[null]` for a kind without a subject entity. */
+  targetIds: readonly (string | null)[];
+  vendorId?: string | null;
+}
+
+export function getLinkPath({ kind, token }: Pick<LinkRow, 'kind' | 'token'>): string {
+  return `/s/${kind}/${token}`;
+}
+
+export function toSharedLink(row: LinkRow, publicUrl: string): SharedLink {
+  const { id, kind, targetId, vendorId, memberId, createdAt } = row;
+  return { id, url: publicUrl + getLinkPath(row), kind, targetId, vendorId, memberId, createdAt };
+}
+
+async function assertSubjectsExist(
+  transaction: Transaction,
+  { kind, targetIds, vendorId }: LinkTargets,
+): Promise<void> {
+  if (vendorId && !(await transaction.findRecord('vendors', vendorId))) {
+    throw createFieldError('invalid', 'vendorId', 'That vendor does not exist.');
+  }
+  const entityName = getSubjectEntity(kind);
+  if (entityName === null) return;
+  const subjectById = await transaction.findRecords(entityName, targetIds);
+  if (targetIds.some((id) => id === null || !subjectById.has(id))) {
+    throw createFieldError(
+      'invalid',
+      'targetId',
+      `That ${getEntity(entityName).label.singular} does not exist.`,
+    );
+  }
+}
+
+/** Returns the caller's link to each target, by target id, and creates the missing ones. */
+export async function ensureLinks(
+  transaction: Transaction,
+  targets: LinkTargets,
+): Promise<Map<string | null, SharedLink>> {
+  await assertSubjectsExist(transaction, targets);
+  const { connection, workspaceId, workspace, now, services } = transaction;
+  const { kind, targetIds, vendorId = null } = targets;
+  const memberId = transaction.memberId ?? workspace.ownerId;
+
+  const ownLinks = connection.db
+    .selectFrom('links')
+    .selectAll()
+    .where((eb) => eb.and({ workspaceId, kind, memberId, vendorId }));
+  const existingRows = targetIds.includes(null)
+    ? await ownLinks.where('targetId', 'is', null).execute()
+    : await queryInChunks(listDistinct(targetIds), (ids) =>
+        ownLinks.where('targetId', 'in', ids).execute(),
+      );
+
+  const missingIds = new Set(targetIds).difference(
+    new Set(existingRows.map((row) => row.targetId)),
+  );
+  const newRows = [...missingIds].map((targetId): LinkRow => {
+    const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+    return {
+      id: createUuid(),
+      workspaceId,
+      token,
+      kind,
+      targetId,
+      vendorId,
+      memberId,
+      createdAt: now,
+    };
+  });
+  await processInChunks(newRows, async (rows) => {
+    await connection.db.insertInto('links').values(rows).execute();
+  });
+  return new Map(
+    [...existingRows, ...newRows].map((row) => [
+      row.targetId,
+      toSharedLink(row, services.publicUrl),
+    ]),
+  );
+}
+
+export async function withdrawLinks(
+  { connection, workspaceId }: Transaction,
+  column: 'id' | 'targetId' | 'vendorId' | 'memberId',
+  records: readonly { id: string }[],
+): Promise<void> {
+  await processInChunks(records, async (chunk) => {
+    const ids = chunk.map((record) => record.id);
+    await connection.db
+      .deleteFrom('links')
+      .where('workspaceId', '=', workspaceId)
+      .where(column, 'in', ids)
+      .execute();
+  });
+}
