@@ -1,5 +1,6 @@
 import type { SqliteValue, SqlRow } from '@crm/domain/sql/rows';
 import type { ComponentType } from 'react';
+import type { Notifications } from './notifications.ts';
 import type { Tabs } from './tabs.ts';
 import type { TextSharing } from './text-sharing.ts';
 import type { Transport } from './transport.ts';
@@ -47,6 +48,11 @@ export interface Ports {
   /** A hint to check the connection. Returns a function that unsubscribes. */
   subscribeToNetworkChanges: (listener: () => void) => () => void;
   textSharing: TextSharing;
+  notifications: Notifications;
+  /** Runs a task periodically while the app is closed; it resolves to its success. Null in browsers. */
+  registerBackgroundTask: ((runTask: () => Promise<boolean>) => void) | null;
+  /** The locale's first day of the week, from 0 (Sunday) to 6. */
+  getFirstWeekday: () => number;
   getRandomBytes: (byteCount: number) => Uint8Array;
   /** The device's country, if it reports one. */
   getRegion: () => string | null;

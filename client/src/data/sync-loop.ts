@@ -39,6 +39,8 @@ export class SyncLoop {
   readonly #tabs: Tabs;
   /** Another tab may have written the copy since this one read its cursor. */
   #isCopyStateStale = false;
+  /** Set by each page after which the server has no more. */
+  readonly #isCurrent = createStore(() => false);
   #attempt = new AbortController();
   #isRunning = false;
   #loop: Promise<void> = Promise.resolve();
@@ -74,6 +76,13 @@ export class SyncLoop {
   waitForChange(changeNumber: number, timeoutMs: number): Promise<boolean> {
     if (changeNumber > 0) this.store.setState({ awaitedPosition: changeNumber });
     return waitForState(this.store, ({ position }) => position >= changeNumber, timeoutMs);
+  }
+
+  /** Asks the server now. Resolves to false when pages are still missing after `timeoutMs`. */
+  waitUntilCurrent(timeoutMs: number): Promise<boolean> {
+    this.#isCurrent.setState(false);
+    this.reconnect();
+    return waitForState(this.#isCurrent, (isCurrent) => isCurrent, timeoutMs);
   }
 
   async #handleTabEvent(event: TabEvent): Promise<void> {
@@ -162,6 +171,7 @@ export class SyncLoop {
       });
       const changedTables = [...(await this.#copy.applyPage(page))];
       await this.#publishStatus({ connection: 'online', position: page.position }, changedTables);
+      this.#isCurrent.setState(!page.more);
       return page;
     } catch (error) {
       if (!isApiError(error, 'resync') || since === '') throw error;

@@ -19,9 +19,13 @@ export function fromDeviceTime(date: string, time: string): string {
   return new Date(`${date}T${time}:00`).toISOString();
 }
 
+export function getStartOfDay(date: string): string {
+  return fromDeviceTime(date, '00:00');
+}
+
 /** Returns the first instant after the device's `date`. */
 export function getEndOfDay(date: string): string {
-  return fromDeviceTime(addDays(date, 1), '00:00');
+  return getStartOfDay(addDays(date, 1));
 }
 
 export function getDeviceTimeZone(): string {

@@ -12,6 +12,8 @@ import { Touchable } from './touchable.tsx';
 /** Clears the tab bar and the floating button. */
 const PHONE_BOTTOM_OFFSET = 144;
 
+export const ACTION_TOAST_DURATION_MS = 6000;
+
 interface ToastAction {
   label: string;
   onPress: () => unknown;
@@ -29,7 +31,7 @@ export function showToast(message: string, action?: ToastAction): void {
     type: 'info',
     text1: message,
     props: { action },
-    visibilityTime: action ? 6000 : 3000,
+    visibilityTime: action ? ACTION_TOAST_DURATION_MS : 3000,
   });
   AccessibilityInfo.announceForAccessibility(message);
 }

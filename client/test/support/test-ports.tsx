@@ -5,6 +5,7 @@ import { text as readText } from 'node:stream/consumers';
 import { TextInput } from 'react-native';
 import { createSingleTab } from '../../src/adapters/single-tab.ts';
 import { ConnectionError } from '../../src/data/transport.ts';
+import { TestNotifications } from './test-notifications.ts';
 
 /** Real HTTP to the real server, with switches for network failures. */
 export class TestTransport {
@@ -110,6 +111,9 @@ export function createTestPorts(serverUrl) {
     },
     textSharing: { shareText: jest.fn(async () => {}), copyText: jest.fn(async () => {}) },
     getRandomBytes: (byteCount) => new Uint8Array(randomBytes(byteCount)),
+    notifications: new TestNotifications(),
+    registerBackgroundTask: null,
+    getFirstWeekday: () => 0,
     getRegion: () => 'US',
     DateTimeInput: DateTimeTextInput,
   };

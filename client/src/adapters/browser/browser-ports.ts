@@ -3,7 +3,9 @@ import { getRegion } from '../device-region.ts';
 import { createXhrTransport } from '../xhr-transport.ts';
 import { createBrowserTabs } from './browser-tabs.ts';
 import { BrowserDateTimeInput } from './date-time-input.tsx';
+import { getFirstWeekday } from './first-weekday.ts';
 import { subscribeToNetworkChanges } from './network-changes.ts';
+import { BrowserNotifications } from './notifications.ts';
 import { BrowserDatabase } from './sql-database.ts';
 import { trackTabRole } from './tab-role.ts';
 import { browserTextSharing } from './text-sharing.ts';
@@ -27,6 +29,9 @@ export function createBrowserPorts(): Ports {
     preferences: localStorage,
     textSharing: browserTextSharing,
     getRandomBytes: (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)),
+    notifications: new BrowserNotifications(),
+    registerBackgroundTask: null,
+    getFirstWeekday,
     getRegion,
     DateTimeInput: BrowserDateTimeInput,
   };

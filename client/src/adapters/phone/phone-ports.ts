@@ -2,8 +2,11 @@ import { getRandomBytes } from 'expo-crypto';
 import type { Ports } from '../../data/ports.ts';
 import { getRegion } from '../device-region.ts';
 import { createSingleTab } from '../single-tab.ts';
+import { registerBackgroundTask } from './background-task.ts';
 import { PhoneDateTimeInput } from './date-time-input.tsx';
+import { getFirstWeekday } from './first-weekday.ts';
 import { subscribeToNetworkChanges } from './network-changes.ts';
+import { phoneNotifications } from './notifications.ts';
 import { openPhoneDatabase } from './sql-database.ts';
 import { phonePreferences, phoneSecrets } from './storage.ts';
 import { phoneTextSharing } from './text-sharing.ts';
@@ -18,6 +21,9 @@ export function createPhonePorts(): Omit<Ports, 'transport'> {
     preferences: phonePreferences,
     textSharing: phoneTextSharing,
     getRandomBytes,
+    notifications: phoneNotifications,
+    registerBackgroundTask,
+    getFirstWeekday,
     getRegion,
     DateTimeInput: PhoneDateTimeInput,
   };

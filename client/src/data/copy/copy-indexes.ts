@@ -11,6 +11,15 @@ export const COPY_INDEXES: { [Name in EntityName]?: (keyof RecordOf<Name>)[][] }
   ],
   events: [['firstDay']],
   'event-days': [['date']],
-  tasks: [['status', 'dueAt']],
-  appointments: [['startAt']],
+  tasks: [
+    ['status', 'dueAt', 'createdAt'],
+    ['status', 'completedAt'],
+    ['assigneeId', 'status', 'dueAt', 'createdAt'],
+    ['parentId', 'status', 'dueAt', 'createdAt'],
+    ['parentId', 'status', 'completedAt'],
+  ],
+  appointments: [
+    ['endAt', 'startAt'],
+    ['assigneeId', 'startAt', 'endAt'],
+  ],
 };

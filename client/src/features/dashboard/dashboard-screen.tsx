@@ -1,5 +1,4 @@
 import type { Reader } from '@crm/domain/sql/reader';
-import { router } from 'expo-router';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { useSyncState } from '../../data/client-context.tsx';
@@ -8,14 +7,14 @@ import { useViewer } from '../../data/viewer.ts';
 import { useToday } from '../../ui/clock.ts';
 import { formatLongDate } from '../../ui/date-format.ts';
 import { EmptyState } from '../../ui/empty-state.tsx';
-import { ListSection } from '../../ui/list/list-section.tsx';
 import { Screen, ScrollBody } from '../../ui/screen/screen.tsx';
-import { SectionColumns } from '../../ui/section.tsx';
-import { listUpcomingEvents } from '../events/event-queries.ts';
-import { EventRow } from '../events/event-row.tsx';
 import { CREATE_EVENT_ACTION } from '../events/events-screen.tsx';
 import { ADD_LEAD_ACTION } from '../leads/leads-screen.tsx';
-import { FollowUpsSection } from './follow-ups-section.tsx';
+import { PermissionBanner } from '../reminders/permission-banner.tsx';
+import { DashboardSections } from './dashboard-sections.tsx';
+import { DashboardTiles } from './dashboard-tiles.tsx';
+import { LOG_CALL_ACTION } from './log-call-action.ts';
+import { SettingsButton } from './settings-button.tsx';
 
 async function isWorkspaceEmpty(db: Reader): Promise<boolean> {
   const entityNames = ['events', 'leads', 'appointments'] as const;
@@ -35,6 +34,8 @@ export function DashboardScreen(): ReactNode {
     <Screen
       title="Today"
       overline={formatLongDate(today)}
+      actions={[isEmpty === false && LOG_CALL_ACTION]}
+      accessory={<SettingsButton />}
       primaryAction={isEmpty === false && ADD_LEAD_ACTION}
     >
       <ScrollBody>
@@ -47,17 +48,11 @@ export function DashboardScreen(): ReactNode {
           />
         )}
         {isEmpty === false && (
-          <SectionColumns>
-            <ListSection
-              title="Upcoming events"
-              action={{ label: 'All', onPress: () => router.navigate('/events') }}
-              listRows={listUpcomingEvents}
-              filter={today}
-              renderRow={(event) => <EventRow event={event} />}
-              emptyMessage="No events are coming up."
-            />
-            <FollowUpsSection />
-          </SectionColumns>
+          <>
+            <DashboardTiles />
+            <PermissionBanner />
+            <DashboardSections />
+          </>
         )}
       </ScrollBody>
     </Screen>

@@ -2,6 +2,7 @@ import { expensesTab } from '../expenses/expenses-tab.tsx';
 import { guestsTab } from '../guests/guests-tab.tsx';
 import { scheduleTab } from '../schedule/schedule-tab.tsx';
 import { serviceLinesTab } from '../service-lines/service-lines-tab.tsx';
+import { tasksTab } from '../tasks/tasks-tab.tsx';
 import type { EventTab } from './event-tab.ts';
 
 /** In display order. The first is the default. */
@@ -10,4 +11,5 @@ export const EVENT_TABS: [EventTab, ...EventTab[]] = [
   guestsTab,
   serviceLinesTab,
   expensesTab,
+  tasksTab,
 ];

@@ -1,4 +1,3 @@
-import { formatContactName } from '@crm/domain/entities/contact';
 import { isClosedStage } from '@crm/domain/entities/lead';
 import { formatNumber } from '@crm/domain/format/count';
 import { formatMoney } from '@crm/domain/format/money';
@@ -11,7 +10,7 @@ import { formatInstant, formatLongDate } from '../../ui/date-format.ts';
 import { DetailRow } from '../../ui/list/list-row.tsx';
 import { openRecord } from '../../ui/navigation.ts';
 import { Section } from '../../ui/section.tsx';
-import { ContactButtons } from '../contacts/contact-buttons.tsx';
+import { ContactDetailRow } from '../contacts/contact-detail-row.tsx';
 import type { LeadSummary } from './pipeline-queries.ts';
 
 export function LeadDetails({ lead }: { lead: LeadSummary }): ReactNode {
@@ -32,20 +31,7 @@ export function LeadDetails({ lead }: { lead: LeadSummary }): ReactNode {
           />
         )}
         {lead.lostReason !== null && <DetailRow label="Why it was lost" value={lead.lostReason} />}
-        {contact && (
-          <DetailRow
-            label="Contact"
-            value={formatContactName(contact)}
-            onPress={() => openRecord('contacts', contact.id)}
-            trailingControl={
-              <ContactButtons
-                name={formatContactName(contact)}
-                addresses={contact}
-                channels={['call', 'message', 'whatsApp', 'email']}
-              />
-            }
-          />
-        )}
+        {contact && <ContactDetailRow contact={contact} />}
         {companyId !== null && (
           <DetailRow
             label="Company"

@@ -15,6 +15,8 @@ import { MissingRecord } from '../../ui/screen/record-loader.tsx';
 import { Screen, ScrollBody } from '../../ui/screen/screen.tsx';
 import { SectionColumns } from '../../ui/section.tsx';
 import { Column, Row } from '../../ui/stack.tsx';
+import { LinkedAppointmentsSection } from '../appointments/linked-appointments-section.tsx';
+import { LeadTasksSection } from '../tasks/lead-tasks-section.tsx';
 import { openActivityDialog } from './activity-dialog.tsx';
 import { openFollowUpDialog } from './follow-up-dialog.tsx';
 import { StageBadge } from './lead-badges.tsx';
@@ -22,6 +24,7 @@ import { LeadDetails } from './lead-details.tsx';
 import { LeadTimeline } from './lead-timeline.tsx';
 import { chooseLeadStage, openConversionForm } from './move-lead.tsx';
 import { findLeadSummary, type LeadSummary } from './pipeline-queries.ts';
+import { SameDayEventsSection } from './same-day-events-section.tsx';
 
 function LeadActions({ lead }: { lead: LeadSummary }): ReactNode {
   const client = useClient();
@@ -83,6 +86,9 @@ function LeadView({ storedLead }: { storedLead: LeadSummary }): ReactNode {
         <SectionColumns>
           <Column>
             <LeadDetails lead={lead} />
+            <SameDayEventsSection lead={lead} />
+            <LeadTasksSection leadId={lead.id} />
+            <LinkedAppointmentsSection link={{ leadId: lead.id }} />
           </Column>
           <LeadTimeline lead={lead} />
         </SectionColumns>

@@ -8,6 +8,7 @@ import { findViewer, ViewerContext } from '../../data/viewer.ts';
 import { DialogHost } from '../../ui/dialogs/dialog-host.tsx';
 import { useIsWide } from '../../ui/layout.ts';
 import { createStyles } from '../../ui/theme.ts';
+import { ReminderTapHandler } from '../reminders/reminder-tap-handler.tsx';
 import { Sidebar } from './sidebar.tsx';
 import { SyncStatusBar } from './sync-status-bar.tsx';
 import { TabBar } from './tab-bar.tsx';
@@ -36,6 +37,7 @@ function Workspace({ memberId }: { memberId: string }): ReactNode {
           </KeyboardAvoidingView>
         </View>
       </DialogHost>
+      <ReminderTapHandler />
     </ViewerContext>
   );
 }

@@ -3,9 +3,11 @@ import type { ReactNode } from 'react';
 import { useSession } from '../../data/client-context.tsx';
 import { ThemeProvider } from '../../ui/theme-provider.tsx';
 import { ToastHost } from '../../ui/toast.tsx';
+import { useReminderSchedule } from '../reminders/use-reminder-schedule.ts';
 
 export function RootLayout(): ReactNode {
   const session = useSession();
+  useReminderSchedule();
   if (session.status === 'failed') throw session.error;
   if (session.status === 'loading') return null;
 

@@ -9,6 +9,7 @@ import { useFormValue } from '../../ui/form/use-form.ts';
 import { type RecordForm, useRecordForm } from '../../ui/form/use-record-form.ts';
 import { RecordLoader } from '../../ui/screen/record-loader.tsx';
 import { ReminderField } from '../reminders/reminder-field.tsx';
+import { usePermissionPrompt } from '../reminders/use-permission-prompt.ts';
 import { ParentField } from './parent-field.tsx';
 
 const DEFAULT_REMINDER_MINUTES = 0;
@@ -43,6 +44,7 @@ export function TaskForm({ task }: { task?: RecordOf<'tasks'> }): ReactNode {
     parentId?: string;
   }>();
   const form = useRecordForm('tasks', task, task ? {} : { parentType, parentId });
+  usePermissionPrompt(form);
   return (
     <FormScreen
       title={task ? 'Edit task' : 'New task'}

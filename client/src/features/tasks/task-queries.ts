@@ -1,6 +1,6 @@
 import type { EntityTables, RecordOf } from '@crm/domain/schema/registry';
 import type { Reader } from '@crm/domain/sql/reader';
-import type { SelectQueryBuilder } from 'kysely';
+import type { AliasableExpression, ExpressionBuilder, SelectQueryBuilder } from 'kysely';
 import { matchesSearch } from '../../data/copy/search.ts';
 
 type TaskSelection = SelectQueryBuilder<EntityTables, 'tasks', object>;
@@ -28,17 +28,19 @@ function selectTasks(db: Reader, filter: TaskFilter): TaskSelection {
   return dueBefore ? selection.where('dueAt', '<', dueBefore) : selection;
 }
 
-export function listTaskSummaries(selection: TaskSelection): Promise<TaskSummary[]> {
+export function selectParentName(
+  eb: ExpressionBuilder<EntityTables, 'tasks'>,
+): AliasableExpression<string | null> {
+  return eb.fn.coalesce(
+    eb.selectFrom('leads').select('leads.title').whereRef('leads.id', '=', 'tasks.parentId'),
+    eb.selectFrom('events').select('name').whereRef('events.id', '=', 'tasks.parentId'),
+  );
+}
+
+function listTaskSummaries(selection: TaskSelection): Promise<TaskSummary[]> {
   return selection
     .selectAll('tasks')
-    .select((eb) =>
-      eb.fn
-        .coalesce(
-          eb.selectFrom('leads').select('leads.title').whereRef('leads.id', '=', 'tasks.parentId'),
-          eb.selectFrom('events').select('name').whereRef('events.id', '=', 'tasks.parentId'),
-        )
-        .as('parentName'),
-    )
+    .select((eb) => selectParentName(eb).as('parentName'))
     .execute();
 }
 

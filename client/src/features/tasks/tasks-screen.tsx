@@ -10,6 +10,7 @@ import { createAddAction } from '../../ui/record-actions.ts';
 import { Screen, Toolbar } from '../../ui/screen/screen.tsx';
 import { SearchField } from '../../ui/search-field.tsx';
 import { TabStrip } from '../../ui/tab-strip.tsx';
+import { PermissionBanner } from '../reminders/permission-banner.tsx';
 import { TaskList } from './task-list.tsx';
 import type { TaskFilter } from './task-queries.ts';
 
@@ -40,6 +41,7 @@ export function TasksScreen(): ReactNode {
   return (
     <Screen title="Tasks" primaryAction={createAddAction('Add task', 'tasks')}>
       <Toolbar>
+        <PermissionBanner />
         <SearchField label="Search tasks" value={searchText} onChange={setSearchText} />
       </Toolbar>
       <TabStrip tabs={TABS} value={tab} onChange={(value) => router.setParams({ tab: value })} />

@@ -6,13 +6,14 @@ import { CardList } from '../card.tsx';
 import { EmptyNote } from '../empty-state.tsx';
 import { Section } from '../section.tsx';
 
-const INITIAL_ROW_COUNT = 5;
+const DEFAULT_INITIAL_ROW_COUNT = 5;
 
 interface ListSectionProps<Filter, Row> {
   title: string;
   action?: Action;
   listRows: CopyQuery<[filter: Filter, limit: number], Row[]>;
   filter: Filter;
+  initialRowCount?: number;
   renderRow: (row: Row) => ReactNode;
   /** Without it, an empty section is hidden. */
   emptyMessage?: string;
@@ -24,10 +25,11 @@ export function ListSection<Filter, Row extends { id: string }>({
   action,
   listRows,
   filter,
+  initialRowCount = DEFAULT_INITIAL_ROW_COUNT,
   renderRow,
   emptyMessage,
 }: ListSectionProps<Filter, Row>): ReactNode {
-  const { rows, hasMore, loadMore } = usePagedQuery(listRows, filter, INITIAL_ROW_COUNT);
+  const { rows, hasMore, loadMore } = usePagedQuery(listRows, filter, initialRowCount);
   if (!rows) return null;
   if (rows.length === 0) {
     return (

@@ -24,6 +24,8 @@ export interface ScreenHeaderProps {
   /** Icon buttons on a phone; labelled buttons on a wide screen. */
   actions?: (IconAction | false)[];
   menuActions?: (MenuAction | false)[];
+  /** Shown after the actions. */
+  accessory?: ReactNode;
 }
 
 export function ScreenHeader({
@@ -35,6 +37,7 @@ export function ScreenHeader({
   primaryAction,
   actions = [],
   menuActions = [],
+  accessory,
 }: ScreenHeaderProps): ReactNode {
   const isWide = useIsWide();
   const gutter = useGutter();
@@ -72,6 +75,7 @@ export function ScreenHeader({
           {actions.map((action) => action && <ActionButton key={action.label} {...action} />)}
           {isWide && primaryAction && <Button {...primaryAction} variant="primary" />}
           <MenuButton title={title} actions={menuActions} />
+          {accessory}
         </Row>
       </Row>
       {hasOwnTitleRow && titleBlock}

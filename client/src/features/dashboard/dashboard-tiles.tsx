@@ -1,0 +1,68 @@
+import { OPEN_LEAD_STAGES } from '@crm/domain/entities/lead';
+import { formatCount } from '@crm/domain/format/count';
+import { formatCompactMoney } from '@crm/domain/format/money';
+import type { Money } from '@crm/domain/rules/money';
+import { type Reader, sumColumn } from '@crm/domain/sql/reader';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useClient } from '../../data/client-context.tsx';
+import { useLiveQuery } from '../../data/use-live-query.ts';
+import { useViewer } from '../../data/viewer.ts';
+import { useNow } from '../../ui/clock.ts';
+import { StatRow, StatTile } from '../../ui/stat-tile.tsx';
+import { countTasks } from '../tasks/task-queries.ts';
+
+export function openDueTasks(): void {
+  router.navigate('/tasks?tab=due');
+}
+
+function sumOpenLeads(db: Reader): Promise<Money[]> {
+  return db
+    .selectFrom('leads')
+    .select((eb) => ['currency', sumColumn(eb.ref('value')).as('amount')])
+    .where('stage', 'in', OPEN_LEAD_STAGES)
+    .where('value', '>', 0)
+    .groupBy('currency')
+    .execute();
+}
+
+function PipelineTile(): ReactNode {
+  const { workspace } = useViewer();
+  const totals = useLiveQuery(sumOpenLeads);
+  const shownTotals = totals?.length === 0 ? [{ amount: 0, currency: workspace.currency }] : totals;
+  return (
+    <StatTile
+      label="Pipeline"
+      value={
+        shownTotals?.map(({ amount, currency }) => formatCompactMoney(amount, currency)) ?? '–'
+      }
+      onPress={() => router.navigate('/leads')}
+    />
+  );
+}
+
+function OverdueTile(): ReactNode {
+  const options = useClient().queries.getQueryOptions(countTasks, [
+    { status: 'open', dueBefore: useNow() },
+  ]);
+  // The query's key changes every minute; the previous count stays visible meanwhile.
+  const { data: taskCount } = useQuery({ ...options, placeholderData: keepPreviousData });
+  return (
+    <StatTile
+      label="Overdue"
+      value={taskCount === undefined ? '–' : formatCount(taskCount, 'task')}
+      tone={taskCount ? 'danger' : undefined}
+      onPress={openDueTasks}
+    />
+  );
+}
+
+export function DashboardTiles(): ReactNode {
+  return (
+    <StatRow>
+      <PipelineTile />
+      <OverdueTile />
+    </StatRow>
+  );
+}
