@@ -99,3 +99,53 @@ test('an event with the same id in another workspace shares no amounts', async (
 test('a reversed range is invalid', async () => {
   assertError(await owner.send('GET', '/v1/reports?from=2027-03-02&to=2027-03-01'), 400, 'invalid');
 });
+
+function createLostLead(values) {
+  return owner.createRecord('leads', {
+    title: 'Fair',
+    stage: 'lost',
+    lostReason: 'Date taken',
+    ...values,
+  });
+}
+
+test('conversion by source ignores letter case', async () => {
+  await owner.createRecord('leads', { title: 'Gala', stage: 'won', source: 'Referral' });
+  await createLostLead({ source: 'Referral' });
+  await createLostLead({ source: 'referral' });
+  assert.deepEqual((await getMarchReport()).conversionBySource, [
+    { source: 'Referral', won: 1, lost: 2, conversionRate: 1 / 3 },
+  ]);
+});
+
+test('conversion by source counts closed leads only', async () => {
+  await owner.createRecord('leads', { title: 'Gala', source: 'Website' });
+  await createLostLead({ source: null });
+  assert.deepEqual((await getMarchReport()).conversionBySource, [
+    { source: null, won: 0, lost: 1, conversionRate: 0 },
+  ]);
+});
+
+test("conversion by member credits the lead's owner", async () => {
+  const { member } = await owner.inviteMember({ displayName: 'Jon Okafor' });
+  await owner.createRecord('leads', { title: 'Gala', stage: 'won', ownerId: member.id });
+  assert.deepEqual((await getMarchReport()).conversionByMember, [
+    { memberId: member.id, displayName: 'Jon Okafor', won: 1, lost: 0, conversionRate: 1 },
+  ]);
+});
+
+test("a Member's report leaves out teammates' conversion", async () => {
+  const teammate = await owner.inviteMember();
+  await owner.createRecord('leads', { title: 'Gala', stage: 'won' });
+  assert.deepEqual((await getMarchReport(teammate)).conversionByMember, []);
+});
+
+test('lost reasons are listed most frequent first', async () => {
+  await owner.createRecord('leads', { title: 'Gala', stage: 'won' });
+  for (const lostReason of ['Date taken', 'Over budget', 'Over budget'])
+    await createLostLead({ lostReason });
+  assert.deepEqual((await getMarchReport()).lostReasons, [
+    { reason: 'Over budget', count: 2 },
+    { reason: 'Date taken', count: 1 },
+  ]);
+});

@@ -1,10 +1,14 @@
-import type { SelectQueryBuilder } from 'kysely';
 import { groupBy, sumBy } from '../collections.ts';
 import type { LeadStage } from '../entities/lead.ts';
 import { addDays, type DateRange } from '../rules/calendar-date.ts';
 import { toInstant } from '../rules/time-zone.ts';
-import type { EntityTables } from '../schema/registry.ts';
 import type { Reader } from '../sql/reader.ts';
+import {
+  buildConversionBreakdown,
+  computeConversionRate,
+  type ConversionBreakdown,
+  type LeadSelection,
+} from './conversion.ts';
 import {
   type EventProfit,
   type EventSelection,
@@ -18,7 +22,7 @@ export interface ReportFilter extends DateRange {
   ownerId: string | null;
 }
 
-export interface Report {
+export interface Report extends ConversionBreakdown {
   stages: Record<LeadStage, number>;
   conversionRate: number | null;
   events: EventProfit[];
@@ -37,14 +41,10 @@ export function selectLeadsInRange(
   db: Reader,
   filter: ReportFilter,
   column: 'createdAt' | 'closedAt',
-): SelectQueryBuilder<EntityTables, 'leads', object> {
+): LeadSelection {
   const { start, end } = toInstantRange(filter);
   const query = db.selectFrom('leads').where(column, '>=', start).where(column, '<', end);
   return filter.ownerId ? query.where('ownerId', '=', filter.ownerId) : query;
-}
-
-export function computeConversionRate({ won, lost }: { won: number; lost: number }): number | null {
-  return won + lost === 0 ? null : won / (won + lost);
 }
 
 async function countLeadsByStage(
@@ -88,14 +88,16 @@ function sumByCurrency(events: readonly EventProfit[]): ProfitTotals[] {
 }
 
 export async function buildReport(db: Reader, filter: ReportFilter): Promise<Report> {
-  const [stages, closedCounts, events] = await Promise.all([
+  const [stages, closedCounts, breakdown, events] = await Promise.all([
     countLeadsByStage(db, filter, 'createdAt'),
     countLeadsByStage(db, filter, 'closedAt'),
+    buildConversionBreakdown(db, selectLeadsInRange(db, filter, 'closedAt')),
     listEventProfits(selectEventsInRange(db, filter), filter.timeZone),
   ]);
   return {
     stages,
     conversionRate: computeConversionRate(closedCounts),
+    ...breakdown,
     events,
     totals: sumByCurrency(events),
   };

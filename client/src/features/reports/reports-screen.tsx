@@ -14,6 +14,7 @@ import { Notice } from '../../ui/notice.tsx';
 import { ScrollBody, SecondaryScreen } from '../../ui/screen/screen.tsx';
 import { SectionColumns } from '../../ui/section.tsx';
 import { StatRow, StatTile } from '../../ui/stat-tile.tsx';
+import { ConversionChart } from './conversion-chart.tsx';
 import { CountChart } from './count-chart.tsx';
 import { ProfitChart } from './profit-chart.tsx';
 import { ProfitTable } from './profit-table.tsx';
@@ -53,6 +54,28 @@ function ReportContent({ filter }: { filter: ReportFilter }): ReactNode {
         />
       </SectionColumns>
       <ProfitTable report={report} />
+      <SectionColumns>
+        <ConversionChart
+          title="Conversion by source"
+          conversions={report.conversionBySource.map((row) => ({
+            ...row,
+            label: row.source ?? 'No source',
+          }))}
+        />
+        {filter.ownerId === null && (
+          <ConversionChart
+            title="Conversion by member"
+            conversions={report.conversionByMember.map((row) => ({
+              ...row,
+              label: row.displayName,
+            }))}
+          />
+        )}
+        <CountChart
+          title="Why leads were lost"
+          counts={report.lostReasons.map(({ reason, count }) => ({ label: reason, count }))}
+        />
+      </SectionColumns>
     </>
   );
 }

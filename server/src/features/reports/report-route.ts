@@ -21,6 +21,12 @@ const totalsSchema = v.object({
   profit: v.number(),
 });
 
+const conversionEntries = {
+  won: v.number(),
+  lost: v.number(),
+  conversionRate: v.nullable(v.number()),
+};
+
 export async function resolveReportFilter({
   session,
   store,
@@ -42,6 +48,13 @@ export const reportRoute: Route = defineRoute({
     200: v.object({
       stages: v.object(v.entriesFromList(LEAD_STAGES, v.number())),
       conversionRate: v.nullable(v.number()),
+      conversionBySource: v.array(
+        v.object({ source: v.nullable(v.string()), ...conversionEntries }),
+      ),
+      conversionByMember: v.array(
+        v.object({ memberId: v.string(), displayName: v.string(), ...conversionEntries }),
+      ),
+      lostReasons: v.array(v.object({ reason: v.string(), count: v.number() })),
       events: v.array(
         v.object({
           id: v.string(),
