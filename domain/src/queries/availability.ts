@@ -16,6 +16,15 @@ export interface UsageFilter {
   excludedEventId?: string;
 }
 
+export interface AvailabilityFilter {
+  eventId: string;
+  itemIds: readonly string[];
+  /** Narrows the result to some of the event's days; by default it covers all of them. */
+  dates?: readonly string[];
+  /** The allocation that is being edited, which `allocatedQty` then leaves out. */
+  excludedAllocationId?: string;
+}
+
 export interface ItemAvailability {
   itemId: string;
   itemName: string;
@@ -65,14 +74,9 @@ export function findPeakUsage(usages: readonly DailyUsage[]): DailyUsage | null 
   );
 }
 
-/** `dates` narrows the result to some of the event's days; by default it covers all of them. */
 export async function listEventAvailability(
   db: Reader,
-  {
-    eventId,
-    itemIds,
-    dates,
-  }: { eventId: string; itemIds: readonly string[]; dates?: readonly string[] },
+  { eventId, itemIds, dates, excludedAllocationId }: AvailabilityFilter,
 ): Promise<ItemAvailability[]> {
   if (itemIds.length === 0) return [];
   const items = await db
@@ -82,7 +86,7 @@ export async function listEventAvailability(
     .execute();
   const allocations = await db
     .selectFrom('inventory-allocations')
-    .select(['itemId', 'qty'])
+    .select(['id', 'itemId', 'qty'])
     .where('eventId', '=', eventId)
     .execute();
   const days = await db
@@ -96,7 +100,10 @@ export async function listEventAvailability(
     excludedEventId: eventId,
   });
 
-  const allocationsByItemId = groupBy(allocations, (allocation) => allocation.itemId);
+  const allocationsByItemId = groupBy(
+    allocations.filter((allocation) => allocation.id !== excludedAllocationId),
+    (allocation) => allocation.itemId,
+  );
   const usagesByItemId = groupBy(usages, (usage) => usage.itemId);
   return items.map(({ id, name, qtyOnHand }) => {
     const peakUsage = findPeakUsage(usagesByItemId.get(id) ?? []);
@@ -109,6 +116,11 @@ export async function listEventAvailability(
       peakUsage,
     };
   });
+}
+
+/** Returns how many more of the item the event can take. */
+export function getFreeQty({ availableQty, allocatedQty }: ItemAvailability): number {
+  return Math.max(0, availableQty - allocatedQty);
 }
 
 export function describeShortage(

@@ -1,0 +1,1 @@
+export { EditAllocationScreen as default } from '../../../../features/inventory/allocation-form.tsx';

@@ -1,0 +1,1 @@
+export { NewAllocationScreen as default } from '../../../features/inventory/allocation-form.tsx';
