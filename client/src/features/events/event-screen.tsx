@@ -1,16 +1,14 @@
-import { formatContactName } from '@crm/domain/entities/contact';
-import { joinDetails } from '@crm/domain/format/labels';
+import { EVENT_STATUS_LABELS } from '@crm/domain/format/labels';
 import type { RecordOf } from '@crm/domain/schema/registry';
 import { router, useLocalSearchParams } from 'expo-router';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Funnel from 'lucide-react-native/icons/funnel';
 import User from 'lucide-react-native/icons/user';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 import { useClient } from '../../data/client-context.tsx';
 import { useOptimisticRow } from '../../data/optimistic-updates.ts';
-import { useRecord } from '../../data/record-queries.ts';
-import { useToday } from '../../ui/clock.ts';
-import { formatDaysFromToday } from '../../ui/date-format.ts';
+import { BadgeButton } from '../../ui/badge-button.tsx';
 import type { MenuAction } from '../../ui/menu-button.tsx';
 import { goBack, openRecord } from '../../ui/navigation.ts';
 import { createEditAction, useDeleteAction } from '../../ui/record-actions.ts';
@@ -18,10 +16,20 @@ import { RecordLoader } from '../../ui/screen/record-loader.tsx';
 import { Screen } from '../../ui/screen/screen.tsx';
 import { TabStrip } from '../../ui/tab-strip.tsx';
 import { chooseEventStatus } from './change-status.ts';
-import { EventStatusBadge, formatEventDates } from './event-row.tsx';
+import { EventStatusBadge } from './event-row.tsx';
+import { EventSubtitle } from './event-subtitle.tsx';
 import { EVENT_TABS } from './event-tabs.ts';
+import { ProgressTiles } from './progress-tiles.tsx';
 
 const TAB_OPTIONS = EVENT_TABS.map(({ key, label }) => ({ value: key, label }));
+
+/** Below these screen heights the header drops parts, to leave room for the tab's list. */
+const MIN_HEIGHT_FOR_TILES = 640;
+const MIN_HEIGHT_FOR_DETAILS = 480;
+
+function selectTab(key: string): void {
+  router.setParams({ tab: key });
+}
 
 function useEventMenuActions(event: RecordOf<'events'>): (MenuAction | false)[] {
   const client = useClient();
@@ -55,38 +63,40 @@ function useEventMenuActions(event: RecordOf<'events'>): (MenuAction | false)[] 
 
 function EventView({ storedEvent }: { storedEvent: RecordOf<'events'> }): ReactNode {
   const client = useClient();
-  const today = useToday();
   const event = useOptimisticRow(storedEvent);
-  const contact = useRecord('contacts', event.clientContactId);
   const eventMenuActions = useEventMenuActions(event);
   const params = useLocalSearchParams<{ tab?: string }>();
   const tab = EVENT_TABS.find(({ key }) => key === params.tab) ?? EVENT_TABS[0];
   const { menuActions = [], ...tabActions } = tab.getActions(event, client);
-  const countdown =
-    event.firstDay !== null &&
-    event.firstDay >= today &&
-    formatDaysFromToday(event.firstDay, today);
+  // Measured rather than read from the window, because an open keyboard reduces it too.
+  const [height, setHeight] = useState(Infinity);
+  const showsDetails = height >= MIN_HEIGHT_FOR_DETAILS;
+  const showsTiles = tab === EVENT_TABS[0] ? showsDetails : height >= MIN_HEIGHT_FOR_TILES;
+  const statusButton = (
+    <BadgeButton
+      label={`Status: ${EVENT_STATUS_LABELS[event.status]}`}
+      needsConnection
+      onPress={() => chooseEventStatus(client, event)}
+    >
+      <EventStatusBadge status={event.status} />
+    </BadgeButton>
+  );
 
   return (
-    <Screen
-      {...tabActions}
-      title={event.name}
-      badge={<EventStatusBadge status={event.status} />}
-      subtitle={joinDetails(
-        formatEventDates(event),
-        countdown,
-        contact && formatContactName(contact),
-      )}
-      backPath="/events"
-      menuActions={[...menuActions, ...eventMenuActions]}
-    >
-      <TabStrip
-        tabs={TAB_OPTIONS}
-        value={tab.key}
-        onChange={(key) => router.setParams({ tab: key })}
-      />
-      <tab.Content event={event} />
-    </Screen>
+    <View style={{ flex: 1 }} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+      <Screen
+        {...tabActions}
+        title={event.name}
+        badge={showsDetails && statusButton}
+        subtitle={showsDetails && <EventSubtitle event={event} />}
+        backPath="/events"
+        menuActions={[...menuActions, ...eventMenuActions]}
+      >
+        {showsTiles && <ProgressTiles event={event} onSelectTab={selectTab} />}
+        <TabStrip tabs={TAB_OPTIONS} value={tab.key} onChange={selectTab} />
+        <tab.Content event={event} />
+      </Screen>
+    </View>
   );
 }
 
