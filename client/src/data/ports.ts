@@ -1,5 +1,6 @@
 import type { SqliteValue, SqlRow } from '@crm/domain/sql/rows';
 import type { ComponentType } from 'react';
+import type { Files } from './files.ts';
 import type { Notifications } from './notifications.ts';
 import type { Tabs } from './tabs.ts';
 import type { TextSharing } from './text-sharing.ts';
@@ -44,6 +45,7 @@ export interface Ports {
   sql: SqlDatabase;
   secrets: SecretStore;
   preferences: Preferences;
+  files: Files;
   tabs: Tabs;
   /** A hint to check the connection. Returns a function that unsubscribes. */
   subscribeToNetworkChanges: (listener: () => void) => () => void;

@@ -1,3 +1,5 @@
+import type { FileContent } from './files.ts';
+
 export type HttpMethod = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
 export interface TransportRequest {
@@ -5,7 +7,11 @@ export interface TransportRequest {
   /** A path on the server, with its query string. */
   path: string;
   headers: Record<string, string>;
-  body?: string;
+  body?: string | FileContent;
+  /** The response has `bytes`, and its `text` is empty. */
+  isBinaryResponse?: boolean;
+  /** Receives the fraction, from 0 to 1, of a binary response or else of the request's body. */
+  onProgress?: (fraction: number) => void;
   timeoutMs: number;
   signal?: AbortSignal;
 }
@@ -13,6 +19,7 @@ export interface TransportRequest {
 export interface TransportResponse {
   status: number;
   text: string;
+  bytes?: ArrayBuffer;
   getHeader: (name: string) => string | null;
 }
 

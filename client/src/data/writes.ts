@@ -19,12 +19,12 @@ export function createRecordId({ ports }: Client): string {
 }
 
 /** Sends a write, then waits briefly for the sync that carries it. A 2xx alone means saved. */
-export async function sendWrite<Body>(
-  { api, sync }: Client,
-  request: ApiRequest,
+export async function runWrite<Body>(
+  { sync }: Client,
+  sendRequest: () => Promise<ApiResponse<Body>>,
 ): Promise<ApiResponse<Body>> {
   try {
-    const response = await api.send<Body>(request);
+    const response = await sendRequest();
     const isSynced = await sync.waitForChange(response.changeNumber, SYNC_TIMEOUT_MS);
     const isInitialSync = sync.store.getState().progress !== null;
     if (!isSynced && !isInitialSync) sync.reconnect();
@@ -34,6 +34,10 @@ export async function sendWrite<Body>(
     if (error instanceof ConnectionError || isApiError(error, 'unavailable')) sync.reconnect();
     throw error;
   }
+}
+
+export function sendWrite<Body>(client: Client, request: ApiRequest): Promise<ApiResponse<Body>> {
+  return runWrite(client, () => client.api.send<Body>(request));
 }
 
 /** Sends only the fields that differ from `previous`, so that a teammate's other edits survive. */

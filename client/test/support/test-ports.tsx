@@ -1,10 +1,11 @@
 import { randomBytes } from 'node:crypto';
 import { request as sendHttpRequest } from 'node:http';
 import { DatabaseSync } from 'node:sqlite';
-import { text as readText } from 'node:stream/consumers';
+import { buffer as readBuffer } from 'node:stream/consumers';
 import { TextInput } from 'react-native';
 import { createSingleTab } from '../../src/adapters/single-tab.ts';
 import { ConnectionError } from '../../src/data/transport.ts';
+import { TestFiles } from './test-files.ts';
 import { TestNotifications } from './test-notifications.ts';
 
 /** Real HTTP to the real server, with switches for network failures. */
@@ -39,7 +40,7 @@ export class TestTransport {
     return response;
   }
 
-  async #exchange({ method, path, headers, body, signal }) {
+  async #exchange({ method, path, headers, body, isBinaryResponse, onProgress, signal }) {
     const response = await new Promise((resolve, reject) => {
       const request = sendHttpRequest(
         this.#serverUrl + path,
@@ -51,11 +52,14 @@ export class TestTransport {
       request
         .on('close', () => this.#openRequests.delete(request))
         .on('error', reject)
-        .end(body);
+        .end(body?.bytes ?? body);
     });
+    const bytes = await readBuffer(response);
+    onProgress?.(1);
     return {
       status: response.statusCode,
-      text: await readText(response),
+      text: isBinaryResponse ? '' : bytes.toString(),
+      bytes: isBinaryResponse ? new Uint8Array(bytes).buffer : undefined,
       getHeader: (name) => response.headers[name.toLowerCase()] ?? null,
     };
   }
@@ -110,6 +114,7 @@ export function createTestPorts(serverUrl) {
       setItem: (key, value) => storage.set(key, value),
     },
     textSharing: { shareText: jest.fn(async () => {}), copyText: jest.fn(async () => {}) },
+    files: new TestFiles(),
     getRandomBytes: (byteCount) => new Uint8Array(randomBytes(byteCount)),
     notifications: new TestNotifications(),
     registerBackgroundTask: null,

@@ -3,6 +3,7 @@ import { getRegion } from '../device-region.ts';
 import { createXhrTransport } from '../xhr-transport.ts';
 import { createBrowserTabs } from './browser-tabs.ts';
 import { BrowserDateTimeInput } from './date-time-input.tsx';
+import { createBrowserFiles } from './files.ts';
 import { getFirstWeekday } from './first-weekday.ts';
 import { subscribeToNetworkChanges } from './network-changes.ts';
 import { BrowserNotifications } from './notifications.ts';
@@ -27,6 +28,7 @@ export function createBrowserPorts(): Ports {
     subscribeToNetworkChanges,
     secrets: browserSecrets,
     preferences: localStorage,
+    files: createBrowserFiles(),
     textSharing: browserTextSharing,
     getRandomBytes: (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)),
     notifications: new BrowserNotifications(),

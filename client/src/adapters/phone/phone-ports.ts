@@ -4,6 +4,7 @@ import { getRegion } from '../device-region.ts';
 import { createSingleTab } from '../single-tab.ts';
 import { registerBackgroundTask } from './background-task.ts';
 import { PhoneDateTimeInput } from './date-time-input.tsx';
+import { phoneFiles } from './files.ts';
 import { getFirstWeekday } from './first-weekday.ts';
 import { subscribeToNetworkChanges } from './network-changes.ts';
 import { phoneNotifications } from './notifications.ts';
@@ -19,6 +20,7 @@ export function createPhonePorts(): Omit<Ports, 'transport'> {
     subscribeToNetworkChanges,
     secrets: phoneSecrets,
     preferences: phonePreferences,
+    files: phoneFiles,
     textSharing: phoneTextSharing,
     getRandomBytes,
     notifications: phoneNotifications,
