@@ -1,5 +1,5 @@
 import type { SharedLink } from '@crm/domain/api/links';
-import type { EntityTables } from '@crm/domain/schema/registry';
+import type { EntityName, EntityTables } from '@crm/domain/schema/registry';
 
 /** The tables that exist only on the server. Their rows are never synced or exported. */
 interface InternalTables {
@@ -74,6 +74,22 @@ interface InternalTables {
     nonce: string;
     /** Comma-separated. */
     entityNames: string;
+  };
+  imports: {
+    workspaceId: string;
+    id: string;
+    createdBy: string;
+    createdAt: string;
+    entityName: EntityName;
+    eventId: string | null;
+    fileName: string;
+    /** Comma-separated, in the order of creation. */
+    createdEntityNames: string;
+    firstChangeNumber: number;
+    lastChangeNumber: number;
+    recordCount: number;
+    /** Null until the import is undone. */
+    deletedCount: number | null;
   };
   tombstones: { workspaceId: string; entity: string; id: string; changeNumber: number };
 }

@@ -5,6 +5,7 @@ import { contactsFeature } from './contacts/index.ts';
 import { eventsFeature } from './events/index.ts';
 import type { Feature } from './feature.ts';
 import { guestsFeature } from './guests/index.ts';
+import { importsFeature } from './imports/index.ts';
 import { inventoryFeature } from './inventory/index.ts';
 import { leadsFeature } from './leads/index.ts';
 import { linksFeature } from './links/index.ts';
@@ -26,6 +27,7 @@ export const features: readonly Feature[] = [
   inventoryFeature,
   attachmentsFeature,
   reportsFeature,
+  importsFeature,
   linksFeature,
   calendarFeature,
 ];

@@ -20,7 +20,10 @@ export interface ClientInput {
   values: Record<string, unknown>;
 }
 
-function requireWriter({ member }: Transaction, entityName: EntityName): Actor {
+export function requireWriter(
+  { member }: Pick<Transaction, 'member'>,
+  entityName: EntityName,
+): Actor {
   if (member && canWrite(member, entityName)) return member;
   const { label, writableBy } = getEntity(entityName);
   const message =

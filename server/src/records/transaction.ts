@@ -52,6 +52,11 @@ export class Transaction extends Store implements WriteContext {
     this.#writer = writer;
   }
 
+  /** The number of the workspace's latest change, including this transaction's own. */
+  get lastChangeNumber(): number {
+    return this.#writer.lastChangeNumber;
+  }
+
   async createRecords<Name extends EntityName>(
     entityName: Name,
     inputs: readonly CreateInput<Name>[],

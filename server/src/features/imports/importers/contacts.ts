@@ -1,0 +1,32 @@
+import type { ImportField } from '@crm/domain/api/imports';
+import { formatContactName } from '@crm/domain/entities/contact';
+import { visitInChunks } from '../import-plan.ts';
+import type { Importer } from '../importer.ts';
+import { ContactDirectory, type KnownContact } from './contact-directory.ts';
+import { type Person, PERSON_ALIASES, readPerson } from './person-columns.ts';
+
+function describeMatch(person: Person, match: KnownContact): string {
+  const name = formatContactName(person);
+  const matchName = formatContactName(match);
+  return name === matchName ? name : `${name} matches ${matchName}, who`;
+}
+
+export const contactImporter: Importer<ImportField<'contacts'>, Person> = {
+  aliases: { ...PERSON_ALIASES, name: `${PERSON_ALIASES.name}, contact` },
+  repeatableFields: ['phone', 'email'],
+
+  readRow(row) {
+    const person = readPerson(row);
+    return person.name === null ? [] : [person];
+  },
+
+  async planRows(plan, drafts) {
+    const directory = await ContactDirectory.loadDirectory(plan);
+    await visitInChunks(drafts, ({ row, values: person }) => {
+      const match = directory.findContact(person);
+      if (match) return plan.skipDuplicate(row, describeMatch(person, match), match.row);
+      directory.addContact(row, person);
+      plan.acceptRow(row, { ...person, name: formatContactName(person) });
+    });
+  },
+};

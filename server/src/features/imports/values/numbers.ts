@@ -1,0 +1,78 @@
+import { groupBy } from '@crm/domain/collections';
+import { CURRENCY_CODES, isCurrencyCode } from '@crm/domain/rules/currency';
+import { type DecimalSeparator, parseDecimal, type ParsedDecimal } from '@crm/domain/rules/decimal';
+import { type Cell, formatCell } from '../files/table.ts';
+
+const MAX_TEXT_LENGTH = 64;
+/** Splits "US$ 1,200.50" or "84,50 €" into the number and the text on each side. */
+const AFFIXED_NUMBER =
+  /^([\p{L}\p{Sc}]+\.?(?<!\p{Sc}\.))?\s*(.*?)(?:[.,]-)?\s*([\p{L}\p{Sc}]+\.?)?$/u;
+
+function getCurrencySymbol(currency: string, currencyDisplay: 'symbol' | 'narrowSymbol'): string {
+  const format = new Intl.NumberFormat('en-CA', { style: 'currency', currency, currencyDisplay });
+  return format.formatToParts(0).find(({ type }) => type === 'currency')?.value ?? currency;
+}
+
+function buildSymbolIndex(): Map<string, { currency: string }[]> {
+  const symbols = CURRENCY_CODES.flatMap((currency) => [
+    { currency, symbol: getCurrencySymbol(currency, 'symbol') },
+    { currency, symbol: getCurrencySymbol(currency, 'narrowSymbol') },
+  ]);
+  // The first currency of a shared symbol is the one that it usually means.
+  const usualSymbols = Object.entries({ $: 'USD', '£': 'GBP', Rs: 'INR', CA$: 'CAD', Fr: 'CHF' });
+  return groupBy(
+    [...usualSymbols.map(([symbol, currency]) => ({ currency, symbol })), ...symbols],
+    ({ symbol }) => symbol.toUpperCase(),
+  );
+}
+
+let symbolIndex: ReturnType<typeof buildSymbolIndex> | undefined;
+
+function splitAffix(cell: Cell): { digits: string; affix: string } {
+  const text = formatCell(cell);
+  const match = text.length > MAX_TEXT_LENGTH ? null : AFFIXED_NUMBER.exec(text);
+  const [, prefix = '', digits = '', suffix] = match ?? [];
+  return { digits, affix: (suffix ?? prefix).replace('.', '').toUpperCase() };
+}
+
+/** Lists the currencies that the sign or code in `cell` can mean; none when it has no sign. */
+export function listStatedCurrencies(cell: Cell): string[] {
+  const { affix } = splitAffix(cell);
+  if (affix === '') return [];
+  if (isCurrencyCode(affix)) return [affix];
+  symbolIndex ??= buildSymbolIndex();
+  return [...new Set(symbolIndex.get(affix)?.map(({ currency }) => currency))];
+}
+
+/** Returns the separator that `cell` proves to be the decimal one, if any. */
+export function findDecimalSeparator(cell: Cell): DecimalSeparator | null {
+  if (typeof cell !== 'string') return null;
+  const separator = /([.,])\d{1,2}$/.exec(splitAffix(cell).digits)?.[1];
+  return separator === '.' || separator === ',' ? separator : null;
+}
+
+/** An amount that a formula computed is rounded as the spreadsheet shows it; a count is not. */
+function scaleNumber(value: number, decimalCount: number): ParsedDecimal | null {
+  // Fifteen significant digits remove floating-point error.
+  const scaledValue = Number((value * 10 ** decimalCount).toPrecision(15));
+  if (decimalCount === 0 && !Number.isInteger(scaledValue)) return null;
+  return { scaledValue: Math.round(scaledValue), isAmbiguous: false };
+}
+
+/** `separator` is the column's decimal separator, if known. A currency sign is ignored. */
+export function parseNumber(
+  cell: Cell,
+  decimalCount: number,
+  separator: DecimalSeparator | undefined,
+): ParsedDecimal | null {
+  if (typeof cell === 'number') return scaleNumber(cell, decimalCount);
+  const { digits, affix } = splitAffix(cell);
+  if (affix !== '' && listStatedCurrencies(cell).length === 0) return null;
+
+  // Beside "12.50", "1.234" has too many decimals; it is not 1,234.
+  const [, fraction = '', ...otherGroups] = separator ? digits.split(separator) : [];
+  if (otherGroups.length === 0 && /^\d{3}$/.test(fraction) && decimalCount < 3) {
+    return parseDecimal(`${digits}0`, decimalCount, separator ?? '.');
+  }
+  return parseDecimal(digits.replace(/^\+/, ''), decimalCount, separator ?? '.');
+}
