@@ -27,6 +27,8 @@ export const newPasswordField: Field<string> = {
   schema: v.pipe(currentPasswordField.schema, v.minLength(8, 'Use at least 8 characters.')),
 };
 
+const codeField = defineText(32);
+
 export const emailFields = { email: emailField };
 
 export const signInFields = { email: emailField, password: currentPasswordField };
@@ -41,7 +43,21 @@ export const createWorkspaceFields = {
   region: regionField,
 };
 
-export const joinWorkspaceFields = { ...newAccountFields, inviteCode: defineText(32) };
+export const joinWorkspaceFields = { ...newAccountFields, inviteCode: codeField };
+
+export const RESET_CODE_LIFETIME_MINUTES = 30;
+
+export const resetPasswordFields = {
+  email: emailField,
+  code: codeField,
+  password: newPasswordField,
+};
+
+export const confirmPasswordFields = { currentPassword: currentPasswordField };
+
+export const changePasswordFields = { ...confirmPasswordFields, password: newPasswordField };
+
+export const changeEmailFields = { email: emailField, ...confirmPasswordFields };
 
 export interface Tokens {
   token: string;
@@ -58,4 +74,20 @@ export interface Invite {
   expiresAt: string;
   /** Opens the sign-up screen with the code filled in. */
   url: string;
+  canSendByMail: boolean;
+}
+
+/** A session, as its member sees it. */
+export interface Device {
+  id: string;
+  name: string;
+  isMobile: boolean;
+  isCurrent: boolean;
+  signedInAt: string;
+  /** The last token refresh, so it lags real use by up to an access token's lifetime. */
+  lastActiveAt: string;
+}
+
+export interface DeviceList {
+  items: Device[];
 }

@@ -53,6 +53,8 @@ interface InternalTables {
     nextAttemptAt: string;
     expiresAt: string;
   };
+  /** Deleted workspaces whose files are still to be deleted. */
+  'deleted-workspaces': { id: string };
   'server-state': { name: string; value: string };
   invites: { workspaceId: string; inviteCode: string; expiresAt: string };
   blobs: {

@@ -24,6 +24,7 @@ export class TestSmtpServer {
   async start() {
     this.#server = new SMTPServer({
       authOptional: true,
+      disabledCommands: ['STARTTLS'],
       disableReverseLookup: true,
       closeTimeout: 1,
       onRcptTo: async ({ address }, _session, reply) => {

@@ -21,4 +21,5 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     { authUid: 'text', addressHash: 'text', workspaceId: 'text', expiresAt: 'text' },
     ['authUid', 'addressHash'],
   );
+  await createTable(db, 'deleted-workspaces', { id: 'text' }, ['id']);
 }

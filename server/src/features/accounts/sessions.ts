@@ -4,8 +4,11 @@ import { MILLISECONDS_PER_DAY } from '@crm/domain/rules/calendar-date';
 import type { Connection } from '../../database/database.ts';
 import type { ServerTables } from '../../database/tables.ts';
 import { createAccessToken } from '../../http/access-token.ts';
+import type { Transaction } from '../../records/transaction.ts';
 import type { Services } from '../../services.ts';
 import { createSignature, isValidSignature } from '../../signature.ts';
+import { rememberAddress } from './account-throttles.ts';
+import type { ClientInfo } from './client-info.ts';
 
 const SESSION_IDLE_TIMEOUT_MS = 180 * MILLISECONDS_PER_DAY;
 
@@ -16,7 +19,7 @@ export type Account = ServerTables['accounts'];
  * A refresh token is a signed session id and generation. It is deterministic, so a retried or
  * concurrent refresh receives the same successor.
  */
-function createTokens({ signingKey, clock }: Services, session: SessionRow): Tokens {
+function createTokens({ signingKey, clock }: Transaction['services'], session: SessionRow): Tokens {
   const claims = `${session.id}.${session.generation + 1}`;
   return {
     token: createAccessToken(
@@ -29,11 +32,11 @@ function createTokens({ signingKey, clock }: Services, session: SessionRow): Tok
 }
 
 export async function startSession(
-  services: Services,
-  { db }: Connection,
+  transaction: Transaction,
   account: Account,
+  client: ClientInfo,
 ): Promise<Tokens> {
-  const now = services.clock.now().toISOString();
+  const { services, connection, now } = transaction;
   const { authUid, workspaceId, memberId } = account;
   const session = {
     id: randomUUID(),
@@ -41,16 +44,40 @@ export async function startSession(
     workspaceId,
     memberId,
     generation: 0,
-    userAgent: null,
+    userAgent: client.userAgent,
     createdAt: now,
     refreshedAt: now,
   };
-  await db.insertInto('sessions').values(session).execute();
+  await connection.db.insertInto('sessions').values(session).execute();
+  await rememberAddress(transaction, authUid, client);
   return createTokens(services, session);
 }
 
 export async function endSession({ db }: Connection, sessionId: string): Promise<void> {
   await db.deleteFrom('sessions').where('id', '=', sessionId).execute();
+}
+
+export async function endMemberSessions(
+  { connection, workspaceId }: Transaction,
+  memberId: string,
+  keptSessionId: string | null = null,
+): Promise<void> {
+  await connection.db
+    .deleteFrom('sessions')
+    .where('workspaceId', '=', workspaceId)
+    .where('memberId', '=', memberId)
+    .where('id', 'is distinct from', keptSessionId)
+    .execute();
+}
+
+/** A held sync checks its session when it wakes, so a device whose session ended learns at once. */
+export function interruptHeldSyncs({ database }: Services, workspaceId: string): void {
+  database.publishChange(workspaceId);
+}
+
+/** A session that was last refreshed at or before the returned instant has expired. */
+export function getIdleCutoff(now: Date): string {
+  return new Date(now.getTime() - SESSION_IDLE_TIMEOUT_MS).toISOString();
 }
 
 /** Returns null when the token is refused. */
@@ -64,14 +91,13 @@ export async function refreshSession(
 
   const generation = Number(generationText);
   const now = services.clock.now();
-  const idleCutoff = new Date(now.getTime() - SESSION_IDLE_TIMEOUT_MS).toISOString();
   return services.database.runTransaction(async (connection) => {
     const session = await connection.db
       .updateTable('sessions')
       .set({ generation, refreshedAt: now.toISOString() })
       .where('id', '=', sessionId)
       .where('generation', '<=', generation)
-      .where('refreshedAt', '>', idleCutoff)
+      .where('refreshedAt', '>', getIdleCutoff(now))
       .returningAll()
       .executeTakeFirst();
     if (session) return createTokens(services, session);

@@ -1,13 +1,15 @@
 import { signInFields, type SignInResponse } from '@crm/domain/api/accounts';
 import { ApiError } from '@crm/domain/api/errors';
 import * as v from 'valibot';
-import type { Connection } from '../../database/database.ts';
-import { Store } from '../../database/store.ts';
 import { toObjectSchema } from '../../http/request-schemas.ts';
 import { definePublicRoute, type Route } from '../../http/route.ts';
 import { describeRecord } from '../../records/record-schemas.ts';
+import type { Transaction } from '../../records/transaction.ts';
 import { writeWorkspace } from '../../records/write-workspace.ts';
-import type { Services } from '../../services.ts';
+import { verifyGuess } from '../throttles/verify-guess.ts';
+import { listAccountThrottles } from './account-throttles.ts';
+import { type ClientInfo, getClientInfo } from './client-info.ts';
+import { findAccount } from './credentials.ts';
 import { verifyPassword } from './password.ts';
 import { tokensSchema } from './session-routes.ts';
 import { type Account, startSession } from './sessions.ts';
@@ -18,24 +20,15 @@ export const signInResponseSchema = v.object({
   workspace: describeRecord('workspaces'),
 });
 
-export function findAccount({ db }: Connection, email: string): Promise<Account | undefined> {
-  return db
-    .selectFrom('accounts')
-    .selectAll()
-    .where('email', '=', email.toLowerCase())
-    .executeTakeFirst();
-}
-
 export async function signInAccount(
-  services: Services,
-  connection: Connection,
+  transaction: Transaction,
   account: Account,
+  client: ClientInfo,
 ): Promise<SignInResponse> {
-  const store = new Store(connection, account.workspaceId);
   return {
-    ...(await startSession(services, connection, account)),
-    member: await store.getRecord('members', account.memberId),
-    workspace: await store.getRecord('workspaces', account.workspaceId),
+    ...(await startSession(transaction, account, client)),
+    member: await transaction.getRecord('members', account.memberId),
+    workspace: await transaction.getRecord('workspaces', account.workspaceId),
   };
 }
 
@@ -49,18 +42,24 @@ export const signInRoute: Route = definePublicRoute({
   summary: 'Sign in with an e-mail address and password',
   body: toObjectSchema(signInFields),
   responses: { 200: signInResponseSchema },
-  async handle({ services, body, http }) {
+  async handle(request) {
+    const { services, body, http } = request;
+    const client = getClientInfo(request);
     const account = await findAccount(services.database.reader, body.email);
-    const isCorrect = await verifyPassword(body.password, account?.passwordHash);
+    const isCorrect = await verifyGuess(
+      services,
+      await listAccountThrottles(services, { action: 'sign-in', email: body.email, client }),
+      () => verifyPassword(body.password, account?.passwordHash),
+    );
     if (!account || !isCorrect) throw createWrongCredentialsError();
 
     const author = { workspaceId: account.workspaceId, member: null };
-    const response = await writeWorkspace(services, author, async ({ connection }) => {
+    const response = await writeWorkspace(services, author, async (transaction) => {
       // The account may have been removed, or its password reset, during the verification.
-      const currentAccount = await findAccount(connection, body.email);
+      const currentAccount = await findAccount(transaction.connection, body.email);
       if (currentAccount?.passwordHash !== account.passwordHash)
         throw createWrongCredentialsError();
-      return signInAccount(services, connection, account);
+      return signInAccount(transaction, account, client);
     });
     return http.json(response);
   },

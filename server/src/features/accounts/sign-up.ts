@@ -3,7 +3,7 @@ import {
   joinWorkspaceFields,
   type SignInResponse,
 } from '@crm/domain/api/accounts';
-import { ApiError, createFieldError } from '@crm/domain/api/errors';
+import { ApiError } from '@crm/domain/api/errors';
 import type { Values } from '@crm/domain/schema/entity';
 import type { RecordOf } from '@crm/domain/schema/registry';
 import { v7 as createUuid } from 'uuid';
@@ -13,8 +13,12 @@ import { definePublicRoute, type Route } from '../../http/route.ts';
 import type { Transaction } from '../../records/transaction.ts';
 import { writeNewWorkspace, writeWorkspace } from '../../records/write-workspace.ts';
 import type { Services } from '../../services.ts';
-import { getInvitedWorkspaceId } from '../members/invites.ts';
+import { createWrongInviteError, findInvitedWorkspaceId } from '../members/invites.ts';
+import { verifyGuess } from '../throttles/verify-guess.ts';
 import { claimFirstWorkspace } from '../workspace/first-workspace.ts';
+import { GUESS_LIMIT } from './account-throttles.ts';
+import { type ClientInfo, getClientInfo } from './client-info.ts';
+import { insertAccount } from './credentials.ts';
 import { hashPassword } from './password.ts';
 import { signInAccount, signInResponseSchema } from './sign-in.ts';
 
@@ -27,38 +31,23 @@ interface NewMember extends Pick<RecordOf<'members'>, 'id' | 'displayName' | 'ro
 }
 
 async function addMember(
-  services: Services,
   transaction: Transaction,
   { passwordHash, ...member }: NewMember,
+  client: ClientInfo,
 ): Promise<SignInResponse> {
+  const { connection, workspaceId } = transaction;
   const authUid = createUuid();
   const email = member.email.toLowerCase();
-  const account = await transaction.connection.db
-    .insertInto('accounts')
-    .values({
-      authUid,
-      workspaceId: transaction.workspaceId,
-      memberId: member.id,
-      email,
-      passwordHash,
-    })
-    .onConflict((conflict) => conflict.column('email').doNothing())
-    .returningAll()
-    .executeTakeFirst();
-  if (!account) {
-    throw createFieldError(
-      'duplicate',
-      'email',
-      'This e-mail address already has an account. Sign in instead.',
-    );
-  }
+  const account = { authUid, workspaceId, memberId: member.id, email, passwordHash };
+  await insertAccount(connection, account);
   await transaction.createRecord('members', { ...member, authUid, email });
-  return signInAccount(services, transaction.connection, account);
+  return signInAccount(transaction, account, client);
 }
 
 async function createWorkspace(
   services: Services,
   input: Values<typeof createWorkspaceFields>,
+  client: ClientInfo,
 ): Promise<SignInResponse> {
   const { workspaceName, currency, timeZone, region, displayName, email } = input;
   const owner: NewMember = {
@@ -77,20 +66,25 @@ async function createWorkspace(
         'This server takes no new workspaces. Ask your team for an invite code, and join with it.',
       );
     }
-    return addMember(services, transaction, owner);
+    return addMember(transaction, owner, client);
   });
 }
 
 async function joinWorkspace(
   services: Services,
   input: Values<typeof joinWorkspaceFields>,
+  client: ClientInfo,
 ): Promise<SignInResponse> {
   const { inviteCode, displayName, email } = input;
-  const workspaceId = await getInvitedWorkspaceId(
-    services.database.reader,
-    inviteCode,
-    services.clock.now().toISOString(),
+  const throttle = { ...GUESS_LIMIT, key: ['invite-code', client.addressHash] };
+  const workspaceId = await verifyGuess(services, [throttle], () =>
+    findInvitedWorkspaceId(
+      services.database.reader,
+      inviteCode,
+      services.clock.now().toISOString(),
+    ),
   );
+  if (!workspaceId) throw createWrongInviteError();
   const member: NewMember = {
     id: createUuid(),
     role: 'member',
@@ -100,8 +94,10 @@ async function joinWorkspace(
   };
   return writeWorkspace(services, { workspaceId, member: null }, async (transaction) => {
     // The code may have been replaced while the password was being hashed.
-    await getInvitedWorkspaceId(transaction.connection, inviteCode, transaction.now);
-    return addMember(services, transaction, member);
+    const { connection, now } = transaction;
+    if (!(await findInvitedWorkspaceId(connection, inviteCode, now)))
+      throw createWrongInviteError();
+    return addMember(transaction, member, client);
   });
 }
 
@@ -112,11 +108,13 @@ export const signUpRoute: Route = definePublicRoute({
   body: jsonObjectSchema,
   documentedBody: v.union([createWorkspaceSchema, joinWorkspaceSchema]),
   responses: { 201: signInResponseSchema },
-  async handle({ services, body, http }) {
+  async handle(request) {
+    const { services, body, http } = request;
+    const client = getClientInfo(request);
     const hasInviteCode = body.inviteCode !== undefined && body.inviteCode !== null;
     const response = hasInviteCode
-      ? await joinWorkspace(services, parseInput(joinWorkspaceSchema, body))
-      : await createWorkspace(services, parseInput(createWorkspaceSchema, body));
+      ? await joinWorkspace(services, parseInput(joinWorkspaceSchema, body), client)
+      : await createWorkspace(services, parseInput(createWorkspaceSchema, body), client);
     return http.json(response, 201);
   },
 });

@@ -2,6 +2,7 @@ import { ApiError } from '@crm/domain/api/errors';
 import { ACTIVE_EVENT_STATUSES } from '@crm/domain/entities/event';
 import { OPEN_LEAD_STAGES } from '@crm/domain/entities/lead';
 import type { Transaction } from '../../records/transaction.ts';
+import { endMemberSessions } from '../accounts/sessions.ts';
 import { replaceInvite } from './invites.ts';
 
 async function reassignOpenWork(transaction: Transaction, memberId: string): Promise<void> {
@@ -56,13 +57,13 @@ export async function removeMember(transaction: Transaction, memberId: string): 
     throw new ApiError('conflict', 'The Owner cannot be removed. Hand over ownership first.');
   }
 
-  const { db } = transaction.connection;
-  await db
-    .deleteFrom('sessions')
-    .where('workspaceId', '=', member.workspaceId)
-    .where('memberId', '=', memberId)
-    .execute();
-  await db.deleteFrom('accounts').where('authUid', '=', member.authUid).execute();
+  await endMemberSessions(transaction, memberId);
+  for (const table of ['accounts', 'password-resets', 'known-addresses'] as const) {
+    await transaction.connection.db
+      .deleteFrom(table)
+      .where('authUid', '=', member.authUid)
+      .execute();
+  }
   await transaction.updateRecord('members', {
     id: memberId,
     removedAt: transaction.now,

@@ -11,7 +11,12 @@ import { getCurrentInvite, replaceInvite } from './invites.ts';
 import { removeMember } from './remove-member.ts';
 import { transferOwnership } from './transfer-ownership.ts';
 
-const inviteSchema = v.object({ inviteCode: v.string(), expiresAt: v.string(), url: v.string() });
+const inviteSchema = v.object({
+  inviteCode: v.string(),
+  expiresAt: v.string(),
+  url: v.string(),
+  canSendByMail: v.boolean(),
+});
 
 export const memberRoutes: Route[] = [
   defineRoute({

@@ -118,3 +118,10 @@ export async function assertNotThrottled(
     .executeTakeFirst();
   if (state && state.useCount >= throttle.limit) throw createRefusal(context, throttle, state);
 }
+
+export async function resetThrottle(context: ThrottleContext, throttle: Throttle): Promise<void> {
+  await context.connection.db
+    .deleteFrom('throttles')
+    .where('keyHash', '=', hashKey(context, throttle))
+    .execute();
+}

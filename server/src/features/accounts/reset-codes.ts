@@ -1,0 +1,106 @@
+import { RESET_CODE_LIFETIME_MINUTES } from '@crm/domain/api/accounts';
+import { addMilliseconds, MILLISECONDS_PER_MINUTE } from '../../durations.ts';
+import { generateCode, normalizeCode } from '../../random-code.ts';
+import type { Transaction } from '../../records/transaction.ts';
+import type { Services } from '../../services.ts';
+import { createSignature } from '../../signature.ts';
+import { queueRecoveryMail } from '../mail/queue-mails.ts';
+import type { ClientInfo } from './client-info.ts';
+import type { Account } from './sessions.ts';
+
+const MAX_FAILURE_COUNT = 5;
+
+function hashCode(
+  { signingKey }: Pick<Services, 'signingKey'>,
+  account: Account,
+  code: string,
+): string {
+  return createSignature(signingKey, `reset-code.${account.authUid}.${normalizeCode(code)}`);
+}
+
+/** An account has one code per client address, so a stranger's request does not replace its owner's. */
+export async function mailResetCode(
+  transaction: Transaction,
+  account: Account,
+  { addressHash }: ClientInfo,
+): Promise<void> {
+  const { services, connection, workspaceId, now } = transaction;
+  const code = generateCode();
+  const reset = {
+    codeHash: hashCode(services, account, code),
+    failureCount: 0,
+    expiresAt: addMilliseconds(now, RESET_CODE_LIFETIME_MINUTES * MILLISECONDS_PER_MINUTE),
+  };
+  await connection.db
+    .insertInto('password-resets')
+    .values({ ...reset, authUid: account.authUid, addressHash, workspaceId })
+    .onConflict((conflict) => conflict.columns(['authUid', 'addressHash']).doUpdateSet(reset))
+    .execute();
+
+  const query = new URLSearchParams({ email: account.email, code }).toString();
+  const mail = {
+    to: account.email,
+    subject: 'Reset your Event CRM password',
+    paragraphs: [
+      `Your code is ${code}`,
+      `It works once, within ${RESET_CODE_LIFETIME_MINUTES} minutes. If you did not ask for it, ignore this e-mail: your password stays as it is.`,
+    ],
+    button: {
+      label: 'Choose a new password',
+      url: `${services.publicUrl}/reset-password?${query}`,
+    },
+  };
+  await queueRecoveryMail(transaction, mail, reset.expiresAt);
+}
+
+/** A wrong code counts against the code that the same address requested, and no one else's. */
+export function verifyResetCode(
+  services: Services,
+  account: Account,
+  code: string,
+  { addressHash }: ClientInfo,
+): Promise<boolean> {
+  return services.database.runTransaction(async ({ db }) => {
+    const reset = await db
+      .selectFrom('password-resets')
+      .select('authUid')
+      .where('authUid', '=', account.authUid)
+      .where('codeHash', '=', hashCode(services, account, code))
+      .where('failureCount', '<', MAX_FAILURE_COUNT)
+      .where('expiresAt', '>', services.clock.now().toISOString())
+      .executeTakeFirst();
+    if (reset) return true;
+    await db
+      .updateTable('password-resets')
+      .set((eb) => ({ failureCount: eb('failureCount', '+', 1) }))
+      .where('authUid', '=', account.authUid)
+      .where('addressHash', '=', addressHash)
+      .execute();
+    return false;
+  });
+}
+
+/** Returns false when a concurrent request has used the code. */
+export async function consumeResetCode(
+  { services, connection }: Transaction,
+  account: Account,
+  code: string,
+): Promise<boolean> {
+  const reset = await connection.db
+    .deleteFrom('password-resets')
+    .where('authUid', '=', account.authUid)
+    .where('codeHash', '=', hashCode(services, account, code))
+    .returning('authUid')
+    .executeTakeFirst();
+  return reset !== undefined;
+}
+
+export async function deleteResetCodes(
+  { connection }: Transaction,
+  account: Account,
+): Promise<void> {
+  await connection.db
+    .deleteFrom('password-resets')
+    .where('authUid', '=', account.authUid)
+    .execute();
+}

@@ -1,0 +1,38 @@
+import { setImmediate } from 'node:timers/promises';
+import { ApiError } from '@crm/domain/api/errors';
+import { sql } from 'kysely';
+import type { Transaction } from '../../records/transaction.ts';
+import type { Services } from '../../services.ts';
+import { releaseFirstWorkspace } from './first-workspace.ts';
+
+/** The tables come from the database's own catalog, so that no later table can be forgotten. */
+export async function deleteWorkspaceRows(transaction: Transaction): Promise<void> {
+  const { workspaceId, workspace, memberId } = transaction;
+  // The route checked the caller's role before the lock; ownership may have moved since.
+  if (memberId !== workspace.ownerId)
+    throw new ApiError('forbidden', 'Only the Owner can do this.');
+
+  const { db } = transaction.connection;
+  for (const { name, columns } of await db.introspection.getTables()) {
+    if (!columns.some((column) => column.name === 'workspaceId')) continue;
+    await sql`delete from ${sql.table(name)} where "workspaceId" = ${workspaceId}`.execute(db);
+    // SQLite runs on this thread, so other workspaces' reads are answered between tables.
+    await setImmediate();
+  }
+  await releaseFirstWorkspace(transaction);
+  await db.insertInto('deleted-workspaces').values({ id: workspaceId }).execute();
+}
+
+/** A row outlives its workspace's files, so a crash leaves the work for the next run. */
+export async function deleteOrphanedFiles({ database, files }: Services): Promise<void> {
+  const workspaces = await database.reader.db
+    .selectFrom('deleted-workspaces')
+    .select('id')
+    .execute();
+  for (const { id } of workspaces) {
+    await files.deleteWorkspaceFiles(id);
+    await database.runTransaction(({ db }) =>
+      db.deleteFrom('deleted-workspaces').where('id', '=', id).execute(),
+    );
+  }
+}

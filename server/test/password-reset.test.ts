@@ -1,0 +1,128 @@
+import assert from 'node:assert/strict';
+import { afterEach, test } from 'node:test';
+import {
+  countStatuses,
+  createAuthClient,
+  parseResetCode,
+  PROXY_ENVIRONMENT,
+} from './support/accounts.ts';
+import { assertError, TEST_PASSWORD } from './support/api-client.ts';
+import { startMailTestServer } from './support/mail-test-server.ts';
+
+const NEW_PASSWORD = 'a brand new password';
+const server = await startMailTestServer(PROXY_ENVIRONMENT);
+afterEach(() => server.clock.setTime(null));
+
+async function requestCode(client, email) {
+  await client.post('forgot-password', { email });
+  return parseResetCode(await server.smtp.waitForMail(email));
+}
+
+async function startReset() {
+  const owner = await server.signUpOwner();
+  const { email } = owner.member;
+  const client = createAuthClient(server);
+  const code = await requestCode(client, email);
+  const submitCode = (typedCode, sender = client) =>
+    sender.post('reset-password', { email, code: typedCode, password: NEW_PASSWORD });
+  return { owner, email, client, code, submitCode };
+}
+
+test('the mailed code replaces the password', async () => {
+  const { email, client, code, submitCode } = await startReset();
+  assert.equal((await submitCode(code.toLowerCase())).status, 204);
+  assert.equal((await client.signIn(email, NEW_PASSWORD)).status, 200);
+  assert.equal((await client.signIn(email, TEST_PASSWORD)).status, 401);
+});
+
+test('a reset signs out every device', async () => {
+  const { owner, code, submitCode } = await startReset();
+  await submitCode(code);
+  assertError(await owner.send('GET', '/v1/leads'), 401, 'unauthenticated');
+});
+
+test('an unknown address gets 204 and no mail', async () => {
+  const email = 'unknown@example.com';
+  assert.equal((await createAuthClient(server).post('forgot-password', { email })).status, 204);
+  await server.waitUntilQueueEmpty();
+  assert.deepEqual(server.smtp.listMails(email), []);
+});
+
+test('a code works once, even when it is used concurrently', async () => {
+  const { code, submitCode } = await startReset();
+  assert.deepEqual(await countStatuses(4, () => submitCode(code)), { 204: 1, 400: 3 });
+});
+
+test('a code expires after 30 minutes', async () => {
+  const { code, submitCode } = await startReset();
+  server.clock.advanceBy(30 * 60_000);
+  assertError(await submitCode(code), 400, 'invalid');
+});
+
+test('five wrong tries revoke a code', async () => {
+  const { code, submitCode } = await startReset();
+  await countStatuses(5, () => submitCode('WRONG'));
+  assertError(await submitCode(code), 400, 'invalid');
+});
+
+test('code guesses are throttled', async () => {
+  const { submitCode } = await startReset();
+  assert.deepEqual(await countStatuses(25, () => submitCode('WRONG')), { 400: 10, 429: 15 });
+});
+
+test('a new request replaces the previous code', async () => {
+  const { email, client, code, submitCode } = await startReset();
+  await requestCode(client, email);
+  assertError(await submitCode(code), 400, 'invalid');
+});
+
+test("a stranger's requests and guesses do not revoke the code", async () => {
+  const { email, code, submitCode } = await startReset();
+  const stranger = createAuthClient(server);
+  await requestCode(stranger, email);
+  await countStatuses(25, () => submitCode('WRONG', stranger));
+  assert.equal((await submitCode(code)).status, 204);
+});
+
+test("one account's code does not reset another account", async () => {
+  const { code } = await startReset();
+  const { submitCode } = await startReset();
+  assertError(await submitCode(code), 400, 'invalid');
+});
+
+test('changing the e-mail address revokes the code', async () => {
+  const { owner, client, code } = await startReset();
+  const email = 'moved@example.com';
+  await owner.call('POST', '/v1/account/email', { email, currentPassword: TEST_PASSWORD });
+  const response = await client.post('reset-password', { email, code, password: NEW_PASSWORD });
+  assertError(response, 400, 'invalid');
+});
+
+test('a reset lifts the sign-in throttle', async () => {
+  const { email, client, code, submitCode } = await startReset();
+  await countStatuses(10, () => client.signIn(email, 'guess'));
+  await submitCode(code);
+  assert.equal((await client.signIn(email, NEW_PASSWORD)).status, 200);
+});
+
+test('requests for a code are throttled', async () => {
+  const { email } = (await server.signUpOwner()).member;
+  const client = createAuthClient(server);
+  const statuses = await countStatuses(7, () => client.post('forgot-password', { email }));
+  assert.deepEqual(statuses, { 204: 5, 429: 2 });
+});
+
+test('the code is not stored as plain text, even while its mail is queued', async (context) => {
+  const { email } = (await server.signUpOwner()).member;
+  const smtpReply = Promise.withResolvers();
+  context.mock.method(server.smtp, 'checkRecipient', () => smtpReply.promise);
+  await createAuthClient(server).post('forgot-password', { email });
+  const resets = await server.database.reader.db
+    .selectFrom('password-resets')
+    .selectAll()
+    .execute();
+  const storedText = JSON.stringify([resets, await server.listQueuedMails()]);
+
+  smtpReply.resolve(null);
+  assert.ok(!storedText.includes(parseResetCode(await server.smtp.waitForMail(email))));
+});
