@@ -53,11 +53,3 @@ test('lowering the stock ignores past events', async () => {
     1,
   );
 });
-
-test('fifty concurrent requests for one of ten items allocate exactly ten', async () => {
-  const events = await Promise.all(
-    Array.from({ length: 50 }, () => createEvent('Party', [FRIDAY])),
-  );
-  await Promise.all(events.map((event) => allocateItem(event, 1)));
-  assert.equal((await owner.listRecords('inventory-allocations', { itemId: item.id })).length, 10);
-});

@@ -17,15 +17,16 @@ export async function listAppliedMigrations(db: Kysely<ServerTables>): Promise<s
   return rows.map((row) => row.name);
 }
 
-/** Throws an `OperatorError` when `appliedNames` holds a migration that this version lacks. */
-export async function listPendingMigrations(appliedNames: string[]): Promise<string[]> {
-  const knownNames = (await readdir(MIGRATIONS_URL)).map((file) => basename(file, '.ts')).sort();
-  if (appliedNames.some((name) => !knownNames.includes(name))) {
-    throw new OperatorError(
-      'This data was written by a newer version of Event CRM, so upgrade before opening it.',
-    );
-  }
-  return knownNames.filter((name) => !appliedNames.includes(name));
+async function listKnownMigrations(): Promise<string[]> {
+  return (await readdir(MIGRATIONS_URL)).map((fileName) => basename(fileName, '.ts')).sort();
+}
+
+export async function assertKnownMigrations(db: Kysely<ServerTables>): Promise<void> {
+  const knownNames = await listKnownMigrations();
+  if ((await listAppliedMigrations(db)).every((name) => knownNames.includes(name))) return;
+  throw new OperatorError(
+    'This data was written by a newer version of Event CRM, so upgrade before opening it.',
+  );
 }
 
 export async function createMigrationsTable(db: Kysely<ServerTables>): Promise<void> {
@@ -53,8 +54,9 @@ export async function migrateToLatest(
   beforeUpgrade?: (migrationName: string) => Promise<unknown>,
 ): Promise<void> {
   await createMigrationsTable(db);
+  await assertKnownMigrations(db);
   const appliedNames = await listAppliedMigrations(db);
-  const pendingNames = await listPendingMigrations(appliedNames);
+  const pendingNames = (await listKnownMigrations()).filter((name) => !appliedNames.includes(name));
   if (appliedNames.length > 0 && pendingNames[0]) await beforeUpgrade?.(pendingNames[0]);
   await applyMigrations(db, pendingNames);
 }

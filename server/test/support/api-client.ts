@@ -33,7 +33,8 @@ export class ApiClient {
       sendHttpRequest(url, { method, headers }, resolve).on('error', reject).end(payload);
     });
     const bytes = await buffer(response);
-    const isJson = response.headers['content-type']?.includes('json');
+    const isJson =
+      response.headers['content-type']?.includes('json') && !response.headers['content-encoding'];
     return {
       status: response.statusCode,
       headers: response.headers,

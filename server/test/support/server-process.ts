@@ -9,6 +9,7 @@ export class ServerProcess {
   /** Pass this to `startServerProcess` for a second process on the same data. */
   environment;
   logLines = [];
+  isErrorLogExpected = false;
   #removeStorage;
   #child;
 
@@ -42,7 +43,8 @@ export class ServerProcess {
         this.logLines.push(line);
         const url = /Listening on (http[^"]+)/.exec(line)?.[1];
         if (url) resolve(url);
-        if (/"level":[56]0/.test(line)) process.stderr.write(`${line}\n`);
+        if (!this.isErrorLogExpected && /"level":[56]0/.test(line))
+          process.stderr.write(`${line}\n`);
       });
     });
   }
