@@ -6,9 +6,10 @@ import { startSession } from '../../data/session.ts';
 import { Button } from '../../ui/button.tsx';
 import { FormError, SubmitButton } from '../../ui/form/form-parts.tsx';
 import { PasswordField, TextField } from '../../ui/form/text-field.tsx';
-import { useForm } from '../../ui/form/use-form.ts';
+import { useForm, useFormValue } from '../../ui/form/use-form.ts';
 import { Notice } from '../../ui/notice.tsx';
 import { AccountPage } from './account-page.tsx';
+import { ForgotPasswordButton } from './forgot-password-button.tsx';
 
 export function SignInScreen(): ReactNode {
   const client = useClient();
@@ -17,6 +18,7 @@ export function SignInScreen(): ReactNode {
     group: { fields: signInFields },
     save: (values) => startSession(client, 'sign-in', values),
   });
+  const email = useFormValue(form, 'email');
   const hasExpired = session.status === 'signed-out' && session.reason === 'expired';
 
   return (
@@ -31,6 +33,7 @@ export function SignInScreen(): ReactNode {
       <PasswordField form={form} name="password" label="Password" />
       <FormError form={form} />
       <SubmitButton form={form} label="Sign in" />
+      <ForgotPasswordButton email={email} />
       <Button label="Create an account" variant="text" onPress={() => router.push('/sign-up')} />
     </AccountPage>
   );

@@ -1,5 +1,6 @@
 import type { Invite } from '@crm/domain/api/accounts';
 import Copy from 'lucide-react-native/icons/copy';
+import Mail from 'lucide-react-native/icons/mail';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
@@ -12,9 +13,11 @@ import { Card } from '../../ui/card.tsx';
 import { useToday } from '../../ui/clock.ts';
 import { formatInstant } from '../../ui/date-format.ts';
 import { confirmAction } from '../../ui/dialogs/confirm-action.tsx';
+import { openDialog } from '../../ui/dialogs/dialog-host.tsx';
 import { Fill, Row } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useTextSharing } from '../../ui/use-text-sharing.ts';
+import { InviteByMailDialog } from './invite-by-mail-dialog.tsx';
 
 interface InviteCardProps {
   invite: Invite;
@@ -63,6 +66,16 @@ export function InviteCard({ invite, onReplaced }: InviteCardProps): ReactNode {
           variant="primary"
           onPress={() => shareText(invitation)}
         />
+        {invite.canSendByMail && (
+          <Button
+            label="Invite by e-mail"
+            icon={Mail}
+            needsConnection
+            onPress={() =>
+              openDialog((close) => <InviteByMailDialog onClose={() => close(null)} />)
+            }
+          />
+        )}
       </Row>
     </Card>
   );

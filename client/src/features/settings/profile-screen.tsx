@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useViewer } from '../../data/viewer.ts';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
+import { SwitchField } from '../../ui/form/switch-field.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { useRecordForm } from '../../ui/form/use-record-form.ts';
 
@@ -9,6 +10,12 @@ export function ProfileScreen(): ReactNode {
   return (
     <FormScreen title="Profile" form={form} backPath="/settings">
       <TextField form={form} name="displayName" label="Your name" kind="name" autoComplete="name" />
+      <SwitchField
+        form={form}
+        name="isTaskMailEnabled"
+        label="Task e-mails"
+        hint="Get an e-mail when someone else assigns you a task."
+      />
     </FormScreen>
   );
 }

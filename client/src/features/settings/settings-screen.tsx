@@ -10,8 +10,8 @@ import { ScrollBody, SecondaryScreen } from '../../ui/screen/screen.tsx';
 import { Section } from '../../ui/section.tsx';
 import { SegmentedControl } from '../../ui/segmented-control.tsx';
 import { type Appearance, useAppearance } from '../../ui/theme-provider.tsx';
+import { AccountSection } from './account-section.tsx';
 import { SettingsRow } from './settings-row.tsx';
-import { SignOutRow } from './sign-out-row.tsx';
 
 const APPEARANCE_OPTIONS = toOptions<Appearance>({
   system: 'Automatic',
@@ -63,11 +63,7 @@ export function SettingsScreen(): ReactNode {
             onChange={setAppearance}
           />
         </Section>
-        <Section title="Account">
-          <CardList>
-            <SignOutRow />
-          </CardList>
-        </Section>
+        <AccountSection />
       </ScrollBody>
     </SecondaryScreen>
   );
