@@ -18,6 +18,10 @@ export function openEditForm(entityName: EntityName, id: string): void {
   router.push(`/${entityName}/${id}/edit`);
 }
 
+export function openSearch(): void {
+  router.navigate('/search');
+}
+
 /** Returns a function that opens a tab or sidebar destination, closing the screens above it. */
 export function useOpenDestination(): (path: string) => void {
   const segments: string[] = useSegments();

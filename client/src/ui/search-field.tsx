@@ -2,15 +2,14 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { IconButton } from './button.tsx';
-import { TextInput } from './text-input.tsx';
+import { TextInput, type TextInputProps } from './text-input.tsx';
 import { useAppTheme } from './theme.ts';
 
-interface SearchFieldProps {
+interface SearchFieldProps extends Pick<TextInputProps, 'ref' | 'autoFocus' | 'onKeyPress'> {
   label: string;
   value: string;
   onChange: (value: string) => void;
   onSubmit?: () => void;
-  autoFocus?: boolean;
 }
 
 export function SearchField({
@@ -18,18 +17,18 @@ export function SearchField({
   value,
   onChange,
   onSubmit,
-  autoFocus,
+  ...inputProps
 }: SearchFieldProps): ReactNode {
   const { colors } = useAppTheme();
   return (
     <TextInput
+      {...inputProps}
       role="searchbox"
       aria-label={label}
       placeholder={label}
       value={value}
       onChangeText={onChange}
       onSubmitEditing={onSubmit}
-      autoFocus={autoFocus}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"

@@ -9,6 +9,7 @@ export const COPY_INDEXES: { [Name in EntityName]?: (keyof RecordOf<Name>)[][] }
     ['createdAt', 'stage'],
     ['closedAt', 'stage'],
   ],
+  contacts: [['phone', 'email']],
   events: [['firstDay']],
   'event-days': [['date']],
   tasks: [

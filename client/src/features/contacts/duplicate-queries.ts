@@ -18,11 +18,13 @@ export async function listContactsByAddress(
   limit: number,
 ): Promise<Contact[]> {
   if (phone === null && email === null) return [];
+  // Ordering by phone makes SQLite scan the (phone, email) index instead of the table.
   return db
     .selectFrom('contacts')
     .selectAll()
     .where((eb) => eb('phone', '=', phone).or(sql`email collate nocase`, '=', email))
     .where('id', 'is not', excludedId)
+    .orderBy('phone')
     .limit(limit)
     .execute();
 }

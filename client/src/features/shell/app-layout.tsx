@@ -7,8 +7,10 @@ import { useLiveQuery } from '../../data/use-live-query.ts';
 import { findViewer, ViewerContext } from '../../data/viewer.ts';
 import { DialogHost } from '../../ui/dialogs/dialog-host.tsx';
 import { useIsWide } from '../../ui/layout.ts';
+import { openSearch } from '../../ui/navigation.ts';
 import { createStyles } from '../../ui/theme.ts';
 import { ReminderTapHandler } from '../reminders/reminder-tap-handler.tsx';
+import { useSearchShortcut } from '../search/search-shortcut';
 import { Sidebar } from './sidebar.tsx';
 import { SyncStatusBar } from './sync-status-bar.tsx';
 import { TabBar } from './tab-bar.tsx';
@@ -18,6 +20,7 @@ function Workspace({ memberId }: { memberId: string }): ReactNode {
   const isWide = useIsWide();
   const { left, right } = useSafeAreaInsets();
   const viewer = useLiveQuery(findViewer, memberId);
+  useSearchShortcut(openSearch);
   if (!viewer) return <SyncStatusBar />;
 
   return (

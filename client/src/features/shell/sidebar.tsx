@@ -7,6 +7,7 @@ import { useOpenDestination } from '../../ui/navigation.ts';
 import { Text } from '../../ui/text.tsx';
 import { createStyles, MIN_TARGET_SIZE, RADIUS, useAppTheme } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
+import { SidebarSearchButton } from '../search/sidebar-search-button.tsx';
 import { PRIMARY_DESTINATIONS, useActivePath, useSecondaryDestinations } from './destinations.ts';
 
 export function Sidebar(): ReactNode {
@@ -24,6 +25,7 @@ export function Sidebar(): ReactNode {
         <Text variant="heading" numberOfLines={2} style={styles.workspaceName}>
           {workspace.name}
         </Text>
+        <SidebarSearchButton />
         <View role="tablist">
           {destinations.map(({ label, path, icon: Icon }) => {
             const isActive = path === activePath;

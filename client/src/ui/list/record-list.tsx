@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { FAB_CLEARANCE, useGutter, useIsWide } from '../layout.ts';
 import { createStyles, RADIUS } from '../theme.ts';
@@ -19,6 +19,8 @@ interface RecordListProps<Row> {
   /** Scrolls with the list. */
   header?: ReactNode;
   emptyState: ReactElement;
+  /** The row that the arrow keys have selected. The list scrolls to keep it visible. */
+  activeIndex?: number;
 }
 
 /** A virtualised list, drawn as one card. */
@@ -29,14 +31,21 @@ export function RecordList<Row extends { id: string }>({
   table,
   header,
   emptyState,
+  activeIndex,
 }: RecordListProps<Row>): ReactNode {
   const styles = useStyles();
   const gutter = useGutter();
   const activeTable = useIsWide() ? table : undefined;
+  const listRef = useRef<FlashListRef<Row>>(null);
+  useEffect(() => {
+    if (activeIndex === undefined) return;
+    void listRef.current?.scrollToIndex({ index: activeIndex, viewPosition: 0.5 });
+  }, [activeIndex]);
   if (!rows) return null;
 
   return (
     <FlashList
+      ref={listRef}
       data={rows}
       keyExtractor={(row) => row.id}
       renderItem={({ item, index }) => (

@@ -1,11 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type Action, Button, IconButton } from '../button.tsx';
 import { useGutter, useIsWide } from '../layout.ts';
 import { type MenuAction, MenuButton } from '../menu-button.tsx';
-import { goBack } from '../navigation.ts';
+import { goBack, openSearch } from '../navigation.ts';
 import { Fill, Row } from '../stack.tsx';
 import { Text } from '../text.tsx';
 
@@ -44,6 +45,7 @@ export function ScreenHeader({
   const ActionButton = isWide ? Button : IconButton;
   // A record's name can be long, so on a phone it gets a row of its own.
   const hasOwnTitleRow = !isWide && backPath !== undefined && Boolean(badge ?? subtitle);
+  const isPhoneTab = !isWide && backPath === undefined;
 
   const titleBlock = (
     <>
@@ -72,6 +74,9 @@ export function ScreenHeader({
         )}
         <Fill>{!hasOwnTitleRow && titleBlock}</Fill>
         <Row gap={isWide ? 8 : 0} style={!isWide && styles.iconButtons}>
+          {isPhoneTab && (
+            <IconButton label="Search everything" icon={Search} onPress={openSearch} />
+          )}
           {actions.map((action) => action && <ActionButton key={action.label} {...action} />)}
           {isWide && primaryAction && <Button {...primaryAction} variant="primary" />}
           <MenuButton title={title} actions={menuActions} />
