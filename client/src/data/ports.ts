@@ -1,5 +1,6 @@
 import type { SqliteValue, SqlRow } from '@crm/domain/sql/rows';
 import type { ComponentType } from 'react';
+import type { AddressBook } from './address-book.ts';
 import type { Files } from './files.ts';
 import type { Notifications } from './notifications.ts';
 import type { Tabs } from './tabs.ts';
@@ -46,6 +47,8 @@ export interface Ports {
   secrets: SecretStore;
   preferences: Preferences;
   files: Files;
+  /** Null in browsers, which cannot read one. */
+  addressBook: AddressBook | null;
   tabs: Tabs;
   /** A hint to check the connection. Returns a function that unsubscribes. */
   subscribeToNetworkChanges: (listener: () => void) => () => void;

@@ -14,9 +14,19 @@ interface CheckCircleProps {
   onChange: (isChecked: boolean) => unknown;
 }
 
+/** The drawing alone, for a row that is itself the checkbox. */
+export function CheckMark({ isChecked }: { isChecked: boolean }): ReactNode {
+  const { colors } = useAppTheme();
+  const styles = useStyles();
+  return (
+    <View style={[styles.circle, isChecked && styles.checkedCircle]}>
+      {isChecked && <Check size={14} strokeWidth={3} color={colors.onPrimary} />}
+    </View>
+  );
+}
+
 /** A checkbox that writes, so it is disabled offline. Pass it as a row's `leadingControl`. */
 export function CheckCircle({ label, isChecked, onChange }: CheckCircleProps): ReactNode {
-  const { colors } = useAppTheme();
   const styles = useStyles();
   const isOnline = useIsOnline();
   return (
@@ -28,9 +38,7 @@ export function CheckCircle({ label, isChecked, onChange }: CheckCircleProps): R
       onPress={() => runAction(() => onChange(!isChecked))}
       style={[styles.target, !isOnline && styles.disabled]}
     >
-      <View style={[styles.circle, isChecked && styles.checkedCircle]}>
-        {isChecked && <Check size={14} strokeWidth={3} color={colors.onPrimary} />}
-      </View>
+      <CheckMark isChecked={isChecked} />
     </Touchable>
   );
 }

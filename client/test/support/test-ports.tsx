@@ -5,6 +5,7 @@ import { buffer as readBuffer } from 'node:stream/consumers';
 import { TextInput } from 'react-native';
 import { createSingleTab } from '../../src/adapters/single-tab.ts';
 import { ConnectionError } from '../../src/data/transport.ts';
+import { TestAddressBook } from './test-address-book.ts';
 import { TestFiles } from './test-files.ts';
 import { TestNotifications } from './test-notifications.ts';
 
@@ -115,6 +116,7 @@ export function createTestPorts(serverUrl) {
     },
     textSharing: { shareText: jest.fn(async () => {}), copyText: jest.fn(async () => {}) },
     files: new TestFiles(),
+    addressBook: new TestAddressBook(),
     getRandomBytes: (byteCount) => new Uint8Array(randomBytes(byteCount)),
     notifications: new TestNotifications(),
     registerBackgroundTask: null,

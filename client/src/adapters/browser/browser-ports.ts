@@ -29,6 +29,7 @@ export function createBrowserPorts(): Ports {
     secrets: browserSecrets,
     preferences: localStorage,
     files: createBrowserFiles(),
+    addressBook: null,
     textSharing: browserTextSharing,
     getRandomBytes: (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)),
     notifications: new BrowserNotifications(),

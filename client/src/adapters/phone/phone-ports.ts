@@ -2,6 +2,7 @@ import { getRandomBytes } from 'expo-crypto';
 import type { Ports } from '../../data/ports.ts';
 import { getRegion } from '../device-region.ts';
 import { createSingleTab } from '../single-tab.ts';
+import { phoneAddressBook } from './address-book.ts';
 import { registerBackgroundTask } from './background-task.ts';
 import { PhoneDateTimeInput } from './date-time-input.tsx';
 import { phoneFiles } from './files.ts';
@@ -21,6 +22,7 @@ export function createPhonePorts(): Omit<Ports, 'transport'> {
     secrets: phoneSecrets,
     preferences: phonePreferences,
     files: phoneFiles,
+    addressBook: phoneAddressBook,
     textSharing: phoneTextSharing,
     getRandomBytes,
     notifications: phoneNotifications,

@@ -7,6 +7,7 @@ import { RecordList } from '../../ui/list/record-list.tsx';
 import type { TableColumn } from '../../ui/list/table.tsx';
 import { openRecord } from '../../ui/navigation.ts';
 import { createAddAction } from '../../ui/record-actions.ts';
+import { createImportAction } from '../imports/import-actions.ts';
 import { useAddressColumns } from './address-row.tsx';
 import { type ContactSummary, listContacts } from './contact-queries.ts';
 import { DirectoryRow } from './directory-row.tsx';
@@ -38,7 +39,10 @@ export function ContactList({ searchText }: { searchText: string }): ReactNode {
             icon={Users}
             title="No contacts yet"
             message="Keep your clients here, each with their leads, events and appointments."
-            actions={[createAddAction('Add your first contact', 'contacts')]}
+            actions={[
+              createAddAction('Add your first contact', 'contacts'),
+              createImportAction('contacts'),
+            ]}
           />
         )
       }

@@ -6,6 +6,7 @@ import { createAddAction } from '../../ui/record-actions.ts';
 import { Screen, Toolbar } from '../../ui/screen/screen.tsx';
 import { SearchField } from '../../ui/search-field.tsx';
 import { SegmentedControl } from '../../ui/segmented-control.tsx';
+import { createImportAction } from '../imports/import-actions.ts';
 import { CompanyList } from './company-list.tsx';
 import { ContactList } from './contact-list.tsx';
 
@@ -32,6 +33,7 @@ export function ContactsScreen(): ReactNode {
     <Screen
       title="Contacts"
       primaryAction={createAddAction(addLabel, entityName)}
+      actions={[createImportAction('contacts')]}
       menuActions={[FIND_DUPLICATES_ACTION]}
     >
       <Toolbar>

@@ -7,6 +7,7 @@ import { EmptyState, NoMatches } from '../../ui/empty-state.tsx';
 import { QuickEntry } from '../../ui/form/quick-entry.tsx';
 import { createAddAction } from '../../ui/record-actions.ts';
 import type { EventTab, EventTabProps } from '../events/event-tab.ts';
+import { createGuestImportActions } from '../imports/import-actions.ts';
 import { GuestFilters } from './guest-filters.tsx';
 import { GuestList } from './guest-list.tsx';
 import { countGuests, type GuestFilter } from './guest-queries.ts';
@@ -36,7 +37,8 @@ function Guests({ event }: EventTabProps): ReactNode {
             <EmptyState
               icon={Users}
               title="No guests yet"
-              message="Type their names above, one after another."
+              message="Type their names above, one after another, or bring in a list."
+              actions={createGuestImportActions(eventId)}
             />
           )
         }
@@ -51,5 +53,6 @@ export const guestsTab: EventTab = {
   Content: Guests,
   getActions: (event) => ({
     primaryAction: createAddAction('Add guest', 'guests', { eventId: event.id }),
+    actions: createGuestImportActions(event.id),
   }),
 };

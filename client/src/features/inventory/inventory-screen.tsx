@@ -14,6 +14,7 @@ import { openRecord } from '../../ui/navigation.ts';
 import { createAddAction } from '../../ui/record-actions.ts';
 import { SecondaryScreen, Toolbar } from '../../ui/screen/screen.tsx';
 import { SearchField } from '../../ui/search-field.tsx';
+import { createImportAction } from '../imports/import-actions.ts';
 import { type ItemSummary, listItemSummaries } from './inventory-queries.ts';
 import { formatFreeQty, Quantity } from './quantity.tsx';
 
@@ -42,7 +43,10 @@ function EmptyInventory({ isEditable }: { isEditable: boolean }): ReactNode {
           ? 'List the chairs, arches and lights that you own, so that none is promised twice.'
           : 'The Owner keeps the list of what your team owns.'
       }
-      actions={[isEditable && createAddAction('Add your first item', 'inventory-items')]}
+      actions={[
+        isEditable && createAddAction('Add your first item', 'inventory-items'),
+        isEditable && createImportAction('inventory-items'),
+      ]}
     />
   );
 }
@@ -57,6 +61,7 @@ export function InventoryScreen(): ReactNode {
     <SecondaryScreen
       title="Inventory"
       primaryAction={isEditable && createAddAction('Add item', 'inventory-items')}
+      actions={[isEditable && createImportAction('inventory-items')]}
     >
       <Toolbar>
         <SearchField label="Search inventory" value={searchText} onChange={setSearchText} />

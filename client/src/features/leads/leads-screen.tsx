@@ -7,6 +7,7 @@ import { FilterButton, MemberFilter } from '../../ui/filter-button.tsx';
 import { createAddAction } from '../../ui/record-actions.ts';
 import { Screen, Toolbar } from '../../ui/screen/screen.tsx';
 import { Row } from '../../ui/stack.tsx';
+import { createImportAction } from '../imports/import-actions.ts';
 import { PipelineBoard } from './pipeline-board.tsx';
 import {
   listStageTotals,
@@ -58,14 +59,21 @@ export function LeadsScreen(): ReactNode {
   };
 
   return (
-    <Screen title="Leads" primaryAction={ADD_LEAD_ACTION} actions={[filterAction]}>
+    <Screen
+      title="Leads"
+      primaryAction={ADD_LEAD_ACTION}
+      actions={[filterAction, createImportAction('leads')]}
+    >
       {filter && <PipelineFilters filter={filter} onChange={setFilter} />}
       {totals?.length === 0 && !filter ? (
         <EmptyState
           icon={Funnel}
           title="No leads yet"
           message="Add each enquiry here, and move it along until it is won."
-          actions={[{ ...ADD_LEAD_ACTION, label: 'Add your first lead' }]}
+          actions={[
+            { ...ADD_LEAD_ACTION, label: 'Add your first lead' },
+            createImportAction('leads'),
+          ]}
         />
       ) : (
         <PipelineBoard filter={filter ?? NO_PIPELINE_FILTER} totals={totals ?? []} />

@@ -14,6 +14,7 @@ import { createAddAction } from '../../ui/record-actions.ts';
 import { SecondaryScreen, Toolbar } from '../../ui/screen/screen.tsx';
 import { SearchField } from '../../ui/search-field.tsx';
 import { Text } from '../../ui/text.tsx';
+import { createImportAction } from '../imports/import-actions.ts';
 
 type Service = RecordOf<'services'>;
 
@@ -37,6 +38,7 @@ export function ServicesScreen(): ReactNode {
     <SecondaryScreen
       title="Services"
       primaryAction={isEditable && createAddAction('Add service', 'services')}
+      actions={[isEditable && createImportAction('services')]}
     >
       <Toolbar>
         <SearchField label="Search services" value={searchText} onChange={setSearchText} />
@@ -68,7 +70,10 @@ export function ServicesScreen(): ReactNode {
                   ? 'Keep what you sell here, with its usual price, and pick from it for each event.'
                   : 'The Owner keeps the list of what your team sells.'
               }
-              actions={[isEditable && createAddAction('Add your first service', 'services')]}
+              actions={[
+                isEditable && createAddAction('Add your first service', 'services'),
+                isEditable && createImportAction('services'),
+              ]}
             />
           )
         }

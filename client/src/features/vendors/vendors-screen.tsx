@@ -14,6 +14,7 @@ import { SearchField } from '../../ui/search-field.tsx';
 import { TabStrip } from '../../ui/tab-strip.tsx';
 import { useAddressColumns } from '../contacts/address-row.tsx';
 import { DirectoryRow } from '../contacts/directory-row.tsx';
+import { createImportAction } from '../imports/import-actions.ts';
 import { listVendorCategories, listVendors } from './vendor-queries.ts';
 
 /** A category cannot be blank, so this value matches none. */
@@ -37,6 +38,7 @@ export function VendorsScreen(): ReactNode {
     <SecondaryScreen
       title="Vendors"
       primaryAction={isEditable && createAddAction('Add vendor', 'vendors')}
+      actions={[isEditable && createImportAction('vendors')]}
     >
       <Toolbar>
         <SearchField label="Search vendors" value={searchText} onChange={setSearchText} />
@@ -71,7 +73,10 @@ export function VendorsScreen(): ReactNode {
                   ? 'Keep your caterers, venues and florists here, and pick them for each event.'
                   : "The Owner keeps your team's list of vendors."
               }
-              actions={[isEditable && createAddAction('Add your first vendor', 'vendors')]}
+              actions={[
+                isEditable && createAddAction('Add your first vendor', 'vendors'),
+                isEditable && createImportAction('vendors'),
+              ]}
             />
           )
         }

@@ -54,6 +54,45 @@ async function clearSharedPhones(drafts: Draft<GuestValues>[]): Promise<void> {
   });
 }
 
+/** Finds the rows that repeat a saved guest: by phone and name, else by name and e-mail. */
+async function findRepeatedGuests(
+  guests: GuestValues[],
+  savedGuests: Identity[],
+  savedByPhone: Map<string | null, Identity>,
+): Promise<Set<Identity>> {
+  const repeatedGuests = new Set<Identity>();
+  const matchedByPhone = new Set<Identity>();
+  await visitInChunks(guests, (guest) => {
+    const holder = savedByPhone.get(guest.phone);
+    if (!holder || !haveSameName(holder, guest)) return;
+    matchedByPhone.add(holder);
+    repeatedGuests.add(guest);
+  });
+
+  const unmatched = new UnmatchedGuests();
+  await visitInChunks(savedGuests, (guest) => {
+    if (!matchedByPhone.has(guest)) unmatched.addGuest(guest);
+  });
+  // Rows without a phone match first, because an earlier import of this file certainly saved them.
+  // A namesake with a new phone is another person, unless the e-mail address is the same too.
+  const candidates = [
+    ...guests.filter(({ phone }) => phone === null),
+    ...guests.filter(
+      ({ phone, email }) => phone !== null && (email !== null || savedByPhone.has(phone)),
+    ),
+  ];
+  await visitInChunks(candidates, (guest) => {
+    if (!repeatedGuests.has(guest) && unmatched.takeGuest(guest)) repeatedGuests.add(guest);
+  });
+  return repeatedGuests;
+}
+
+function describeConflict({ name, row }: PhoneHolder): string {
+  return row === undefined
+    ? describeDuplicatePhone(name)
+    : `${name} in row ${row} has the same number.`;
+}
+
 export async function planGuests(plan: ImportPlan, drafts: Draft<GuestValues>[]): Promise<void> {
   const eventId = await requireEventId(plan);
   const savedGuests = await plan.store.db
@@ -61,8 +100,12 @@ export async function planGuests(plan: ImportPlan, drafts: Draft<GuestValues>[])
     .select(['name', 'phone', 'email'])
     .where('eventId', '=', eventId)
     .execute();
-  const unmatched = new UnmatchedGuests();
-  const holderByPhone = new Map<string | null, PhoneHolder>();
+  const holderByPhone = new Map<string | null, PhoneHolder>(
+    savedGuests.filter(({ phone }) => phone !== null).map((guest) => [guest.phone, guest]),
+  );
+  await clearSharedPhones(drafts);
+  const guests = drafts.map(({ values }) => values);
+  const repeatedGuests = await findRepeatedGuests(guests, savedGuests, holderByPhone);
 
   function addGuest(row: number, { party, ...guest }: GuestValues): void {
     if (guest.phone !== null) holderByPhone.set(guest.phone, { row, ...guest });
@@ -70,37 +113,16 @@ export async function planGuests(plan: ImportPlan, drafts: Draft<GuestValues>[])
     plan.acceptRow(row, { ...guest, party: party?.name ?? null });
   }
 
-  function planGuest({ row, values }: Draft<GuestValues>): void {
-    const { name, phone, email } = values;
+  await visitInChunks(drafts, ({ row, values: guest }) => {
+    const { name, phone } = guest;
+    if (repeatedGuests.has(guest)) return plan.skipDuplicate(row, name, undefined);
     const holder = holderByPhone.get(phone);
-    if (holder && haveSameName(holder, values)) return plan.skipDuplicate(row, name, holder.row);
-    // A namesake with a new phone is another person, unless the e-mail address is the same too.
-    const mayMatchByName = phone === null || holder !== undefined || email !== null;
-    if (mayMatchByName && unmatched.takeGuest(values))
-      return plan.skipDuplicate(row, name, undefined);
-    if (!holder) return addGuest(row, values);
+    if (!holder) return addGuest(row, guest);
+    if (haveSameName(holder, guest)) return plan.skipDuplicate(row, name, holder.row);
 
-    const conflict =
-      holder.row === undefined
-        ? describeDuplicatePhone(holder.name)
-        : `${holder.name} in row ${holder.row} has the same number.`;
+    const conflict = describeConflict(holder);
     if (!plan.options.addWithoutPhone) return plan.skipRow(row, `${name}: ${conflict}`, true);
     plan.addWarning(row, `${name} is added without a phone number. ${conflict}`);
-    addGuest(row, { ...values, phone: null });
-  }
-
-  await clearSharedPhones(drafts);
-  for (const guest of savedGuests) {
-    if (guest.phone !== null) holderByPhone.set(guest.phone, guest);
-  }
-  // A saved guest that one row matches by phone cannot match another row by name.
-  const matchedByPhone = new Set<Identity>();
-  await visitInChunks(drafts, ({ values }) => {
-    const holder = holderByPhone.get(values.phone);
-    if (holder && haveSameName(holder, values)) matchedByPhone.add(holder);
+    addGuest(row, { ...guest, phone: null });
   });
-  await visitInChunks(savedGuests, (guest) => {
-    if (!matchedByPhone.has(guest)) unmatched.addGuest(guest);
-  });
-  await visitInChunks(drafts, planGuest);
 }
