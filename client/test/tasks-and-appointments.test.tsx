@@ -104,6 +104,15 @@ describe('dashboard', () => {
     expect((await owner.getRecord('tasks', task.id)).status).toBe('open');
   });
 
+  test('adding a lead takes two taps', async () => {
+    await renderApp(owner);
+    await pressButton('Add lead');
+    await fillFields({ Title: 'Picnic' });
+    await pressButton('Save');
+
+    expect(await screen.findByRole('heading', { name: 'Picnic' })).toBeOnTheScreen();
+  });
+
   test('logging a call takes three taps', async () => {
     await renderApp(owner);
     await pressButton('Log a call');

@@ -9,8 +9,6 @@ type Appointment = RecordOf<'appointments'>;
 /** `endAt` is exclusive, so back-to-back intervals do not overlap. */
 type Interval = Pick<Appointment, 'startAt' | 'endAt'>;
 
-export type AppointmentLink = { leadId: string } | { contactId: string };
-
 function toInterval({ from, to }: DateRange): Interval {
   return { startAt: getStartOfDay(from), endAt: getEndOfDay(to) };
 }
@@ -50,15 +48,15 @@ export async function listAppointmentDates(db: Reader, range: DateRange): Promis
 }
 
 /** Upcoming appointments come first, soonest first; past ones follow, latest first. */
-export async function listLinkedAppointments(
+export async function listLeadAppointments(
   db: Reader,
-  { link, today }: { link: AppointmentLink; today: string },
+  { leadId, today }: { leadId: string; today: string },
   limit: number,
 ): Promise<Appointment[]> {
   const linked = db
     .selectFrom('appointments')
     .selectAll()
-    .where((eb) => eb.and(link))
+    .where('leadId', '=', leadId)
     .limit(limit);
   const [upcoming, past] = await Promise.all([
     linked.where('endAt', '>', getStartOfDay(today)).orderBy('startAt').execute(),

@@ -1,12 +1,12 @@
 import { joinDetails } from '@crm/domain/format/labels';
 import { formatMoney } from '@crm/domain/format/money';
 import type { ReactNode } from 'react';
-import { useToday } from '../../ui/clock.ts';
-import { formatDate, formatInstant } from '../../ui/date-format.ts';
+import { formatDate } from '../../ui/date-format.ts';
 import { ListRow } from '../../ui/list/list-row.tsx';
 import { ListSection } from '../../ui/list/list-section.tsx';
 import { openRecord } from '../../ui/navigation.ts';
 import { Column } from '../../ui/stack.tsx';
+import { AppointmentRow } from '../appointments/appointment-row.tsx';
 import { EventRow } from '../events/event-row.tsx';
 import { StageBadge } from '../leads/lead-badges.tsx';
 import {
@@ -18,7 +18,6 @@ import {
 
 /** The leads, events and appointments of a contact or a company, newest first. */
 export function HistorySections({ filter }: { filter: HistoryFilter }): ReactNode {
-  const today = useToday();
   return (
     <Column>
       <ListSection
@@ -48,14 +47,7 @@ export function HistorySections({ filter }: { filter: HistoryFilter }): ReactNod
         title="Appointments"
         listRows={listLinkedAppointments}
         filter={filter}
-        renderRow={({ id, title, startAt, location }) => (
-          <ListRow
-            title={title}
-            subtitle={joinDetails(formatInstant(startAt, today), location)}
-            hasChevron
-            onPress={() => openRecord('appointments', id)}
-          />
-        )}
+        renderRow={(appointment) => <AppointmentRow appointment={appointment} />}
       />
     </Column>
   );

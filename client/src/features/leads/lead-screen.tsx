@@ -15,7 +15,7 @@ import { MissingRecord } from '../../ui/screen/record-loader.tsx';
 import { Screen, ScrollBody } from '../../ui/screen/screen.tsx';
 import { SectionColumns } from '../../ui/section.tsx';
 import { Column, Row } from '../../ui/stack.tsx';
-import { LinkedAppointmentsSection } from '../appointments/linked-appointments-section.tsx';
+import { LeadAppointmentsSection } from '../appointments/lead-appointments-section.tsx';
 import { LeadTasksSection } from '../tasks/lead-tasks-section.tsx';
 import { openActivityDialog } from './activity-dialog.tsx';
 import { openFollowUpDialog } from './follow-up-dialog.tsx';
@@ -87,10 +87,12 @@ function LeadView({ storedLead }: { storedLead: LeadSummary }): ReactNode {
           <Column>
             <LeadDetails lead={lead} />
             <SameDayEventsSection lead={lead} />
-            <LeadTasksSection leadId={lead.id} />
-            <LinkedAppointmentsSection link={{ leadId: lead.id }} />
           </Column>
-          <LeadTimeline lead={lead} />
+          <Column>
+            <LeadTasksSection leadId={lead.id} />
+            <LeadAppointmentsSection leadId={lead.id} />
+            <LeadTimeline lead={lead} />
+          </Column>
         </SectionColumns>
       </ScrollBody>
     </Screen>

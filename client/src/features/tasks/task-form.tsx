@@ -3,11 +3,13 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { MemberField } from '../../ui/form/choice-field.tsx';
 import { InstantField } from '../../ui/form/date-time-field.tsx';
+import { useSavedEffect } from '../../ui/form/form-parts.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { useFormValue } from '../../ui/form/use-form.ts';
 import { type RecordForm, useRecordForm } from '../../ui/form/use-record-form.ts';
 import { RecordLoader } from '../../ui/screen/record-loader.tsx';
+import { showToast } from '../../ui/toast.tsx';
 import { ReminderField } from '../reminders/reminder-field.tsx';
 import { usePermissionPrompt } from '../reminders/use-permission-prompt.ts';
 import { ParentField } from './parent-field.tsx';
@@ -45,6 +47,8 @@ export function TaskForm({ task }: { task?: RecordOf<'tasks'> }): ReactNode {
   }>();
   const form = useRecordForm('tasks', task, task ? {} : { parentType, parentId });
   usePermissionPrompt(form);
+  // The list behind the form may not show the task, such as when it is a teammate's.
+  useSavedEffect(form, () => showToast('Task saved.'));
   return (
     <FormScreen
       title={task ? 'Edit task' : 'New task'}

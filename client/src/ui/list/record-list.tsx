@@ -3,7 +3,7 @@ import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { FAB_CLEARANCE, useGutter, useIsWide } from '../layout.ts';
 import { createStyles, RADIUS } from '../theme.ts';
-import { type TableColumn, TableHeader, TableRow } from './table.tsx';
+import { type Table, TableHeader, TableRow } from './table.tsx';
 
 /** With scroll anchoring on, FlashList jumps when rows are reordered. */
 export const NO_SCROLL_ANCHORING = { disabled: true };
@@ -15,7 +15,7 @@ interface RecordListProps<Row> {
   /** Rows are recycled, so they must not keep state. */
   renderRow: (row: Row) => ReactNode;
   /** Replaces `renderRow` on a wide screen. */
-  table?: { columns: readonly TableColumn<Row>[]; onRowPress?: (row: Row) => unknown };
+  table?: Table<Row>;
   /** Scrolls with the list. */
   header?: ReactNode;
   emptyState: ReactElement;
@@ -57,7 +57,12 @@ export function RecordList<Row extends { id: string }>({
           ]}
         >
           {activeTable ? (
-            <TableRow columns={activeTable.columns} row={item} onPress={activeTable.onRowPress} />
+            <TableRow
+              columns={activeTable.columns}
+              row={item}
+              onPress={activeTable.onRowPress}
+              leadingControl={activeTable.renderLeadingControl?.(item)}
+            />
           ) : (
             renderRow(item)
           )}
@@ -68,7 +73,7 @@ export function RecordList<Row extends { id: string }>({
           {header && <View style={styles.header}>{header}</View>}
           {activeTable && rows.length > 0 && (
             <View style={[styles.row, styles.firstRow]}>
-              <TableHeader columns={activeTable.columns} />
+              <TableHeader {...activeTable} />
             </View>
           )}
         </>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { Text } from '../text.tsx';
+import { MIN_TARGET_SIZE } from '../theme.ts';
 import { RowFrame } from './list-row.tsx';
 
 export interface TableColumn<Row> {
@@ -10,6 +11,13 @@ export interface TableColumn<Row> {
   isNumeric?: boolean;
   /** A string is shown as one line of text. */
   renderCell: (row: Row) => ReactNode;
+}
+
+export interface Table<Row> {
+  columns: readonly TableColumn<Row>[];
+  onRowPress?: (row: Row) => unknown;
+  /** A control of `MIN_TARGET_SIZE` before the first column, such as a check circle. */
+  renderLeadingControl?: (row: Row) => ReactNode;
 }
 
 function getCellStyle<Row>({ flex = 1, isNumeric }: TableColumn<Row>): ViewStyle {
@@ -22,9 +30,9 @@ function getCellStyle<Row>({ flex = 1, isNumeric }: TableColumn<Row>): ViewStyle
   };
 }
 
-export function TableHeader<Row>({ columns }: { columns: readonly TableColumn<Row>[] }): ReactNode {
+export function TableHeader<Row>({ columns, renderLeadingControl }: Table<Row>): ReactNode {
   return (
-    <RowFrame>
+    <RowFrame leadingControl={renderLeadingControl && <View style={{ width: MIN_TARGET_SIZE }} />}>
       {columns.map((column) => (
         <View key={column.title} style={getCellStyle(column)}>
           <Text variant="label" tone="muted" numberOfLines={1}>
@@ -40,11 +48,17 @@ interface TableRowProps<Row> {
   columns: readonly TableColumn<Row>[];
   row: Row;
   onPress?: (row: Row) => unknown;
+  leadingControl?: ReactNode;
 }
 
-export function TableRow<Row>({ columns, row, onPress }: TableRowProps<Row>): ReactNode {
+export function TableRow<Row>({
+  columns,
+  row,
+  onPress,
+  leadingControl,
+}: TableRowProps<Row>): ReactNode {
   return (
-    <RowFrame onPress={onPress && ((): unknown => onPress(row))}>
+    <RowFrame leadingControl={leadingControl} onPress={onPress && ((): unknown => onPress(row))}>
       {columns.map((column, index) => {
         const content = column.renderCell(row);
         return (

@@ -2,18 +2,17 @@ import type { ReactNode } from 'react';
 import { useToday } from '../../ui/clock.ts';
 import { ListSection } from '../../ui/list/list-section.tsx';
 import { createAddAction } from '../../ui/record-actions.ts';
-import { type AppointmentLink, listLinkedAppointments } from './appointment-queries.ts';
+import { listLeadAppointments } from './appointment-queries.ts';
 import { AppointmentRow } from './appointment-row.tsx';
 
-/** The appointments of one lead or contact. */
-export function LinkedAppointmentsSection({ link }: { link: AppointmentLink }): ReactNode {
+export function LeadAppointmentsSection({ leadId }: { leadId: string }): ReactNode {
   const today = useToday();
   return (
     <ListSection
       title="Appointments"
-      action={{ ...createAddAction('Add', 'appointments', link), icon: undefined }}
-      listRows={listLinkedAppointments}
-      filter={{ link, today }}
+      action={{ ...createAddAction('Add', 'appointments', { leadId }), icon: undefined }}
+      listRows={listLeadAppointments}
+      filter={{ leadId, today }}
       renderRow={(appointment) => <AppointmentRow appointment={appointment} />}
       emptyMessage="No appointments yet."
     />
