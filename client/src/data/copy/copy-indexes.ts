@@ -7,7 +7,7 @@ export const COPY_INDEXES: { [Name in EntityName]?: (keyof RecordOf<Name>)[][] }
     ['stage', 'currency', 'value'],
     ['stage', 'followUpAt'],
     ['createdAt', 'stage'],
-    ['closedAt', 'stage'],
+    ['closedAt', 'stage', 'ownerId', 'source', 'lostReason'],
   ],
   contacts: [['phone', 'email']],
   events: [['firstDay']],
