@@ -10,6 +10,7 @@ import { openRecord } from '../../ui/navigation.ts';
 import { Text } from '../../ui/text.tsx';
 import { MIN_TARGET_SIZE } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
+import { useAddressColumns } from '../contacts/address-row.tsx';
 import { type Guest, type GuestFilter, listGuests } from './guest-queries.ts';
 import { RsvpButton } from './rsvp-button.tsx';
 
@@ -33,12 +34,11 @@ interface GuestListProps {
 export function GuestList({ filter, header, emptyState }: GuestListProps): ReactNode {
   const { region } = useViewer().workspace;
   const guests = usePagedQuery(listGuests, filter);
-  const formatGuestPhone = ({ phone }: Guest): string | null => phone && formatPhone(phone, region);
+  const addressColumns = useAddressColumns();
   const columns: TableColumn<Guest>[] = [
     { title: 'Name', flex: 3, renderCell: (guest) => <NameCell guest={guest} /> },
     { title: 'RSVP', flex: 1.5, renderCell: (guest) => <RsvpButton guest={guest} /> },
-    { title: 'Phone', flex: 2, renderCell: formatGuestPhone },
-    { title: 'E-mail', flex: 3, renderCell: (guest) => guest.email },
+    ...addressColumns,
   ];
 
   return (
@@ -48,7 +48,7 @@ export function GuestList({ filter, header, emptyState }: GuestListProps): React
       renderRow={(guest) => (
         <ListRow
           title={guest.name}
-          subtitle={formatGuestPhone(guest) ?? guest.email}
+          subtitle={guest.phone ? formatPhone(guest.phone, region) : guest.email}
           onPress={() => openRecord('guests', guest.id)}
           trailingControl={
             <View style={styles.rowControl}>
