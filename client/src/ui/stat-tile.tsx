@@ -49,6 +49,6 @@ export function StatRow({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  tile: { flexGrow: 1, minWidth: 100 },
-  content: { flexGrow: 1, padding: 12, gap: 2 },
+  tile: { flexGrow: 1, minWidth: 92 },
+  content: { flexGrow: 1, paddingVertical: 12, paddingHorizontal: 10, gap: 2 },
 });

@@ -61,18 +61,9 @@ function useEventMenuActions(event: RecordOf<'events'>): (MenuAction | false)[] 
   ];
 }
 
-function EventView({ storedEvent }: { storedEvent: RecordOf<'events'> }): ReactNode {
+function StatusButton({ event }: { event: RecordOf<'events'> }): ReactNode {
   const client = useClient();
-  const event = useOptimisticRow(storedEvent);
-  const eventMenuActions = useEventMenuActions(event);
-  const params = useLocalSearchParams<{ tab?: string }>();
-  const tab = EVENT_TABS.find(({ key }) => key === params.tab) ?? EVENT_TABS[0];
-  const { menuActions = [], ...tabActions } = tab.getActions(event, client);
-  // Measured rather than read from the window, because an open keyboard reduces it too.
-  const [height, setHeight] = useState(Infinity);
-  const showsDetails = height >= MIN_HEIGHT_FOR_DETAILS;
-  const showsTiles = tab === EVENT_TABS[0] ? showsDetails : height >= MIN_HEIGHT_FOR_TILES;
-  const statusButton = (
+  return (
     <BadgeButton
       label={`Status: ${EVENT_STATUS_LABELS[event.status]}`}
       needsConnection
@@ -81,16 +72,31 @@ function EventView({ storedEvent }: { storedEvent: RecordOf<'events'> }): ReactN
       <EventStatusBadge status={event.status} />
     </BadgeButton>
   );
+}
+
+function EventView({ storedEvent }: { storedEvent: RecordOf<'events'> }): ReactNode {
+  const client = useClient();
+  const event = useOptimisticRow(storedEvent);
+  const eventMenuActions = useEventMenuActions(event);
+  const params = useLocalSearchParams<{ tab?: string }>();
+  const tab = EVENT_TABS.find(({ key }) => key === params.tab) ?? EVENT_TABS[0];
+  const { primaryAction = false, actions = [], menuActions = [] } = tab.getActions(event, client);
+  // Measured rather than read from the window, because an open keyboard reduces it too.
+  const [height, setHeight] = useState(Infinity);
+  const showsDetails = height >= MIN_HEIGHT_FOR_DETAILS;
+  const tabMenuActions = showsDetails ? menuActions : [primaryAction, ...actions, ...menuActions];
+  const showsTiles = tab === EVENT_TABS[0] ? showsDetails : height >= MIN_HEIGHT_FOR_TILES;
 
   return (
     <View style={{ flex: 1 }} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
       <Screen
-        {...tabActions}
         title={event.name}
-        badge={showsDetails && statusButton}
+        badge={showsDetails && <StatusButton event={event} />}
         subtitle={showsDetails && <EventSubtitle event={event} />}
         backPath="/events"
-        menuActions={[...menuActions, ...eventMenuActions]}
+        primaryAction={showsDetails && primaryAction}
+        actions={showsDetails ? actions : []}
+        menuActions={[...tabMenuActions, ...eventMenuActions]}
       >
         {showsTiles && <ProgressTiles event={event} onSelectTab={selectTab} />}
         <TabStrip tabs={TAB_OPTIONS} value={tab.key} onChange={selectTab} />
