@@ -10,7 +10,10 @@ const FIRST_PHONE_INDEX = 100;
 
 const GIVEN_NAMES = `Anil Sunita Zoë Owen José Hana Idris Kavya Rohan Maeve Luca Nadia Theo Ingrid
   Vikram Chloé Mateo Farah Declan Yuki Arjun Beatriz Callum Divya Emeka Freya Gustavo Helen Ishaan
-  Jolanta Kofi Leila Miles Nisha Oscar Paloma Quentin Rhea Samir Tess Umar`.split(/\s+/);
+  Jolanta Kofi Leila Miles Nisha Oscar Paloma Quentin Rhea Samir Tess Umar Aarav Abigail Aditi
+  Alice Amit Bridget Carlos Deepa Edward Esha Fiona Gauri Harish Imogen Isha James Karan Lakshmi
+  Liam Manav Margaret Neha Nikhil Olivia Patrick Pooja Rahul Rosa Sanjay Simon Sneha Sophie Tarun
+  Uma Varun Vera William Ximena Yash Yusuf Zain Zara`.split(/\s+/);
 
 const FAMILY_NAMES = `Rao Ellis Núñez Sato Bello Iyer Walsh Menon Kowalski Haddad Reddy Lindqvist
   Pereira Shah O'Connor Nguyễn Desai Müller Adeyemi Kaplan Joshi Romano Bhatt Larsen Chaudhry Dubois
