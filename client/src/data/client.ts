@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { Api } from './api.ts';
+import { storeAppFilesAfterSync } from './app-cache.ts';
 import { Copy } from './copy/copy.ts';
 import type { PendingUpdates } from './optimistic-updates.ts';
 import type { Ports } from './ports.ts';
@@ -31,5 +32,6 @@ export function createClient(ports: Ports): Client {
     session: createStore<SessionState>(() => ({ status: 'loading' })),
     pendingUpdates: createStore<PendingUpdates>(() => ({})),
   };
+  if (ports.appCache) storeAppFilesAfterSync(client.sync, ports.appCache);
   return client;
 }

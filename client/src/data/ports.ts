@@ -1,6 +1,7 @@
 import type { SqliteValue, SqlRow } from '@crm/domain/sql/rows';
 import type { ComponentType } from 'react';
 import type { AddressBook } from './address-book.ts';
+import type { AppCache } from './app-cache.ts';
 import type { Files } from './files.ts';
 import type { Notifications } from './notifications.ts';
 import type { Tabs } from './tabs.ts';
@@ -50,6 +51,8 @@ export interface Ports {
   /** Null in browsers, which cannot read one. */
   addressBook: AddressBook | null;
   tabs: Tabs;
+  /** Absent where the app's files are installed, or cannot be stored. */
+  appCache?: AppCache;
   /** A hint to check the connection. Returns a function that unsubscribes. */
   subscribeToNetworkChanges: (listener: () => void) => () => void;
   textSharing: TextSharing;

@@ -1,0 +1,20 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { assertServerSettings } = require('./scripts/server-settings.mts');
+
+// Otherwise Expo replaces the global `fetch` with its own, which certificate pinning does not cover.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+const config = getDefaultConfig(__dirname);
+
+// Every phone build passes through here, whether EAS, Gradle, Xcode or `expo export` starts it.
+const { getTransformOptions } = config.transformer;
+config.transformer.getTransformOptions = (entryPoints, options, getDependencies) => {
+  if (options.platform !== 'web') assertServerSettings(process.env);
+  return getTransformOptions(entryPoints, options, getDependencies);
+};
+
+// The settings are inlined into cached modules, so other values need other cache entries.
+const { EXPO_PUBLIC_SERVER_URL = '', EXPO_PUBLIC_SERVER_PINS = '' } = process.env;
+config.cacheVersion += EXPO_PUBLIC_SERVER_URL + EXPO_PUBLIC_SERVER_PINS;
+
+module.exports = config;
