@@ -1,4 +1,5 @@
 import type { SyncPage } from '@crm/domain/api/sync';
+import { ENTITY_NAMES } from '@crm/domain/schema/registry';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { type Api, isApiError } from './api.ts';
 import type { Copy } from './copy/copy.ts';
@@ -39,6 +40,8 @@ export class SyncLoop {
   readonly #tabs: Tabs;
   /** Another tab may have written the copy since this one read its cursor. */
   #isCopyStateStale = false;
+  /** The previous owner may have stored a page without reporting it. */
+  #areQueriesStale = false;
   /** Set by each page after which the server has no more. */
   readonly #isCurrent = createStore(() => false);
   #attempt = new AbortController();
@@ -92,11 +95,11 @@ export class SyncLoop {
     } else if (event.type === 'sync-requested' && isCopyOwner) {
       this.#isCopyStateStale = true;
       this.reconnect();
+      await this.#publishStatus(this.store.getState());
     } else if (event.type === 'ownership-changed') {
       this.#isCopyStateStale = true;
+      this.#areQueriesStale = true;
       this.reconnect();
-      // The previous owner may have stored a page without reporting it.
-      await this.#queries.queryClient.invalidateQueries();
     }
   }
 
@@ -169,7 +172,9 @@ export class SyncLoop {
           (options.expectsFullPage ? FULL_PAGE_TIMEOUT_MS : RESPONSE_TIMEOUT_MS),
         signal: options.signal,
       });
-      const changedTables = [...(await this.#copy.applyPage(page))];
+      const pageTables = await this.#copy.applyPage(page);
+      const changedTables = [...pageTables, ...(this.#areQueriesStale ? ENTITY_NAMES : [])];
+      this.#areQueriesStale = false;
       await this.#publishStatus({ connection: 'online', position: page.position }, changedTables);
       this.#isCurrent.setState(!page.more);
       return page;
