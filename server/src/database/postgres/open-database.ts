@@ -58,7 +58,7 @@ export async function openPostgresDatabase(databaseUrl: string): Promise<Databas
         runPoolTransaction(writePool, STATEMENT_TIMEOUT_MS, work),
       ),
     countRequest: (member, nowMs) =>
-      countSharedRequest(workspaceReaders.memo(member.workspaceId), member.id, nowMs),
+      countSharedRequest(workspaceReaders.memo(member.workspaceId), member, nowMs),
     publishChange(workspaceId) {
       channel.publishChange(workspaceId);
       notifications.notifyOtherProcesses(workspaceId);
