@@ -1,27 +1,19 @@
 import assert from 'node:assert/strict';
 import { join } from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
-import { after, test } from 'node:test';
-import { openDatabase } from '../src/database/open-database.ts';
-import { readSettings } from '../src/settings.ts';
-import { createTemporaryEnvironment } from './support/processes.ts';
+import { test } from 'node:test';
+import { createTemporaryEnvironment, openTemporaryDatabase } from './support/processes.ts';
 import { startDatabaseProxy } from './support/tcp-proxy.ts';
 import { connectToPostgres, POSTGRES_ONLY, SQLITE_ONLY } from './support/test-environment.ts';
 
 const NOTIFICATION_TEST = { ...POSTGRES_ONLY, timeout: 60_000 };
-
-async function openTestDatabase(environment) {
-  const database = await openDatabase(readSettings(environment));
-  after(() => database.close());
-  return database;
-}
 
 function waitForNotification(database, workspaceId) {
   return new Promise((resolve) => database.subscribeToChanges(workspaceId, resolve));
 }
 
 test("a workspace's backlog of transactions does not delay another workspace", async () => {
-  const database = await openTestDatabase(await createTemporaryEnvironment());
+  const database = await openTemporaryDatabase(await createTemporaryEnvironment());
   const otherStarted = Promise.withResolvers();
   // After the first, each transaction of the backlog blocks until the other workspace's has run.
   const backlog = Array.from({ length: 50 }, (_, index) =>
@@ -33,7 +25,7 @@ test("a workspace's backlog of transactions does not delay another workspace", a
 
 test("a workspace's blocked reads leave connections for others", POSTGRES_ONLY, async () => {
   const environment = await createTemporaryEnvironment();
-  const database = await openTestDatabase(environment);
+  const database = await openTemporaryDatabase(environment);
   const lockHolder = await connectToPostgres(environment.DATABASE_URL);
   await lockHolder.query('begin; lock table leads');
   const blockedReads = Array.from({ length: 20 }, () =>
@@ -48,8 +40,8 @@ test("a workspace's blocked reads leave connections for others", POSTGRES_ONLY, 
 
 test("a change reaches another connection's subscribers", NOTIFICATION_TEST, async () => {
   const environment = await createTemporaryEnvironment();
-  const sender = await openTestDatabase(environment);
-  const receiver = await openTestDatabase(environment);
+  const sender = await openTemporaryDatabase(environment);
+  const receiver = await openTemporaryDatabase(environment);
   // Every subscriber is notified once when listening begins.
   await waitForNotification(receiver, 'juniper');
 
@@ -61,8 +53,8 @@ test("a change reaches another connection's subscribers", NOTIFICATION_TEST, asy
 test('notifications resume after a lost connection', NOTIFICATION_TEST, async () => {
   const environment = await createTemporaryEnvironment();
   const proxy = await startDatabaseProxy(environment.DATABASE_URL);
-  const sender = await openTestDatabase(environment);
-  const receiver = await openTestDatabase({ ...environment, DATABASE_URL: proxy.url });
+  const sender = await openTemporaryDatabase(environment);
+  const receiver = await openTemporaryDatabase({ ...environment, DATABASE_URL: proxy.url });
   await waitForNotification(receiver, 'juniper');
   proxy.dropConnections();
   proxy.restoreConnections();
@@ -75,16 +67,16 @@ test('notifications resume after a lost connection', NOTIFICATION_TEST, async ()
 
 test('data from a newer version is refused', async () => {
   const environment = await createTemporaryEnvironment();
-  const database = await openTestDatabase(environment);
+  const database = await openTemporaryDatabase(environment);
   await database.runTransaction(({ db }) =>
     db.insertInto('migrations').values({ name: '999-future' }).execute(),
   );
-  await assert.rejects(openTestDatabase(environment), /newer version/);
+  await assert.rejects(openTemporaryDatabase(environment), /newer version/);
 });
 
 test('the SQLite file is copied before it is migrated', SQLITE_ONLY, async () => {
   const environment = await createTemporaryEnvironment();
-  const database = await openTestDatabase(environment);
+  const database = await openTemporaryDatabase(environment);
   await database.runTransaction(async ({ db }) => {
     await db.schema.alterTable('change-counters').dropColumn('restoredAt').execute();
     await db.deleteFrom('migrations').where('name', '=', '008-restore-marker').execute();
@@ -94,7 +86,7 @@ test('the SQLite file is copied before it is migrated', SQLITE_ONLY, async () =>
       .execute();
   });
 
-  await openTestDatabase(environment);
+  await openTemporaryDatabase(environment);
   using copy = new DatabaseSync(join(environment.DATA_DIR, 'crm.sqlite.before-008-restore-marker'));
   assert.deepEqual(
     { ...copy.prepare('select * from "change-counters"').get() },

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
 const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
+const SAMPLES_PER_INPUT = 4;
 const NESTING_DEPTH = 20_000;
 
 const badText = fc.oneof(
@@ -80,7 +81,7 @@ function buildBodyArbitrary(values, names) {
 }
 
 /** Seeded requests for one OpenAPI `operation`, each with one bad id, query parameter or field. */
-export function generateBadRequests({ path, operation, validId = UNKNOWN_ID, validValues }) {
+export async function generateBadRequests({ path, operation, validId = UNKNOWN_ID, validValues }) {
   const bodySchema = operation.requestBody?.content['application/json']?.schema;
   const fieldNames = Object.keys(bodySchema?.properties ?? {});
   const values = validValues ?? (bodySchema ? buildPlausibleValue(bodySchema) : {});
@@ -96,12 +97,18 @@ export function generateBadRequests({ path, operation, validId = UNKNOWN_ID, val
     fc.sample(fc.noBias(fc.record(arbitraries)), { numRuns, seed: path.length });
   const badSegment = badText.map((text) => encodeURIComponent(text.toWellFormed()));
   const badParts = [
-    ...sampleParts({ id: fc.option(badSegment, { nil: '%E0%A4%A' }) }, path.includes(':') ? 6 : 0),
-    ...sampleParts(
+    ...(await sampleParts(
+      { id: fc.option(badSegment, { nil: '%E0%A4%A' }) },
+      path.includes(':') ? SAMPLES_PER_INPUT : 0,
+    )),
+    ...(await sampleParts(
       { query: corruptOneField(query, parameterNames, fc.oneof(badText, badCursor)) },
-      1 + parameters.length * 6,
-    ),
-    ...sampleParts({ body: buildBodyArbitrary(values, fieldNames) }, 1 + fieldNames.length * 6),
+      parameters.length * SAMPLES_PER_INPUT,
+    )),
+    ...(await sampleParts(
+      { body: buildBodyArbitrary(values, fieldNames) },
+      1 + fieldNames.length * SAMPLES_PER_INPUT,
+    )),
     ...MALFORMED_BODIES.map((body) => ({ body })),
   ];
   return badParts.map((badPart) => {

@@ -3,6 +3,8 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after } from 'node:test';
+import { openDatabase } from '../../src/database/open-database.ts';
+import { readSettings } from '../../src/settings.ts';
 import { ApiClient } from './api-client.ts';
 import { startServerProcess } from './server-process.ts';
 import { createTestEnvironment } from './test-environment.ts';
@@ -19,6 +21,12 @@ export async function createTemporaryEnvironment() {
   const { environment, removeStorage } = await createTestEnvironment();
   after(removeStorage);
   return environment;
+}
+
+export async function openTemporaryDatabase(environment) {
+  const database = await openDatabase(readSettings(environment));
+  after(() => database.close());
+  return database;
 }
 
 export async function startTemporaryProcess(overrides = {}) {
