@@ -68,15 +68,15 @@ describe('changing the e-mail address', () => {
 describe('devices', () => {
   const listDevices = async (client) => (await client.call('GET', '/v1/account/devices')).items;
 
-  test('the list names each device and marks the current one', async () => {
+  test('the list names each device and starts with the current one', async () => {
     const owner = await server.signUpOwner();
     const userAgent = 'Mozilla/5.0 (Windows NT 10.0; rv:140.0) Gecko/20100101 Firefox/140.0';
     await signInAgain(server, owner, { 'User-Agent': userAgent });
     assert.deepEqual(
       (await listDevices(owner)).map(({ name, isCurrent }) => [name, isCurrent]),
       [
-        ['Firefox on Windows', false],
         ['Unknown device', true],
+        ['Firefox on Windows', false],
       ],
     );
   });

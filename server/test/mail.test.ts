@@ -117,6 +117,7 @@ describe('the queue', () => {
     const email = createEmail();
     await smtp.stop();
     assert.equal((await sendInvitation(firstOwner, email)).status, 204);
+    await server.waitForQueue((mails) => mails.some((mail) => mail.attemptCount > 1));
     await smtp.start();
     assert.match((await smtp.waitForMail(email)).subject, /invited you/);
   });

@@ -1,8 +1,8 @@
+import { MILLISECONDS_PER_MINUTE } from '@crm/domain/rules/durations';
 import { useSyncExternalStore } from 'react';
 import { getDeviceDate } from './device-time.ts';
 
 const TICK_INTERVAL_MS = 1000;
-const MILLISECONDS_PER_MINUTE = 60_000;
 
 const listeners = new Set<() => void>();
 let interval: ReturnType<typeof setInterval> | undefined;

@@ -1,9 +1,10 @@
+import { MILLISECONDS_PER_MINUTE } from './durations.ts';
+
 /** iOS keeps at most 64 pending notifications. */
 export const MAX_SCHEDULED_REMINDERS = 60;
 
 export const REMINDER_ENTITY_NAMES = ['tasks', 'appointments'] as const;
 
-const MILLISECONDS_PER_MINUTE = 60_000;
 const ID_SEPARATOR = '_';
 
 export interface ReminderTarget {

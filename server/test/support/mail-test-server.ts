@@ -16,14 +16,17 @@ export async function startMailTestServer(environment = {}) {
   const listQueuedMails = () =>
     server.database.reader.db.selectFrom('queued-mails').selectAll().execute();
 
+  async function waitForQueue(isExpected) {
+    const signal = AbortSignal.timeout(20_000);
+    while (!isExpected(await listQueuedMails())) await setTimeout(10, null, { signal });
+  }
+
   return {
     ...server,
     smtp,
     listQueuedMails,
+    waitForQueue,
     /** Call this before asserting that a mail was not sent. */
-    async waitUntilQueueEmpty() {
-      const signal = AbortSignal.timeout(20_000);
-      while ((await listQueuedMails()).length > 0) await setTimeout(10, null, { signal });
-    },
+    waitUntilQueueEmpty: () => waitForQueue((mails) => mails.length === 0),
   };
 }

@@ -3,7 +3,7 @@ import {
   addMilliseconds,
   MILLISECONDS_PER_HOUR,
   MILLISECONDS_PER_MINUTE,
-} from '../../durations.ts';
+} from '@crm/domain/rules/durations';
 import type { Transaction } from '../../records/transaction.ts';
 import type { Services } from '../../services.ts';
 import type { Throttle } from '../throttles/throttle.ts';

@@ -22,6 +22,7 @@ async function listDevices({ services, session, store }: MemberRequest): Promise
     .where('workspaceId', '=', store.workspaceId)
     .where('memberId', '=', session.member.id)
     .where('refreshedAt', '>', getIdleCutoff(services.clock.now()))
+    .orderBy((eb) => eb('id', '=', session.id), 'desc')
     .orderBy('refreshedAt', 'desc')
     .limit(MAX_LISTED_DEVICES)
     .execute();

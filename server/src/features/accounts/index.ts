@@ -1,4 +1,4 @@
-import { MILLISECONDS_PER_HOUR } from '../../durations.ts';
+import { MILLISECONDS_PER_HOUR } from '@crm/domain/rules/durations';
 import type { Feature } from '../feature.ts';
 import { definePeriodicJob } from '../periodic-job.ts';
 import { accountRoutes } from './account-routes.ts';

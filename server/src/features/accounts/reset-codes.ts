@@ -1,5 +1,5 @@
 import { RESET_CODE_LIFETIME_MINUTES } from '@crm/domain/api/accounts';
-import { addMilliseconds, MILLISECONDS_PER_MINUTE } from '../../durations.ts';
+import { addMilliseconds, MILLISECONDS_PER_MINUTE } from '@crm/domain/rules/durations';
 import { generateCode, normalizeCode } from '../../random-code.ts';
 import type { Transaction } from '../../records/transaction.ts';
 import type { Services } from '../../services.ts';

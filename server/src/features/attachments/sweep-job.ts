@@ -1,5 +1,5 @@
-import { setTimeout as waitForTimeout } from 'node:timers/promises';
 import type { Services } from '../../services.ts';
+import { definePeriodicJob } from '../periodic-job.ts';
 import { type BlobRow, updateBlob } from './blobs.ts';
 
 const SWEEP_INTERVAL_MS = 10 * 60 * 1000;
@@ -39,12 +39,4 @@ export async function sweepBlobs(ports: SweepPorts): Promise<void> {
   await ports.files.deletePartialFiles();
 }
 
-export async function runSweepJob(services: Services): Promise<void> {
-  const { logger, shutdownSignal: signal } = services;
-  while (!signal.aborted) {
-    await sweepBlobs(services).catch((error: unknown) =>
-      logger.warn({ err: error }, 'Sweeping files failed'),
-    );
-    await waitForTimeout(SWEEP_INTERVAL_MS, null, { signal }).catch(() => null);
-  }
-}
+export const runSweepJob = definePeriodicJob(SWEEP_INTERVAL_MS, sweepBlobs);

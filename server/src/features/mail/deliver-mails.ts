@@ -1,5 +1,5 @@
+import { addMilliseconds, MILLISECONDS_PER_MINUTE } from '@crm/domain/rules/durations';
 import type { ServerTables } from '../../database/tables.ts';
-import { addMilliseconds, MILLISECONDS_PER_MINUTE } from '../../durations.ts';
 import { type Mailer, MailRejectedError } from '../../mailer.ts';
 import type { Services } from '../../services.ts';
 import { decryptMail } from './mail-encryption.ts';
@@ -63,10 +63,8 @@ async function deliverMail(services: Services, mailer: Mailer, mail: QueuedMail)
     if (mail.expiresAt <= clock.now().toISOString()) logger.warn(logFields, 'Mail expired unsent');
     else await mailer.sendMail(await renderMail(decryptMail(signingKey, mail.encryptedMessage)));
   } catch (error) {
-    // The error's message is not logged, because it may quote the recipient's address.
-    const { code, responseCode } = error as { code?: string; responseCode?: number };
     const willRetry = !(error instanceof MailRejectedError);
-    logger.warn({ ...logFields, code, responseCode, willRetry }, 'Mail delivery failed');
+    logger.warn({ ...logFields, err: error, willRetry }, 'Mail delivery failed');
     if (willRetry) {
       await scheduleRetry(services, mail);
       return false;

@@ -1,9 +1,9 @@
 import { ApiError } from '@crm/domain/api/errors';
 import { formatCount } from '@crm/domain/format/count';
 import { MILLISECONDS_PER_DAY } from '@crm/domain/rules/calendar-date';
+import { addMilliseconds } from '@crm/domain/rules/durations';
 import { v7 as createUuid } from 'uuid';
 import type { ServerTables } from '../../database/tables.ts';
-import { addMilliseconds } from '../../durations.ts';
 import type { Transaction } from '../../records/transaction.ts';
 import { processInChunks } from '../../records/yielding-chunks.ts';
 import type { Services } from '../../services.ts';

@@ -1,4 +1,4 @@
-import { MILLISECONDS_PER_MINUTE } from '../../durations.ts';
+import { MILLISECONDS_PER_MINUTE } from '@crm/domain/rules/durations';
 import { formatLongInstant } from '../../format-date.ts';
 import type { Session } from '../../http/authenticate.ts';
 import type { Transaction } from '../../records/transaction.ts';

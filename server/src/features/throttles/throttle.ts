@@ -1,11 +1,11 @@
 import { formatCount } from '@crm/domain/format/count';
-import { sql } from 'kysely';
-import type { Connection } from '../../database/database.ts';
 import {
   addMilliseconds,
   MILLISECONDS_PER_HOUR,
   MILLISECONDS_PER_MINUTE,
-} from '../../durations.ts';
+} from '@crm/domain/rules/durations';
+import { sql } from 'kysely';
+import type { Connection } from '../../database/database.ts';
 import { RateLimitError } from '../../http/rate-limit-error.ts';
 import type { Services } from '../../services.ts';
 import { createSignature } from '../../signature.ts';
