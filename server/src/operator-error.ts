@@ -11,6 +11,8 @@ export function describeCause(error: unknown): string {
 
 /** Runs the main function of an entry point. An `OperatorError` ends the process with code 1. */
 export async function runCommand(main: () => Promise<void>): Promise<void> {
+  // Databases and backups are readable only by the user that runs the server.
+  process.umask(0o077);
   try {
     await main();
   } catch (error) {

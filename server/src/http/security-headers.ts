@@ -1,7 +1,7 @@
-const BASE_DIRECTIVES = ["default-src 'none'", "base-uri 'none'", "form-action 'self'"];
-
 export const APP_POLICY = [
-  ...BASE_DIRECTIVES,
+  "default-src 'none'",
+  "base-uri 'none'",
+  "form-action 'self'",
   "script-src 'self' 'wasm-unsafe-eval'",
   // react-native-web inserts its style sheet at run time.
   "style-src 'self' 'unsafe-inline'",
@@ -10,18 +10,7 @@ export const APP_POLICY = [
   "connect-src 'self' blob:",
   "worker-src 'self'",
   "manifest-src 'self'",
-  "frame-src 'self'",
   "frame-ancestors 'none'",
-].join('; ');
-
-/** For a self-contained page that the app shows in a frame. It has no access to the network. */
-export const EMBEDDED_PAGE_POLICY = [
-  ...BASE_DIRECTIVES,
-  "script-src 'unsafe-inline' 'wasm-unsafe-eval' blob:",
-  "style-src 'unsafe-inline'",
-  'img-src blob: data:',
-  'font-src blob: data:',
-  "frame-ancestors 'self'",
 ].join('; ');
 
 /** The headers of every response. A route overrides one by setting it. */

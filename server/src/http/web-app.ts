@@ -4,13 +4,12 @@ import type { HttpBindings } from '@hono/node-server';
 import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono, type Next } from 'hono';
 import type { HttpContext } from './route.ts';
-import { APP_POLICY, EMBEDDED_PAGE_POLICY } from './security-headers.ts';
+import { APP_POLICY } from './security-headers.ts';
 
 export const WEB_BUILD_DIRECTORY = join(import.meta.dirname, '../../../client/dist');
 
 // Metro's content hash has 32 hexadecimal digits, and esbuild's has 8 base-32 digits.
 const HASHED_FILE_PATTERN = /[.-][\da-f]{32}[.@]|-[A-Z2-7]{8}\./;
-const EMBEDDED_PAGE_PATTERN = /^\/(generated|assets)\/.+\.html$/;
 
 async function addFileHeaders(http: HttpContext, next: Next): Promise<void> {
   await next();
@@ -20,10 +19,7 @@ async function addFileHeaders(http: HttpContext, next: Next): Promise<void> {
   http.header('Cache-Control', isImmutable ? 'public, max-age=31536000, immutable' : 'no-cache');
   http.header('Vary', 'Accept-Encoding');
   http.header('Cross-Origin-Opener-Policy', 'same-origin');
-  http.header(
-    'Content-Security-Policy',
-    EMBEDDED_PAGE_PATTERN.test(path) ? EMBEDDED_PAGE_POLICY : APP_POLICY,
-  );
+  http.header('Content-Security-Policy', APP_POLICY);
 
   const { headers, body } = http.res;
   if (http.req.header('If-Modified-Since') !== headers.get('Last-Modified')) return;
