@@ -1,6 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { Api } from './api.ts';
 import { storeAppFilesAfterSync } from './app-cache.ts';
+import { AttachmentCache } from './attachments/attachment-cache.ts';
+import { sendAttachment } from './attachments/send-attachment.ts';
+import { UploadQueue } from './attachments/upload-queue.ts';
 import { Copy } from './copy/copy.ts';
 import type { PendingUpdates } from './optimistic-updates.ts';
 import type { Ports } from './ports.ts';
@@ -15,6 +18,8 @@ export interface Client {
   copy: Copy;
   queries: QueryCache;
   sync: SyncLoop;
+  attachmentCache: AttachmentCache;
+  uploads: UploadQueue;
   session: StoreApi<SessionState>;
   pendingUpdates: StoreApi<PendingUpdates>;
 }
@@ -29,6 +34,8 @@ export function createClient(ports: Ports): Client {
     copy,
     queries,
     sync: new SyncLoop(api, copy, queries, ports.tabs),
+    attachmentCache: new AttachmentCache(api, ports),
+    uploads: new UploadQueue(ports, (...args) => sendAttachment(client, ...args)),
     session: createStore<SessionState>(() => ({ status: 'loading' })),
     pendingUpdates: createStore<PendingUpdates>(() => ({})),
   };

@@ -2,6 +2,7 @@ import type { SqliteValue, SqlRow } from '@crm/domain/sql/rows';
 import type { ComponentType } from 'react';
 import type { AddressBook } from './address-book.ts';
 import type { AppCache } from './app-cache.ts';
+import type { FileViewers } from './file-viewers.ts';
 import type { Files } from './files.ts';
 import type { Notifications } from './notifications.ts';
 import type { Tabs } from './tabs.ts';
@@ -48,6 +49,7 @@ export interface Ports {
   secrets: SecretStore;
   preferences: Preferences;
   files: Files;
+  fileViewers: FileViewers;
   /** Null in browsers, which cannot read one. */
   addressBook: AddressBook | null;
   tabs: Tabs;

@@ -24,6 +24,9 @@ async function activateSession(client: Client, credentials: Credentials): Promis
   await client.sync.stop();
   client.ports.preferences.setItem(HAS_COPY_KEY, 'true');
   await client.copy.open(credentials.memberId);
+  client.uploads.open(credentials.memberId);
+  // Not awaited: the app must open at once, even where files cannot be stored.
+  client.attachmentCache.scanFiles(client.copy).catch(console.warn);
   client.queries.queryClient.clear();
   client.api.credentials = credentials;
   client.sync.start();
@@ -33,6 +36,7 @@ async function activateSession(client: Client, credentials: Credentials): Promis
 async function deactivateSession(client: Client, reason: SignOutReason | null): Promise<void> {
   client.api.credentials = null;
   client.session.setState({ status: 'signed-out', reason }, true);
+  client.uploads.close();
   await client.sync.stop();
   await client.queries.queryClient.cancelQueries();
   client.queries.queryClient.clear();
@@ -40,6 +44,7 @@ async function deactivateSession(client: Client, reason: SignOutReason | null): 
 
 async function eraseCopy(client: Client): Promise<void> {
   await client.copy.erase();
+  await client.attachmentCache.erase();
   client.ports.preferences.setItem(HAS_COPY_KEY, 'false');
 }
 
@@ -90,7 +95,7 @@ export async function startSession(
   });
 }
 
-/** Erases the credentials and the copy from this device. */
+/** Erases the credentials, the copy and the downloaded files from this device. */
 export function endSession(client: Client, reason: SignOutReason): Promise<void> {
   return changeSession(client, async () => {
     // Cleared first, so that a token refresh in flight cannot store the credentials again.
@@ -98,6 +103,8 @@ export function endSession(client: Client, reason: SignOutReason): Promise<void>
     await client.ports.secrets.deleteSecret();
     await deactivateSession(client, reason);
     await eraseCopy(client);
+    // After a refused refresh, unsent files wait for the same member to sign in again.
+    if (reason !== 'expired') await client.uploads.erase();
   });
 }
 

@@ -6,6 +6,7 @@ import { TextInput } from 'react-native';
 import { createSingleTab } from '../../src/adapters/single-tab.ts';
 import { ConnectionError } from '../../src/data/transport.ts';
 import { TestAddressBook } from './test-address-book.ts';
+import { testFileViewers } from './test-file-viewers.tsx';
 import { TestFiles } from './test-files.ts';
 import { TestNotifications } from './test-notifications.ts';
 
@@ -116,6 +117,7 @@ export function createTestPorts(serverUrl) {
     },
     textSharing: { shareText: jest.fn(async () => {}), copyText: jest.fn(async () => {}) },
     files: new TestFiles(),
+    fileViewers: testFileViewers,
     addressBook: new TestAddressBook(),
     getRandomBytes: (byteCount) => new Uint8Array(randomBytes(byteCount)),
     notifications: new TestNotifications(),

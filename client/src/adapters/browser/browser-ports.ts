@@ -3,6 +3,7 @@ import { getRegion } from '../device-region.ts';
 import { createXhrTransport } from '../xhr-transport.ts';
 import { createBrowserTabs } from './browser-tabs.ts';
 import { BrowserDateTimeInput } from './date-time-input.tsx';
+import { browserFileViewers } from './file-viewers.tsx';
 import { createBrowserFiles } from './files.ts';
 import { getFirstWeekday } from './first-weekday.ts';
 import { subscribeToNetworkChanges } from './network-changes.ts';
@@ -29,6 +30,7 @@ export function createBrowserPorts(): Ports {
     secrets: browserSecrets,
     preferences: localStorage,
     files: createBrowserFiles(),
+    fileViewers: browserFileViewers,
     addressBook: null,
     textSharing: browserTextSharing,
     getRandomBytes: (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)),

@@ -5,6 +5,7 @@ import { createSingleTab } from '../single-tab.ts';
 import { phoneAddressBook } from './address-book.ts';
 import { registerBackgroundTask } from './background-task.ts';
 import { PhoneDateTimeInput } from './date-time-input.tsx';
+import { phoneFileViewers } from './file-viewers.tsx';
 import { phoneFiles } from './files.ts';
 import { getFirstWeekday } from './first-weekday.ts';
 import { subscribeToNetworkChanges } from './network-changes.ts';
@@ -22,6 +23,7 @@ export function createPhonePorts(): Omit<Ports, 'transport'> {
     secrets: phoneSecrets,
     preferences: phonePreferences,
     files: phoneFiles,
+    fileViewers: phoneFileViewers,
     addressBook: phoneAddressBook,
     textSharing: phoneTextSharing,
     getRandomBytes,

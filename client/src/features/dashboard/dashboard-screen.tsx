@@ -8,6 +8,7 @@ import { useToday } from '../../ui/clock.ts';
 import { formatLongDate } from '../../ui/date-format.ts';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { Screen, ScrollBody } from '../../ui/screen/screen.tsx';
+import { UnsentFilesSection } from '../attachments/upload-list.tsx';
 import { CREATE_EVENT_ACTION } from '../events/events-screen.tsx';
 import { ADD_LEAD_ACTION } from '../leads/leads-screen.tsx';
 import { PermissionBanner } from '../reminders/permission-banner.tsx';
@@ -39,6 +40,7 @@ export function DashboardScreen(): ReactNode {
       primaryAction={isEmpty === false && ADD_LEAD_ACTION}
     >
       <ScrollBody>
+        <UnsentFilesSection />
         {isEmpty && isSynced && (
           <EmptyState
             icon={Sparkles}

@@ -1,3 +1,4 @@
+import { attachmentsTab } from '../attachments/attachments-tab.tsx';
 import { checklistTab } from '../checklist/checklist-tab.tsx';
 import { expensesTab } from '../expenses/expenses-tab.tsx';
 import { guestsTab } from '../guests/guests-tab.tsx';
@@ -16,4 +17,5 @@ export const EVENT_TABS: [EventTab, ...EventTab[]] = [
   expensesTab,
   inventoryTab,
   tasksTab,
+  attachmentsTab,
 ];

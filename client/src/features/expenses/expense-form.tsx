@@ -1,5 +1,6 @@
 import type { RecordOf } from '@crm/domain/schema/registry';
 import type { ReactNode } from 'react';
+import { useClient } from '../../data/client-context.tsx';
 import { DateField } from '../../ui/form/date-time-field.tsx';
 import { FieldRow } from '../../ui/form/field-row.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
@@ -8,6 +9,14 @@ import { TextField } from '../../ui/form/text-field.tsx';
 import { useRecordForm } from '../../ui/form/use-record-form.ts';
 import { goBack } from '../../ui/navigation.ts';
 import { useDeleteAction } from '../../ui/record-actions.ts';
+import { runAction } from '../../ui/toast.tsx';
+import { attachFiles } from '../attachments/attach-files.ts';
+import { AttachmentsSection } from '../attachments/attachments-section.tsx';
+import {
+  NO_STAGED_FILES,
+  StagedFilesSection,
+  useStagedFiles,
+} from '../attachments/staged-files.tsx';
 import { EventChildLoader } from '../events/event-child-loader.tsx';
 import { VendorField } from '../vendors/vendor-field.tsx';
 
@@ -18,13 +27,21 @@ function ExpenseForm({
   event: RecordOf<'events'>;
   expense: RecordOf<'expenses'> | null;
 }): ReactNode {
+  const client = useClient();
   const backPath = `/events/${event.id}?tab=expenses`;
-  const form = useRecordForm('expenses', expense, { eventId: event.id });
+  const form = useRecordForm('expenses', expense, { eventId: event.id, ...NO_STAGED_FILES });
+  const receipts = useStagedFiles(form);
   const deleteAction = useDeleteAction({
     entityName: 'expenses',
     record: expense,
     onDeleted: () => goBack(backPath),
   });
+
+  function sendReceiptsAndClose({ id }: RecordOf<'expenses'>): void {
+    runAction(() => attachFiles(client, { parentType: 'expense', parentId: id }, receipts.files));
+    goBack(backPath);
+  }
+
   return (
     <FormScreen
       title={expense ? 'Edit expense' : 'New expense'}
@@ -32,6 +49,7 @@ function ExpenseForm({
       form={form}
       backPath={backPath}
       menuActions={[deleteAction]}
+      onSaved={sendReceiptsAndClose}
     >
       <TextField
         form={form}
@@ -45,6 +63,11 @@ function ExpenseForm({
         <DateField form={form} name="paidAt" label="Paid on" />
       </FieldRow>
       <VendorField form={form} name="vendorId" label="Vendor" />
+      {expense ? (
+        <AttachmentsSection title="Receipts" parentType="expense" parentId={expense.id} />
+      ) : (
+        <StagedFilesSection title="Receipts" {...receipts} />
+      )}
     </FormScreen>
   );
 }

@@ -15,8 +15,9 @@ import { createAddAction } from '../../ui/record-actions.ts';
 import { Text } from '../../ui/text.tsx';
 import type { EventTab, EventTabProps } from '../events/event-tab.ts';
 import { ProfitTiles } from '../events/profit-tiles.tsx';
+import { ReceiptStatus } from './receipt-status.tsx';
 
-type Expense = RecordOf<'expenses'> & { vendorName: string | null };
+type Expense = RecordOf<'expenses'> & { vendorName: string | null; receiptCount: number | null };
 
 function listExpenses(db: Reader, eventId: string, limit: number): Promise<Expense[]> {
   return db
@@ -24,6 +25,13 @@ function listExpenses(db: Reader, eventId: string, limit: number): Promise<Expen
     .leftJoin('vendors', 'vendors.id', 'expenses.vendorId')
     .selectAll('expenses')
     .select('vendors.name as vendorName')
+    .select((builder) =>
+      builder
+        .selectFrom('attachments')
+        .select(builder.fn.countAll<number>().as('count'))
+        .whereRef('attachments.parentId', '=', 'expenses.id')
+        .as('receiptCount'),
+    )
     .where('expenses.eventId', '=', eventId)
     .orderBy('expenses.paidAt', 'desc')
     .orderBy('expenses.createdAt', 'desc')
@@ -39,6 +47,7 @@ function Expenses({ event }: EventTabProps): ReactNode {
     { title: 'Description', flex: 3, renderCell: (expense) => expense.description },
     { title: 'Vendor', flex: 2, renderCell: (expense) => expense.vendorName },
     { title: 'Paid on', renderCell: (expense) => formatDate(expense.paidAt) },
+    { title: 'Receipts', renderCell: (expense) => <ReceiptStatus expense={expense} /> },
     {
       title: 'Amount',
       flex: 1.5,
@@ -56,9 +65,12 @@ function Expenses({ event }: EventTabProps): ReactNode {
           title={expense.description}
           subtitle={joinDetails(formatDate(expense.paidAt), expense.vendorName)}
           trailing={
-            <Text variant="strong" isTabular>
-              {formatMoney(expense.amount, currency)}
-            </Text>
+            <>
+              <ReceiptStatus expense={expense} />
+              <Text variant="strong" isTabular>
+                {formatMoney(expense.amount, currency)}
+              </Text>
+            </>
           }
           onPress={() => openExpense(expense)}
         />

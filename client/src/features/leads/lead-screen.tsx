@@ -16,6 +16,7 @@ import { Screen, ScrollBody } from '../../ui/screen/screen.tsx';
 import { SectionColumns } from '../../ui/section.tsx';
 import { Column, Row } from '../../ui/stack.tsx';
 import { LeadAppointmentsSection } from '../appointments/lead-appointments-section.tsx';
+import { AttachmentsSection } from '../attachments/attachments-section.tsx';
 import { LeadTasksSection } from '../tasks/lead-tasks-section.tsx';
 import { openActivityDialog } from './activity-dialog.tsx';
 import { openFollowUpDialog } from './follow-up-dialog.tsx';
@@ -87,6 +88,7 @@ function LeadView({ storedLead }: { storedLead: LeadSummary }): ReactNode {
           <Column>
             <LeadDetails lead={lead} />
             <SameDayEventsSection lead={lead} />
+            <AttachmentsSection parentType="lead" parentId={lead.id} />
           </Column>
           <Column>
             <LeadTasksSection leadId={lead.id} />

@@ -4,6 +4,7 @@ import { useClient, useIsOnline } from '../../data/client-context.tsx';
 import { signOut } from '../../data/session.ts';
 import { confirmAction } from '../../ui/dialogs/confirm-action.tsx';
 import { ListRow } from '../../ui/list/list-row.tsx';
+import { confirmDiscardingUnsentFiles } from '../attachments/confirm-unsent-files.ts';
 
 function confirmOfflineSignOut(): Promise<boolean> {
   return confirmAction({
@@ -20,6 +21,8 @@ export function SignOutRow(): ReactNode {
   const isOnline = useIsOnline();
 
   async function confirmAndSignOut(): Promise<void> {
+    const unsentCount = client.uploads.listUploads().length;
+    if (unsentCount > 0 && !(await confirmDiscardingUnsentFiles(unsentCount))) return;
     if (!isOnline && !(await confirmOfflineSignOut())) return;
     await signOut(client);
   }

@@ -17,6 +17,7 @@ import { createEditAction, useDeleteAction } from '../../ui/record-actions.ts';
 import { RecordLoader } from '../../ui/screen/record-loader.tsx';
 import { Screen, ScrollBody } from '../../ui/screen/screen.tsx';
 import { Row } from '../../ui/stack.tsx';
+import { AttachmentsSection } from '../attachments/attachments-section.tsx';
 import { formatReminderOffset } from '../reminders/reminder-field.tsx';
 import { setTaskDone } from './set-task-done.ts';
 import { PARENT_ENTITY_NAMES, PARENT_LABELS, useParentName } from './task-parent.ts';
@@ -80,6 +81,7 @@ function TaskView({ storedTask }: { storedTask: RecordOf<'tasks'> }): ReactNode 
           />
         </Row>
         <TaskDetails task={task} />
+        <AttachmentsSection parentType="task" parentId={task.id} />
       </ScrollBody>
     </Screen>
   );

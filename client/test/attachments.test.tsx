@@ -1,0 +1,123 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { createAttachment } from '../../server/test/support/attachments.ts';
+import {
+  buildPdfFileOfSize,
+  PDF_FILE,
+  PHOTO_FILE,
+} from '../../server/test/support/sample-files.ts';
+import { createValidRecord } from '../../server/test/support/valid-values.ts';
+import {
+  fillFields,
+  findButton,
+  pressButton,
+  renderApp,
+  renderOnDevice,
+} from './support/render-app.tsx';
+import { createOwner } from './support/test-server.ts';
+
+async function attachFile({ ports }, sourceLabel, file) {
+  ports.files.nextPickedFiles = [file];
+  await pressButton(/^Attach a file/);
+  await pressButton(sourceLabel);
+}
+
+/** A saved attachment's row names its size, where an upload's row shows progress. */
+function openAttachment(fileName) {
+  return pressButton(new RegExp(`^${fileName}.*KB`));
+}
+
+async function renderLead() {
+  const owner = await createOwner();
+  const lead = await createValidRecord(owner, 'leads');
+  return { owner, client: await renderApp(owner, `/leads/${lead.id}`) };
+}
+
+/** Leaves a failed upload on the device, then starts the app again at `path`. */
+async function restartWithUnsentFile(path) {
+  const { owner, client } = await renderLead();
+  client.ports.transport.dropsNextWriteResponse = true;
+  await attachFile(client, 'Choose documents', PDF_FILE);
+  await findButton('Retry plan.pdf');
+  await screen.unmount();
+  await client.sync.stop();
+  await renderOnDevice(client.ports, path);
+  return { owner, files: client.ports.files };
+}
+
+test('acceptance check 7: a photographed receipt and a PDF preview inline, and Download opens the share sheet', async () => {
+  const owner = await createOwner();
+  const expense = await createValidRecord(owner, 'expenses');
+  const client = await renderApp(owner, `/expenses/${expense.id}/edit`);
+  const { sharedFiles } = client.ports.files;
+
+  await attachFile(client, 'Take a photo', PHOTO_FILE);
+  await openAttachment('receipt.png');
+  const image = await screen.findByLabelText('receipt.png');
+  expect(image.props.source).toEqual([{ uri: expect.stringMatching(/^file:.*\.png$/) }]);
+  await pressButton('Download / Share');
+  await waitFor(() => expect(sharedFiles).toEqual([PHOTO_FILE]));
+  await pressButton('Back');
+
+  await attachFile(client, 'Choose documents', PDF_FILE);
+  await openAttachment('plan.pdf');
+  expect(await screen.findByLabelText('plan.pdf')).toHaveAccessibilityValue({
+    text: /^file:.*\.pdf$/,
+  });
+  await pressButton('Download / Share');
+  await waitFor(() => expect(sharedFiles).toEqual([PHOTO_FILE, PDF_FILE]));
+});
+
+test('acceptance check 11: a 25 MB file is rejected with a size message', async () => {
+  const { client } = await renderLead();
+  await attachFile(client, 'Choose documents', buildPdfFileOfSize(25 * 1024 * 1024));
+  expect(
+    await screen.findByText('“plan.pdf” is 25 MB. Files can be up to 20 MB.'),
+  ).toBeOnTheScreen();
+  expect(client.ports.transport.requestLog).not.toContain('POST /v1/attachments/upload-url');
+});
+
+test('a receipt photographed while creating an expense is attached to it', async () => {
+  const owner = await createOwner();
+  const event = await createValidRecord(owner, 'events');
+  const client = await renderApp(owner, `/events/${event.id}?tab=expenses`);
+  await pressButton('Add expense');
+  await fillFields({ Description: 'Flowers', Amount: '120' });
+  await attachFile(client, 'Take a photo', PHOTO_FILE);
+  await findButton('Remove receipt.png');
+  await pressButton('Save');
+  expect(await screen.findByLabelText('1 receipt')).toBeOnTheScreen();
+});
+
+test('a denied camera is explained, with a link to Settings', async () => {
+  const { client } = await renderLead();
+  client.ports.files.isCameraDenied = true;
+  await attachFile(client, 'Take a photo', PHOTO_FILE);
+  expect(await findButton('Open Settings')).toBeOnTheScreen();
+});
+
+test('a failed upload can be retried from the dashboard after a restart', async () => {
+  const { owner } = await restartWithUnsentFile('/');
+  await pressButton('Retry plan.pdf');
+  await waitFor(async () => expect(await owner.listRecords('attachments')).toHaveLength(1));
+});
+
+test('signing out asks before it erases an unsent file', async () => {
+  const { files } = await restartWithUnsentFile('/settings');
+  await pressButton('Sign out');
+  await screen.findByText('1 file has not been sent');
+  expect(files.storedFiles.size).toBe(1);
+  await pressButton('Sign out anyway');
+  await waitFor(() => expect(files.storedFiles.size).toBe(0));
+});
+
+test("after Keep for the day, an event's file opens offline", async () => {
+  const owner = await createOwner();
+  const event = await createValidRecord(owner, 'events');
+  await createAttachment(owner, { parentType: 'event', parentId: event.id });
+  const client = await renderApp(owner, `/events/${event.id}?tab=attachments`);
+  await pressButton('Keep for the day');
+  await screen.findByText('Kept for the day');
+  client.ports.transport.setOffline(true);
+  await openAttachment('plan.pdf');
+  expect(await screen.findByLabelText('plan.pdf')).toBeOnTheScreen();
+});
