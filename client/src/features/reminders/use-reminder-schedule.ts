@@ -10,7 +10,9 @@ export function useReminderSchedule(): void {
     const reconcileSchedule = (): void => void getReminderScheduler(client).reconcileSchedule();
     reconcileSchedule();
     const unsubscribeFromSession = client.session.subscribe(reconcileSchedule);
-    const unsubscribeFromSync = client.sync.store.subscribe(reconcileSchedule);
+    const unsubscribeFromSync = client.sync.store.subscribe((state, previousState) => {
+      if (state.lastSyncedAt !== previousState.lastSyncedAt) reconcileSchedule();
+    });
     const subscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'active') reconcileSchedule();
     });
