@@ -15,3 +15,17 @@ test('a record is found and opened with the keyboard alone @desktop', async ({ a
 
   await expect(app.getByRole('heading', 'Sorensen Lighting')).toBeVisible();
 });
+
+test('the search shortcut leaves an open dialog and its text alone @desktop', async ({
+  app,
+  owner,
+}) => {
+  await app.openSignedIn(owner, '/leads/new');
+  await app.pickOption('Contact', 'New contact');
+  await app.fillFields({ 'First name': 'Meera' });
+
+  await app.page.keyboard.press('ControlOrMeta+k');
+  await app.pressButton('Add contact');
+
+  await expect(app.getButton('Contact: Meera')).toBeVisible();
+});

@@ -54,6 +54,7 @@ describe.each([
   ['+33 (0)6 12 34 56 78', 'Ferrán'],
   ['0033612345678', 'Ferrán'],
   ['5678', 'Ferrán'],
+  ['0199', 'O’Neil'],
   ['(201) 555-0199', 'O’Neil'],
   ["o'neil", 'O’Neil'],
 ])('%s finds %s', (searchText, lastName) => {

@@ -24,8 +24,11 @@ export function matchesSearch(searchText: string, ...tables: string[]): RawBuild
   const termMatches = terms.map((term) => containsTerm(term, tables));
   const hasEveryTerm = sql<SqlBool>`(${sql.join(termMatches, sql` and `)})`;
   const phoneTerm = parsePhoneTerm(searchText);
-  if (phoneTerm === null || terms.join(' ') === phoneTerm) return hasEveryTerm;
-  return sql`(${hasEveryTerm} or ${containsTerm(phoneTerm, tables)})`;
+  if (phoneTerm === null) return hasEveryTerm;
+  // Both alternatives contain the last group of digits, so one comparison rejects most rows.
+  const lastDigits = searchText.match(/[1-9]\d*/g)?.at(-1);
+  const hasLastDigits = lastDigits ? containsTerm(lastDigits, tables) : sql`true`;
+  return sql`(${hasLastDigits} and (${hasEveryTerm} or ${containsTerm(phoneTerm, tables)}))`;
 }
 
 /** True when the record's name starts with `searchText`. It reads one range of the index. */

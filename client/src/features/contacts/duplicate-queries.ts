@@ -6,6 +6,11 @@ import { getSortKey } from '../../data/copy/search.ts';
 
 type Contact = RecordOf<'contacts'>;
 
+const COMPARABLE_ADDRESSES = {
+  phone: sql<string | null>`phone`,
+  email: sql<string | null>`email collate nocase`,
+};
+
 export interface DuplicatePair {
   id: string;
   older: Contact;
@@ -22,7 +27,7 @@ export async function listContactsByAddress(
   return db
     .selectFrom('contacts')
     .selectAll()
-    .where((eb) => eb('phone', '=', phone).or(sql`email collate nocase`, '=', email))
+    .where((eb) => eb('phone', '=', phone).or(COMPARABLE_ADDRESSES.email, '=', email))
     .where('id', 'is not', excludedId)
     .orderBy('phone')
     .limit(limit)
@@ -41,7 +46,7 @@ function selectAdjacentContacts(
   'contacts',
   { id: string; previousId: string; sortKey: string }
 > {
-  const address = sql<string>`${sql.ref(fieldName)} collate nocase`;
+  const address = COMPARABLE_ADDRESSES[fieldName];
   const sortKey = getSortKey('contacts');
   const sharedAddresses = db
     .selectFrom('contacts')

@@ -86,6 +86,7 @@ export function SearchScreen(): ReactNode {
         onChange={(scope) => changeFilter({ scope })}
       />
       <RecordList
+        key={filter.scope}
         {...results}
         activeIndex={activeIndex}
         renderRow={(result) => (
