@@ -71,9 +71,9 @@ test('the mapping parameter replaces the recognised columns', async () => {
 });
 
 test('skipped rows carry their spreadsheet row numbers', async () => {
-  const file = ['Stock', '', 'Item,Qty', 'Arch,2', '', ',5', 'Item,Qty', 'Total,7'];
+  const file = ['Stock', '', 'Item,Qty', 'Arch,2', '', ',5', 'Item,Qty', 'Total,7', '-----'];
   const { skipped } = await previewImport(owner, 'inventory-items', file);
-  assert.deepEqual(listValues(skipped, 'row'), [6, 7, 8]);
+  assert.deepEqual(listValues(skipped, 'row'), [6, 7, 8, 9]);
 });
 
 test('a quoted-printable name is decoded across a soft line break', async () => {
@@ -106,6 +106,21 @@ test("an assistant's phone is not the contact's", async () => {
     'Dr,Uma,07400 123456,020 7946 0958',
   ];
   assert.deepEqual(await readColumn('contacts', file, 'phone'), ['+442079460958']);
+});
+
+test("digits that start with the region's country code do not get it twice", async () => {
+  const file = ['Name,Phone', 'Jonas,4915112345678'];
+  assert.deepEqual(await readColumn('guests', file, 'phone', { region: 'DE' }), ['+4915112345678']);
+});
+
+test('a row that an unquoted comma has widened gets a warning', async () => {
+  const { warnings } = await previewImport(owner, 'services', ['Name,Price', 'Menu,84,50']);
+  assert.deepEqual(listValues(warnings, 'row'), [2]);
+});
+
+test('numbers may be in scientific notation or full-width digits', async () => {
+  const file = ['Item,Qty', 'Chair,1.2E+03', 'Table,４０'];
+  assert.deepEqual(await readColumn('inventory-items', file, 'qtyOnHand'), [1200, 40]);
 });
 
 const DAMAGED_VALUES = [

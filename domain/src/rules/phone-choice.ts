@@ -25,18 +25,23 @@ function restoreDigits(text: string): string | null {
   return fraction.length === Number(exponent) ? firstDigit + fraction : null;
 }
 
+/** Parses digits that may have lost a leading zero or plus sign by being stored as a number. */
+function parseBareDigits(digits: string, region: string): ChosenPhone | null {
+  const national = parsePhone(digits, region) ?? parsePhone(`0${digits}`, region);
+  const international = digits.length > 10 ? parsePhoneNumberFromString(`+${digits}`) : undefined;
+  // Where lengths vary, as in Germany, a number with its country code is also a valid national one.
+  if (international?.isValid() && (national === null || international.country === region)) {
+    return { e164: international.number, isPlusRestored: international.number !== national };
+  }
+  return national === null ? null : { e164: national, isPlusRestored: false };
+}
+
 function parseStoredPhone(storedText: string, region: string): ChosenPhone | null {
   const text = restoreDigits(storedText.trim());
   if (text === null) return null;
+  if (/^[1-9]\d+$/.test(text)) return parseBareDigits(text, region);
   const e164 = parsePhone(text, region) ?? parsePhone(text.replace(/^00/, '+'), region);
-  if (e164) return { e164, isPlusRestored: false };
-
-  // A cell stored as a number has lost its leading zero or plus sign.
-  if (!/^[1-9]\d+$/.test(text)) return null;
-  const withPlus = text.length > 10 ? parsePhone(`+${text}`, region) : null;
-  if (withPlus) return { e164: withPlus, isPlusRestored: true };
-  const withZero = parsePhone(`0${text}`, region);
-  return withZero ? { e164: withZero, isPlusRestored: false } : null;
+  return e164 === null ? null : { e164, isPlusRestored: false };
 }
 
 /** The whole text is tried first, because a slash can also follow an area code. */

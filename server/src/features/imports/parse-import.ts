@@ -38,6 +38,7 @@ function describeLayoutRow({ cells }: TableRow, headerCells: Cell[]): string | n
   ) {
     return 'This row repeats the column names.';
   }
+  if (!/[\p{L}\p{N}]/u.test(cells.join(''))) return 'This row has only symbols.';
   const firstText = formatCell(cells.find((cell) => cell !== ''));
   return /^(grand |sub)?totals?:?$/i.test(firstText) ? 'This row is a total.' : null;
 }
@@ -49,6 +50,7 @@ function readRows(
   context: SheetContext,
 ): ParsedRows {
   const parsed: ParsedRows = { drafts: [], skipped: [], warnings: [] };
+  const namedColumnCount = headerCells.length || Infinity;
   for (const tableRow of rows) {
     const row = tableRow.number;
     const reader = new RowReader(tableRow, context);
@@ -56,6 +58,11 @@ function readRows(
     const records = layoutReason ? [] : importer.readRow(reader);
     if (records.length === 0) {
       parsed.skipped.push({ row, reason: layoutReason ?? 'This row has no name.' });
+    }
+    if (records.length > 0 && tableRow.cells.length > namedColumnCount) {
+      reader.warnings.push(
+        'This row has more cells than there are column names. Check its values.',
+      );
     }
     for (const values of records) parsed.drafts.push({ row, values });
     for (const message of reader.warnings) parsed.warnings.push({ row, message });

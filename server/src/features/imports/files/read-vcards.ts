@@ -23,7 +23,8 @@ function normalizeLines(cardText: string): string {
     hasSoftBreak = isQuotedPrintable && line.trimEnd().endsWith('=');
     parts.push(hasSoftBreak ? line.trimEnd().slice(0, -1) : `${line}\r\n`);
   }
-  return parts.join('');
+  // The parser's trimming takes quadratic time on a long run of whitespace.
+  return parts.join('').replace(/\s{100,}/g, ' ');
 }
 
 function listProperties(card: VCard, name: string): CardProperty[] {

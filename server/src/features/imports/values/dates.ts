@@ -86,7 +86,7 @@ function findNumericDate(text: string, order: DateOrder): { date: string; rest: 
 
 function parseCell(cell: Cell, order: DateOrder): ParsedDate | null {
   if (cell instanceof Date) return fromTimestamp(cell.getTime());
-  const text = String(cell).replace(/\s/g, ' ');
+  const text = String(cell).normalize('NFKC').replace(/\s/g, ' ');
   if (text.length > MAX_TEXT_LENGTH || !/\d/.test(text)) return null;
   if (SERIAL_NUMBER.test(text)) {
     return fromTimestamp(SERIAL_EPOCH + Number(text.replace(',', '.')) * MILLISECONDS_PER_DAY);

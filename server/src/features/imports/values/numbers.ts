@@ -4,6 +4,7 @@ import { type DecimalSeparator, parseDecimal, type ParsedDecimal } from '@crm/do
 import { type Cell, formatCell } from '../files/table.ts';
 
 const MAX_TEXT_LENGTH = 64;
+const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?e[+-]?\d\d?$/i;
 /** Splits "US$ 1,200.50" or "84,50 €" into the number and the text on each side. */
 const AFFIXED_NUMBER =
   /^([\p{L}\p{Sc}]+\.?(?<!\p{Sc}\.))?\s*(.*?)(?:[.,]-)?\s*([\p{L}\p{Sc}]+\.?)?$/u;
@@ -29,7 +30,7 @@ function buildSymbolIndex(): Map<string, { currency: string }[]> {
 let symbolIndex: ReturnType<typeof buildSymbolIndex> | undefined;
 
 function splitAffix(cell: Cell): { digits: string; affix: string } {
-  const text = formatCell(cell);
+  const text = formatCell(cell).normalize('NFKC');
   const match = text.length > MAX_TEXT_LENGTH ? null : AFFIXED_NUMBER.exec(text);
   const [, prefix = '', digits = '', suffix] = match ?? [];
   return { digits, affix: (suffix ?? prefix).replace('.', '').toUpperCase() };
@@ -68,6 +69,9 @@ export function parseNumber(
   if (typeof cell === 'number') return scaleNumber(cell, decimalCount);
   const { digits, affix } = splitAffix(cell);
   if (affix !== '' && listStatedCurrencies(cell).length === 0) return null;
+  if (SCIENTIFIC_NOTATION.test(digits)) {
+    return scaleNumber(Number(digits.replace(',', '.')), decimalCount);
+  }
 
   // Beside "12.50", "1.234" has too many decimals; it is not 1,234.
   const [, fraction = '', ...otherGroups] = separator ? digits.split(separator) : [];
