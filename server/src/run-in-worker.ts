@@ -16,9 +16,19 @@ export interface WorkerTask {
 /** An `ApiError` is sent as data, because structured cloning drops an error's class and code. */
 export type WorkerOutcome = { output: unknown } | ErrorBody;
 
-let poolPromise: Promise<Piscina<WorkerTask, WorkerOutcome>> | undefined;
+interface WorkerOptions {
+  /**
+   * Uses a thread of its own, whose memory is released before the result is returned. The pool
+   * does not count such threads, so the caller must limit their concurrency.
+   */
+  isIsolated?: boolean;
+}
 
-async function createPool(): Promise<Piscina<WorkerTask, WorkerOutcome>> {
+type WorkerPool = Piscina<WorkerTask, WorkerOutcome>;
+
+let poolPromise: Promise<WorkerPool> | undefined;
+
+async function createPool(): Promise<WorkerPool> {
   const { Piscina: Pool } = await import('piscina');
   return new Pool({
     filename: import.meta.resolve('./worker-entry.ts'),
@@ -33,8 +43,7 @@ function isOutOfMemoryError(error: unknown): boolean {
   return error instanceof Error && 'code' in error && error.code === 'ERR_WORKER_OUT_OF_MEMORY';
 }
 
-async function runTask(task: WorkerTask): Promise<WorkerOutcome> {
-  const pool = await (poolPromise ??= createPool());
+async function runTask(pool: WorkerPool, task: WorkerTask): Promise<WorkerOutcome> {
   const busyError = new ApiError('unavailable', 'The server is busy. Try again in a moment.');
   if (pool.queueSize >= MAX_QUEUED_TASK_COUNT) throw busyError;
 
@@ -59,8 +68,14 @@ export async function runInWorker<Task extends (input: never) => unknown>(
   moduleUrl: string,
   functionName: string,
   input: Parameters<Task>[0],
+  { isIsolated = false }: WorkerOptions = {},
 ): Promise<Awaited<ReturnType<Task>>> {
-  const outcome = await runTask({ moduleUrl, functionName, input });
-  if ('output' in outcome) return outcome.output as Awaited<ReturnType<Task>>;
-  throw new ApiError(outcome.error.code, outcome.error.message, outcome.error.fields);
+  const pool = await (isIsolated ? createPool() : (poolPromise ??= createPool()));
+  try {
+    const outcome = await runTask(pool, { moduleUrl, functionName, input });
+    if ('output' in outcome) return outcome.output as Awaited<ReturnType<Task>>;
+    throw new ApiError(outcome.error.code, outcome.error.message, outcome.error.fields);
+  } finally {
+    if (isIsolated) await pool.destroy();
+  }
 }

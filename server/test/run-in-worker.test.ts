@@ -15,3 +15,8 @@ test('an ApiError keeps its class and code across threads', async () => {
     (error) => error instanceof ApiError && error.code === 'invalid',
   );
 });
+
+test('an isolated task does not reuse a thread', async () => {
+  const runTask = () => runInWorker(moduleUrl, 'getThreadId', null, { isIsolated: true });
+  assert.notEqual(await runTask(), await runTask());
+});

@@ -5,6 +5,7 @@ import type {
   ImportResult,
 } from '@crm/domain/api/imports';
 import { formatCount } from '@crm/domain/format/count';
+import { joinDetails } from '@crm/domain/format/labels';
 import type { ReactNode } from 'react';
 import { useViewer } from '../../data/viewer.ts';
 import { Card, CardList } from '../../ui/card.tsx';
@@ -117,12 +118,17 @@ export function ImportSettings({
   ...props
 }: SettingProps & { entityName: ImportEntityName; source: ImportSource }): ReactNode {
   const { preview, parameters, onChange } = props;
+  const { skipped, warnings } = preview;
   const hasColumns = source.hasColumns && preview.columns.length > 0;
   const hasPhones = preview.columns.some(({ field }) => field === 'phone');
   return (
     <>
-      <Text tone="muted" numberOfLines={1}>
-        {source.name}
+      <Text tone="muted">
+        {joinDetails(
+          source.name,
+          skipped.length > 0 && formatCount(skipped.length, 'skipped row'),
+          warnings.length > 0 && formatCount(warnings.length, 'warning'),
+        )}
       </Text>
       {preview.questions.map((question) => (
         <QuestionCard key={question.parameter} question={question} {...props} />

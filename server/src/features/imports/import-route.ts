@@ -20,6 +20,8 @@ import type { ParsedImport, parseImport } from './parse-import.ts';
 import { saveImport } from './save-import.ts';
 
 const MAX_WAITING_IMPORTS = 16;
+/** Above this size, the parser's memory is released before saving begins. */
+const LARGE_FILE_BYTES = 512 * 1024;
 
 /** One import at a time holds its rows in memory; the waiting ones hold only their bytes. */
 const importQueue = pLimit(1);
@@ -55,6 +57,7 @@ async function runImport(
     import.meta.resolve('./parse-import.ts'),
     'parseImport',
     { entityName, bytes, options, context },
+    { isIsolated: bytes.length > LARGE_FILE_BYTES },
   );
 
   async function buildPlan(source: Store): Promise<ImportPlan> {

@@ -4,6 +4,9 @@ import { countKnownHeaders, type HeaderIndex } from '../headers.ts';
 import { appendRow, MAX_LEADING_ROWS, type TableRow } from './table.ts';
 
 const DELIMITERS = ['\t', ';', ',', '|'];
+/** Excel's grid. Unlike an import's own limits, these also count empty rows and cells. */
+const MAX_SHEET_ROWS = 1_048_576;
+const MAX_SHEET_COLUMNS = 16_384;
 const SAMPLE_LENGTH = 64 * 1024;
 /** Exports add this apostrophe so that a spreadsheet does not evaluate the cell. */
 const FORMULA_ESCAPE = /^'(?=[=+\-@])/;
@@ -36,13 +39,19 @@ function chooseDelimiter(text: string, headerIndex: HeaderIndex): string | undef
 export function readDelimitedText(text: string, headerIndex: HeaderIndex): TableRow[] {
   const rows: TableRow[] = [];
   let rowNumber = 0;
-  Papa.parse<string[]>(text, {
+  Papa.parse<string[]>(text.trimEnd(), {
     delimiter: chooseDelimiter(text, headerIndex),
     newline: '\n',
     // Fast mode splits the whole text into lines before the first step can enforce a limit.
     fastMode: false,
     step({ data, errors }) {
       rowNumber += 1;
+      if (rowNumber > MAX_SHEET_ROWS || data.length > MAX_SHEET_COLUMNS) {
+        throw new ApiError(
+          'too_large',
+          'This file has more rows or columns than a spreadsheet holds.',
+        );
+      }
       if (errors.some((error) => error.type === 'Quotes')) {
         throw new ApiError(
           'invalid',

@@ -1,5 +1,12 @@
 import { isCalendarDate, MILLISECONDS_PER_DAY } from '@crm/domain/rules/calendar-date';
-import { de, en, es, fr, it, nl, type ParsedComponents, pt } from 'chrono-node';
+import type { ParsedComponents } from 'chrono-node';
+import * as de from 'chrono-node/de';
+import * as en from 'chrono-node/en';
+import * as es from 'chrono-node/es';
+import * as fr from 'chrono-node/fr';
+import * as it from 'chrono-node/it';
+import * as nl from 'chrono-node/nl';
+import * as pt from 'chrono-node/pt';
 import type { Cell } from '../files/table.ts';
 
 export type DateOrder = 'dmy' | 'mdy';
@@ -16,6 +23,7 @@ const PARSERS = [en, de, fr, es, pt, it, nl].map((locale) => locale.strict);
 const MAX_TEXT_LENGTH = 64;
 const YEAR_LAST = /(?<![\d:/.-])(\d\d?)([/.-]) ?(\d\d?)\2 ?(\d{4}|\d\d)(?!\d)/;
 const YEAR_FIRST = /^(\d{4})(?:[/.年-] ?(\d\d?)[/.月-] ?(\d\d?)[日.]?|(\d\d)(\d\d))(?!\d)/;
+const PLAIN_TIME = /^[ T](([01]\d|2[0-3]):[0-5]\d)(:[0-5]\d)?$/;
 /** Days since the spreadsheet epoch; five digits cover the years 1927 to 2173. */
 const SERIAL_NUMBER = /^\d{5}([.,]\d+)?$/;
 const SERIAL_EPOCH = Date.UTC(1899, 11, 30);
@@ -96,6 +104,9 @@ function parseCell(cell: Cell, order: DateOrder): ParsedDate | null {
   if (!numeric) return parseDateText(text);
   if (!isCalendarDate(numeric.date)) return null;
   if (numeric.rest === '') return { date: numeric.date, time: null, instant: null };
+  // The commonest form of time is read directly, because chrono costs 50 µs a cell.
+  const time = PLAIN_TIME.exec(numeric.rest)?.[1];
+  if (time) return { date: numeric.date, time, instant: null };
   return parseDateText(numeric.date + numeric.rest);
 }
 

@@ -16,7 +16,7 @@ const MAX_QUOTED_LENGTH = 60;
 const MAX_VALUES_PER_CELL = 20;
 /** The local time given to a date that has none. */
 const DEFAULT_TIME = '09:00';
-const DAMAGED_TEXT = /\uFFFD|(?!\s)\p{Cc}|^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|ERROR!)$/;
+const DAMAGED_TEXT = /\uFFFD|(?!\s)\p{Cc}|^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|ERROR!)$/u;
 
 export interface SheetContext extends WriteContext {
   columnsByField: Map<string | null, Column[]>;
