@@ -19,6 +19,8 @@ export const eventService = defineEntity({
     /** When `name` or `price` is omitted on create, the server copies it from the catalog. */
     name: nameField,
     qty: addDefault(quantityField, 1),
+    /** The function whose head count `qty` should equal. `qty` never changes automatically. */
+    headCountFunctionId: makeOptional(defineLink('functions')),
     price: amountField,
     total: makeReadOnly(addDefault(amountField, 0)),
   },

@@ -1,6 +1,7 @@
 import { defineEntity } from '../schema/entity.ts';
 import {
   amountField,
+  booleanField,
   dateField,
   defineEnum,
   defineLink,
@@ -8,6 +9,7 @@ import {
   timeZoneField,
 } from '../schema/field-types.ts';
 import { addComputedDefault, addDefault, makeOptional, makeReadOnly } from '../schema/field.ts';
+import { labelsField } from './guest.ts';
 import { assignedMemberField, workspaceCurrencyField } from './shared-fields.ts';
 
 export const ACTIVE_EVENT_STATUSES = ['planned', 'confirmed', 'in_progress'] as const;
@@ -26,6 +28,11 @@ export const event = defineEntity({
     currency: workspaceCurrencyField,
     timeZone: addComputedDefault(timeZoneField, ({ workspace }) => workspace.timeZone),
     ownerId: assignedMemberField,
+    /** The last date, in `timeZone`, on which RSVP links accept answers. */
+    rsvpDeadline: makeOptional(dateField),
+    mealChoices: labelsField,
+    /** While true, the server creates the invitations of each new guest and function. */
+    invitesEveryone: makeReadOnly(addDefault(booleanField, false)),
     leadId: makeReadOnly(makeOptional(defineLink('leads'))),
     /** The range of the event's days, denormalised so that lists and reports can use an index. */
     firstDay: makeReadOnly(makeOptional(dateField)),

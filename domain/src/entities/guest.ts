@@ -1,15 +1,38 @@
+import * as v from 'valibot';
+import { listDistinct } from '../collections.ts';
 import { defineEntity } from '../schema/entity.ts';
 import {
+  dateField,
   defineContainer,
   defineEnum,
+  defineJson,
+  defineLink,
   emailField,
   nameField,
+  notesField,
   phoneField,
+  timeField,
 } from '../schema/field-types.ts';
-import { addDefault, makeOptional } from '../schema/field.ts';
+import { addDefault, type Field, makeOptional } from '../schema/field.ts';
 
 export const RSVP_VALUES = ['pending', 'yes', 'no'] as const;
 export type Rsvp = (typeof RSVP_VALUES)[number];
+
+export const MAX_LABEL_COUNT = 30;
+
+export const rsvpField: Field<Rsvp> = addDefault(defineEnum(RSVP_VALUES), 'pending');
+
+/** A list of distinct names, such as tags or meal choices. */
+export const labelsField: Field<string[]> = addDefault(
+  defineJson(
+    v.pipe(
+      v.array(nameField.schema, 'Send a list of names.'),
+      v.maxLength(MAX_LABEL_COUNT, `Use at most ${MAX_LABEL_COUNT}.`),
+      v.transform((labels) => listDistinct(labels)),
+    ),
+  ),
+  [],
+);
 
 export const guest = defineEntity({
   label: { singular: 'guest', plural: 'guests' },
@@ -19,7 +42,19 @@ export const guest = defineEntity({
     name: nameField,
     phone: makeOptional(phoneField),
     email: makeOptional(emailField),
-    rsvp: addDefault(defineEnum(RSVP_VALUES), 'pending'),
+    /** Once the guest has invitations, the server keeps this equal to `deriveGuestRsvp`. */
+    rsvp: rsvpField,
+    partyId: makeOptional(defineLink('parties')),
+    /** The guest who brings this one. */
+    plusOneOfId: makeOptional(defineLink('guests')),
+    tags: labelsField,
+    meal: makeOptional(nameField),
+    dietaryNeeds: makeOptional(nameField),
+    notes: makeOptional(notesField),
+    room: makeOptional(nameField),
+    /** Local date and time at the venue, in the event's `timeZone`. */
+    arrivalDate: makeOptional(dateField),
+    arrivalTime: makeOptional(timeField),
   },
   searchFields: ['name', 'email', 'phone'],
 });

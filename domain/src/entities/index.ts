@@ -12,8 +12,10 @@ import { expense } from './expense.ts';
 import { guest } from './guest.ts';
 import { inventoryAllocation } from './inventory-allocation.ts';
 import { inventoryItem } from './inventory-item.ts';
+import { invitation } from './invitation.ts';
 import { lead } from './lead.ts';
 import { member } from './member.ts';
+import { party } from './party.ts';
 import { service } from './service.ts';
 import { stageChange } from './stage-change.ts';
 import { task } from './task.ts';
@@ -45,5 +47,7 @@ export const entities = {
   attachments: attachment,
   activities: activity,
   'stage-changes': stageChange,
+  parties: party,
   guests: guest,
+  invitations: invitation,
 };

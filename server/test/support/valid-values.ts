@@ -19,6 +19,13 @@ const BUILDER_BY_ENTITY = {
     text: 'Book venue',
   }),
   guests: async (createId) => ({ eventId: await createId('events'), name: 'Anil Rao' }),
+  parties: async (createId) => ({ eventId: await createId('events'), name: 'Rao family' }),
+  async invitations(_createId, owner) {
+    const { id: functionId, eventDayId } = await createValidRecord(owner, 'functions');
+    const { eventId } = await owner.getRecord('event-days', eventDayId);
+    const guest = await owner.createRecord('guests', { eventId, name: 'Anil Rao' });
+    return { guestId: guest.id, functionId };
+  },
   vendors: () => ({ name: 'Olive Kitchen', category: 'Catering' }),
   services: () => ({ name: 'Dinner menu', unitPrice: 8450, unit: 'guest' }),
   'event-services': async (createId) => ({

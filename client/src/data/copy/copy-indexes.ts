@@ -12,6 +12,7 @@ export const COPY_INDEXES: { [Name in EntityName]?: (keyof RecordOf<Name>)[][] }
   contacts: [['phone', 'email']],
   events: [['firstDay']],
   'event-days': [['date']],
+  invitations: [['guestId', 'functionId', 'rsvp']],
   tasks: [
     ['status', 'dueAt', 'createdAt'],
     ['status', 'completedAt'],

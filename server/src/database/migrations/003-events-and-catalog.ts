@@ -13,6 +13,9 @@ async function createEventTables(db: Kysely<unknown>): Promise<void> {
       currency: 'text',
       timeZone: 'text',
       ownerId: 'text',
+      rsvpDeadline: 'text?',
+      mealChoices: 'text',
+      invitesEveryone: 'boolean',
       leadId: 'text?',
       firstDay: 'text?',
       lastDay: 'text?',
@@ -44,8 +47,23 @@ async function createEventTables(db: Kysely<unknown>): Promise<void> {
   await createEntityTable(
     db,
     'guests',
-    { eventId: 'text', name: 'text', phone: 'text?', email: 'text?', rsvp: 'text' },
-    ['eventId'],
+    {
+      eventId: 'text',
+      name: 'text',
+      phone: 'text?',
+      email: 'text?',
+      rsvp: 'text',
+      partyId: 'text?',
+      plusOneOfId: 'text?',
+      tags: 'text',
+      meal: 'text?',
+      dietaryNeeds: 'text?',
+      notes: 'text?',
+      room: 'text?',
+      arrivalDate: 'text?',
+      arrivalTime: 'text?',
+    },
+    ['eventId', 'partyId', 'plusOneOfId'],
   );
   await createWorkspaceIndex(db, 'guests', ['eventId', 'phone']);
   await createEntityTable(
@@ -57,10 +75,11 @@ async function createEventTables(db: Kysely<unknown>): Promise<void> {
       vendorId: 'text?',
       name: 'text',
       qty: 'double precision',
+      headCountFunctionId: 'text?',
       price: 'bigint',
       total: 'bigint',
     },
-    ['eventId', 'serviceId', 'vendorId'],
+    ['eventId', 'serviceId', 'vendorId', 'headCountFunctionId'],
   );
   await createEntityTable(
     db,

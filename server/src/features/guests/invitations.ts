@@ -1,0 +1,62 @@
+import { ApiError } from '@crm/domain/api/errors';
+import { MAX_INVITATIONS_PER_REQUEST } from '@crm/domain/api/invitations';
+import { groupBy } from '@crm/domain/collections';
+import { formatNumber } from '@crm/domain/format/count';
+import { hasInvitations, listGuestInvitations } from '@crm/domain/queries/invitations';
+import { listEventFunctions } from '@crm/domain/queries/schedule';
+import type { RecordOf } from '@crm/domain/schema/registry';
+import type { Reader } from '@crm/domain/sql/reader';
+import type { Transaction } from '../../records/transaction.ts';
+
+export type GuestAnswer = Pick<RecordOf<'guests'>, 'id' | 'rsvp'>;
+
+export function listGuestAnswers(db: Reader, eventId: string): Promise<GuestAnswer[]> {
+  return db.selectFrom('guests').select(['id', 'rsvp']).where('eventId', '=', eventId).execute();
+}
+
+export async function listFunctionIds(db: Reader, eventId: string): Promise<string[]> {
+  return (await listEventFunctions(db, eventId)).map(({ id }) => id);
+}
+
+/**
+ * Creates the invitations that do not exist yet. A guest's first ones inherit the guest's `rsvp`,
+ * as later ones do only with `alwaysInheritRsvp`. Call `ensureInvitations` first: an event's
+ * first invitation ends the state in which every guest counts as invited.
+ */
+export async function inviteGuests(
+  transaction: Transaction,
+  guests: readonly GuestAnswer[],
+  functionIds: readonly string[],
+  { alwaysInheritRsvp = false } = {},
+): Promise<void> {
+  if (guests.length * functionIds.length > MAX_INVITATIONS_PER_REQUEST) {
+    const limit = formatNumber(MAX_INVITATIONS_PER_REQUEST);
+    throw new ApiError('too_large', `At most ${limit} invitations can be made at once.`);
+  }
+  const existing = await listGuestInvitations(
+    transaction.db,
+    guests.map((guest) => guest.id),
+  );
+  const existingByGuestId = groupBy(existing, (invitation) => invitation.guestId);
+  const inputs = guests.flatMap((guest) => {
+    const invitedIds = new Set(existingByGuestId.get(guest.id)?.map((row) => row.functionId));
+    const rsvp = alwaysInheritRsvp || invitedIds.size === 0 ? guest.rsvp : 'pending';
+    // Without `createdBy`, an invitation does not stop a Member from deleting their own guest.
+    return functionIds
+      .filter((functionId) => !invitedIds.has(functionId))
+      .map((functionId) => ({ guestId: guest.id, functionId, rsvp, createdBy: null }));
+  });
+  await transaction.createRecords('invitations', inputs);
+}
+
+/**
+ * Gives an event without invitations a row for every guest and function. It sets the event's
+ * `invitesEveryone`, so guests and functions that are created later get their rows automatically.
+ */
+export async function ensureInvitations(transaction: Transaction, eventId: string): Promise<void> {
+  const { db } = transaction;
+  if (await hasInvitations(db, eventId)) return;
+  const guests = await listGuestAnswers(db, eventId);
+  await inviteGuests(transaction, guests, await listFunctionIds(db, eventId));
+  await transaction.updateRecord('events', { id: eventId, invitesEveryone: true });
+}
