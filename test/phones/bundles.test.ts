@@ -36,10 +36,8 @@ async function exportBundle(platform, settings) {
   );
   const [bundlePath] = globSync('_expo/static/js/*/*.js', { cwd: outputDirectory });
   const readOutput = (path) => readFileSync(join(outputDirectory, path), 'utf8');
-  return {
-    code: readOutput(bundlePath),
-    sourcePaths: JSON.parse(readOutput(`${bundlePath}.map`)).sources,
-  };
+  const { sections } = JSON.parse(readOutput(`${bundlePath}.map`));
+  return { code: readOutput(bundlePath), sourcePaths: sections.flatMap(({ map }) => map.sources) };
 }
 
 const bundleByPlatform = {
