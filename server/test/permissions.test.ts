@@ -26,6 +26,7 @@ const OWNER_ENTITY_STATUSES = {
   update: [200, 403, 403, 404, 401],
   delete: [204, 403, 403, 404, 401],
 };
+const STATUS_OVERRIDES = { payments: { delete: OWNER_ENTITY_STATUSES.delete } };
 const OWNER_ENTITIES = ['vendors', 'services', 'inventory-items'];
 
 async function sendVerb(actor, verb, entityName) {
@@ -52,7 +53,10 @@ for (const entityName of ENTITY_NAMES.filter((name) => getEntity(name).writableB
     const table = OWNER_ENTITIES.includes(entityName)
       ? OWNER_ENTITY_STATUSES
       : MEMBER_ENTITY_STATUSES;
-    for (const [verb, expectedStatuses] of Object.entries(table)) {
+    for (const [verb, expectedStatuses] of Object.entries({
+      ...table,
+      ...STATUS_OVERRIDES[entityName],
+    })) {
       test(verb, async () => {
         assert.deepEqual(
           await listStatuses((actor) => sendVerb(actor, verb, entityName)),

@@ -1,12 +1,7 @@
-import { ApiError } from '@crm/domain/api/errors';
 import { groupBy } from '@crm/domain/collections';
 import { formatCount } from '@crm/domain/format/count';
 import { listContainedRecords, type ReferencingRecord } from '@crm/domain/queries/contents';
-import {
-  canDelete,
-  describeBlockedDeletion,
-  isBlockingDeletion,
-} from '@crm/domain/rules/permissions';
+import { assertContentsDeletable, canDelete } from '@crm/domain/rules/permissions';
 import { type EntityName, getEntity } from '@crm/domain/schema/registry';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
@@ -69,9 +64,7 @@ export function useDeleteAction({
 
   async function confirmAndDelete(id: string): Promise<void> {
     const contents = await listContainedRecords(client.copy.db, entityName, [id]);
-    if (contents.some((contained) => isBlockingDeletion(member, contained))) {
-      throw new ApiError('forbidden', describeBlockedDeletion(entityName));
-    }
+    assertContentsDeletable(member, entityName, contents);
     const isConfirmed = await confirmAction({
       title: `Delete this ${singular}?`,
       message: describeDeletion(contents),

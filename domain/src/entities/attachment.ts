@@ -15,6 +15,7 @@ export const ENTITY_BY_PARENT_TYPE = {
   task: 'tasks',
   event: 'events',
   expense: 'expenses',
+  payment: 'payments',
 } as const;
 
 export type AttachmentParentType = keyof typeof ENTITY_BY_PARENT_TYPE;

@@ -1,6 +1,7 @@
 import { defineEntity } from '../schema/entity.ts';
 import { emailField, nameField, notesField, phoneField } from '../schema/field-types.ts';
 import { makeOptional } from '../schema/field.ts';
+import { billingAddressFields } from './shared-fields.ts';
 
 export const company = defineEntity({
   label: { singular: 'company', plural: 'companies' },
@@ -9,6 +10,7 @@ export const company = defineEntity({
     name: nameField,
     phone: makeOptional(phoneField),
     email: makeOptional(emailField),
+    ...billingAddressFields,
     notes: makeOptional(notesField),
   },
   searchFields: ['name', 'email', 'phone'],

@@ -1,6 +1,7 @@
 import { defineEntity } from '../schema/entity.ts';
 import { defineLink, emailField, nameField, phoneField } from '../schema/field-types.ts';
 import { makeOptional } from '../schema/field.ts';
+import { billingAddressFields } from './shared-fields.ts';
 
 export function formatContactName(names: {
   firstName: string | null;
@@ -18,6 +19,7 @@ export const contact = defineEntity({
     companyId: makeOptional(defineLink('companies')),
     phone: makeOptional(phoneField),
     email: makeOptional(emailField),
+    ...billingAddressFields,
   },
   searchFields: ['firstName', 'lastName', 'email', 'phone'],
   check: ({ firstName, lastName }) =>

@@ -1,13 +1,14 @@
 import { computeLineTotal, MAX_AMOUNT } from '../rules/money.ts';
 import { defineEntity } from '../schema/entity.ts';
 import {
-  amountField,
   defineContainer,
   defineLink,
+  idField,
   nameField,
   quantityField,
 } from '../schema/field-types.ts';
 import { addDefault, makeOptional, makeReadOnly } from '../schema/field.ts';
+import { percentField, signedAmountField } from './shared-fields.ts';
 
 export const eventService = defineEntity({
   label: { singular: 'service line', plural: 'service lines' },
@@ -21,8 +22,12 @@ export const eventService = defineEntity({
     qty: addDefault(quantityField, 1),
     /** The function whose head count `qty` should equal. `qty` never changes automatically. */
     headCountFunctionId: makeOptional(defineLink('functions')),
-    price: amountField,
-    total: makeReadOnly(addDefault(amountField, 0)),
+    price: signedAmountField,
+    taxRate: addDefault(percentField, 0),
+    /** Without tax. */
+    total: makeReadOnly(addDefault(signedAmountField, 0)),
+    /** Set on the lines of an accepted quote, so that a later version of it replaces them. */
+    quoteSeriesId: makeReadOnly(makeOptional(idField)),
   },
   derive: (line) => ({ total: computeLineTotal(line) }),
   check: ({ total }) =>

@@ -1,13 +1,7 @@
-import { getZonedDate } from '../rules/time-zone.ts';
 import { defineEntity } from '../schema/entity.ts';
-import {
-  amountField,
-  dateField,
-  defineContainer,
-  defineLink,
-  nameField,
-} from '../schema/field-types.ts';
-import { addComputedDefault, makeOptional } from '../schema/field.ts';
+import { amountField, defineContainer, defineLink, nameField } from '../schema/field-types.ts';
+import { makeOptional } from '../schema/field.ts';
+import { workspaceTodayField } from './shared-fields.ts';
 
 export const expense = defineEntity({
   label: { singular: 'expense', plural: 'expenses' },
@@ -17,9 +11,7 @@ export const expense = defineEntity({
     description: nameField,
     /** In the event's currency. */
     amount: amountField,
-    paidAt: addComputedDefault(dateField, ({ now, workspace }) =>
-      getZonedDate(now, workspace.timeZone),
-    ),
+    paidAt: workspaceTodayField,
     vendorId: makeOptional(defineLink('vendors')),
   },
 });

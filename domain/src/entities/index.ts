@@ -13,9 +13,12 @@ import { guest } from './guest.ts';
 import { inventoryAllocation } from './inventory-allocation.ts';
 import { inventoryItem } from './inventory-item.ts';
 import { invitation } from './invitation.ts';
+import { invoice } from './invoice.ts';
 import { lead } from './lead.ts';
 import { member } from './member.ts';
 import { party } from './party.ts';
+import { payment } from './payment.ts';
+import { quote } from './quote.ts';
 import { service } from './service.ts';
 import { stageChange } from './stage-change.ts';
 import { task } from './task.ts';
@@ -41,6 +44,9 @@ export const entities = {
   services: service,
   'event-services': eventService,
   expenses: expense,
+  payments: payment,
+  invoices: invoice,
+  quotes: quote,
   'inventory-items': inventoryItem,
   'inventory-allocations': inventoryAllocation,
   'checklist-items': checklistItem,

@@ -1,4 +1,13 @@
-import { currencyField, defineInteger, defineLink } from '../schema/field-types.ts';
+import { MAX_AMOUNT } from '../rules/money.ts';
+import { getZonedDate } from '../rules/time-zone.ts';
+import {
+  currencyField,
+  dateField,
+  defineDecimal,
+  defineInteger,
+  defineLink,
+  defineText,
+} from '../schema/field-types.ts';
 import { addComputedDefault, makeOptional } from '../schema/field.ts';
 
 const MINUTES_PER_YEAR = 365 * 24 * 60;
@@ -15,3 +24,18 @@ export const workspaceCurrencyField = addComputedDefault(
 );
 
 export const reminderMinutesField = makeOptional(defineInteger(0, MINUTES_PER_YEAR));
+
+export const workspaceTodayField = addComputedDefault(dateField, ({ now, workspace }) =>
+  getZonedDate(now, workspace.timeZone),
+);
+
+/** In the currency's minor unit. Discounts and refunds are negative. */
+export const signedAmountField = defineInteger(-MAX_AMOUNT, MAX_AMOUNT);
+
+export const percentField = defineDecimal(0, 100);
+
+/** What a quote or an invoice shows under the name of the business or the client. */
+export const billingAddressFields = {
+  address: makeOptional(defineText(1000)),
+  taxNumber: makeOptional(defineText(100)),
+};

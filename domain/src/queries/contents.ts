@@ -1,7 +1,8 @@
-import type { EntityName } from '../schema/registry.ts';
+import { type EntityName, getEntity } from '../schema/registry.ts';
 import { listRelationsTo, type Relation } from '../schema/relations.ts';
 import { queryInChunks, type Reader, toUntypedReader } from '../sql/reader.ts';
 
+/** A record whose entity declares `restrictDeletion` carries all its fields, for that rule. */
 export interface ReferencingRecord {
   entityName: EntityName;
   id: string;
@@ -13,17 +14,20 @@ export async function listReferencingRecords(
   relation: Relation,
   targetIds: readonly string[],
 ): Promise<ReferencingRecord[]> {
+  const entity = getEntity(relation.source);
+  const fieldNames = entity.restrictDeletion ? Object.keys(entity.fields) : [];
   const rows = await queryInChunks(targetIds, (ids) =>
     toUntypedReader(db)
       .selectFrom(relation.source as string)
       .select(['id', 'createdBy'])
+      .select(fieldNames)
       .where(relation.fieldName, 'in', ids)
       .$if(relation.parentType !== undefined, (query) =>
         query.where('parentType', '=', relation.parentType),
       )
       .execute(),
   );
-  return rows.map(({ id, createdBy }) => ({ entityName: relation.source, id, createdBy }));
+  return rows.map((row) => ({ ...row, entityName: relation.source }));
 }
 
 /** Lists, once each, every record that deleting `ids` would also delete. */

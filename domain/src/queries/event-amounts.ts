@@ -1,7 +1,13 @@
 import type { Reader } from '../sql/reader.ts';
 
 /** The entities whose amounts are in their event's currency. */
-const ENTITIES_IN_EVENT_CURRENCY = ['event-services', 'expenses'] as const;
+const ENTITIES_IN_EVENT_CURRENCY = [
+  'event-services',
+  'expenses',
+  'quotes',
+  'invoices',
+  'payments',
+] as const;
 
 export const CURRENCY_LOCKED_MESSAGE =
   'The currency cannot change once the event holds amounts in it.';

@@ -19,6 +19,12 @@ export type SystemFields = {
 /** A record as generic code sees it. */
 export type AnyRecord = SystemFields & Record<string, unknown>;
 
+export interface DeletionRestriction {
+  deletableBy: 'owner' | 'nobody';
+  /** The refusal, as a sentence for the user. */
+  message: string;
+}
+
 export interface Entity<F extends Fields = Fields> {
   /** Lower-case nouns for messages. */
   label: { singular: string; plural: string };
@@ -31,6 +37,8 @@ export interface Entity<F extends Fields = Fields> {
   derive?(values: Values<F>, previous: Values<F> | null, context: WriteContext): Partial<Values<F>>;
   /** Validates rules that span several fields of one record. */
   check?(values: Values<F>): FieldErrors | null;
+  /** Narrows who may delete a record, and so whatever contains it. */
+  restrictDeletion?(values: Values<F>): DeletionRestriction | null;
 }
 
 export function defineEntity<F extends Fields>(

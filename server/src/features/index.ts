@@ -1,5 +1,6 @@
 import { accountsFeature } from './accounts/index.ts';
 import { attachmentsFeature } from './attachments/index.ts';
+import { billingFeature } from './billing/index.ts';
 import { calendarFeature } from './calendar/index.ts';
 import { contactsFeature } from './contacts/index.ts';
 import { eventsFeature } from './events/index.ts';
@@ -23,6 +24,7 @@ export const features: readonly Feature[] = [
   contactsFeature,
   leadsFeature,
   eventsFeature,
+  billingFeature,
   guestsFeature,
   inventoryFeature,
   attachmentsFeature,

@@ -3,10 +3,9 @@ import { ApiError, createFieldError } from '@crm/domain/api/errors';
 import { listContainedRecords } from '@crm/domain/queries/contents';
 import {
   type Actor,
-  canDelete,
+  assertContentsDeletable,
   canWrite,
-  describeBlockedDeletion,
-  isBlockingDeletion,
+  findDeletionError,
 } from '@crm/domain/rules/permissions';
 import type { AnyRecord } from '@crm/domain/schema/entity';
 import { type EntityName, getEntity, type RecordOf } from '@crm/domain/schema/registry';
@@ -95,24 +94,17 @@ export async function deleteFromClient(
   ids: readonly string[],
 ): Promise<void> {
   const actor = requireWriter(transaction, entityName);
-  const { singular } = getEntity(entityName).label;
   const recordById = await transaction.findRecords(entityName, ids);
   for (const id of ids) {
     const record = recordById.get(id);
     if (!record && !(await hasTombstone(transaction, { entity: entityName, id })))
       throw createNotFoundError(entityName);
-    if (record && !canDelete(actor, entityName, record)) {
-      throw new ApiError(
-        'forbidden',
-        `Only the Owner or whoever added this ${singular} can delete it.`,
-      );
-    }
+    const error = record && findDeletionError(actor, entityName, record);
+    if (error) throw error;
   }
 
   const existingIds = [...recordById.keys()];
   const contained = await listContainedRecords(transaction.db, entityName, existingIds);
-  if (contained.some((record) => isBlockingDeletion(actor, record))) {
-    throw new ApiError('forbidden', describeBlockedDeletion(entityName));
-  }
+  assertContentsDeletable(actor, entityName, contained);
   await transaction.deleteRecords(entityName, existingIds);
 }

@@ -45,6 +45,16 @@ const BUILDER_BY_ENTITY = {
     description: 'Flowers',
     amount: 100,
   }),
+  quotes: async (createId) => ({
+    leadId: await createId('leads'),
+    lines: [{ description: 'Planning', qty: 1, price: 100 }],
+  }),
+  invoices: async (createId) => ({
+    eventId: await createId('events'),
+    lines: [{ description: 'Deposit', qty: 1, price: 100 }],
+    dueOn: '2031-05-01',
+  }),
+  payments: async (createId) => ({ eventId: await createId('events'), amount: 100 }),
   tasks: async (createId) => ({
     title: 'Send quote',
     parentType: 'lead',

@@ -18,6 +18,8 @@ const FIELD_LABELS: Record<MergedField, string> = {
   companyId: 'Company',
   phone: 'Phone',
   email: 'E-mail',
+  address: 'Address',
+  taxNumber: 'Tax number',
 };
 
 function useValueText(fieldName: MergedField, value: string): string {

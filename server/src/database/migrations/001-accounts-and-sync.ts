@@ -9,6 +9,15 @@ async function createAccountTables(db: Kysely<unknown>): Promise<void> {
     currency: 'text',
     timeZone: 'text',
     region: 'text',
+    businessName: 'text?',
+    address: 'text?',
+    taxNumber: 'text?',
+    paymentInstructions: 'text?',
+    defaultTerms: 'text?',
+    defaultTaxRate: 'double precision?',
+    nextQuoteNumber: 'bigint',
+    nextInvoiceNumber: 'bigint',
+    confirmedRestoreAt: 'text?',
   });
   await createEntityTable(db, 'members', {
     displayName: 'text',

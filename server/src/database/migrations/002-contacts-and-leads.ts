@@ -10,12 +10,22 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     name: 'text',
     phone: 'text?',
     email: 'text?',
+    address: 'text?',
+    taxNumber: 'text?',
     notes: 'text?',
   });
   await createEntityTable(
     db,
     'contacts',
-    { firstName: 'text?', lastName: 'text?', companyId: 'text?', phone: 'text?', email: 'text?' },
+    {
+      firstName: 'text?',
+      lastName: 'text?',
+      companyId: 'text?',
+      phone: 'text?',
+      email: 'text?',
+      address: 'text?',
+      taxNumber: 'text?',
+    },
     ['companyId'],
   );
   await createEntityTable(

@@ -77,7 +77,9 @@ async function createEventTables(db: Kysely<unknown>): Promise<void> {
       qty: 'double precision',
       headCountFunctionId: 'text?',
       price: 'bigint',
+      taxRate: 'double precision',
       total: 'bigint',
+      quoteSeriesId: 'text?',
     },
     ['eventId', 'serviceId', 'vendorId', 'headCountFunctionId'],
   );
