@@ -1,4 +1,5 @@
 import { buffer as readBuffer } from 'node:stream/consumers';
+import { createAttachment } from '../server/test/support/attachments.ts';
 import { buildPdfFileOfSize, PDF_FILE, PHOTO_FILE } from '../server/test/support/sample-files.ts';
 import { createValidRecord } from '../server/test/support/valid-values.ts';
 import { expect, test } from './support/fixtures.ts';
@@ -64,7 +65,7 @@ test('acceptance check 11: a 25 MB file is rejected with a size message @desktop
   await expect(app.dialog).toContainText('“plan.pdf” is 25 MB. Files can be up to 20 MB.');
 });
 
-test('a dropped PDF that is kept for the day opens without the server @desktop', async ({
+test('a dropped file and one kept for the day open without the server @desktop', async ({
   app,
   owner,
   server,
@@ -77,12 +78,22 @@ test('a dropped PDF that is kept for the day opens without the server @desktop',
     return transfer;
   }, PDF_FILE.bytes.toString());
   await app.getText('No attachments yet').dispatchEvent('drop', { dataTransfer });
+  await expect(app.getText('plan.pdf')).toBeVisible();
+  await createAttachment(
+    owner,
+    { parentType: 'event', parentId: event.id },
+    { ...PDF_FILE, fileName: 'contract.pdf' },
+  );
+  await expect(app.getText('contract.pdf')).toBeVisible();
   await app.pressButton('Keep for the day');
   await expect(app.getText('Kept for the day')).toBeVisible();
 
   await app.page.evaluate(() => navigator.serviceWorker.ready);
   await server.stop();
   await app.page.reload();
+  await app.openRow('contract.pdf');
+  await expectPdfDrawn(app);
+  await app.pressButton('Back');
   await app.openRow('plan.pdf');
   await expectPdfDrawn(app);
 });

@@ -31,12 +31,15 @@ export class AttachmentCache {
     this.#directory = ports.files.openDirectory('attachments');
   }
 
-  /** Reads the stored file, or else downloads it. Concurrent calls share one download. */
-  loadFile(attachment: StoredFileKey): Promise<FileContent> {
+  /**
+   * Reads the stored file. A missing one is copied from `localSource` if that is given, and
+   * otherwise downloaded. Concurrent calls share one download.
+   */
+  loadFile(attachment: StoredFileKey, localSource?: FileContent): Promise<FileContent> {
     const { id } = attachment;
     const load =
       this.#loadById.get(id) ??
-      this.#findOrDownloadFile(attachment).finally(() => {
+      this.#findOrStoreFile(attachment, localSource).finally(() => {
         this.#loadById.delete(id);
         this.#setProgress(id, undefined);
       });
@@ -85,17 +88,25 @@ export class AttachmentCache {
     }
   }
 
-  async #findOrDownloadFile(attachment: StoredFileKey): Promise<FileContent> {
+  async #findOrStoreFile(
+    attachment: StoredFileKey,
+    localSource?: FileContent,
+  ): Promise<FileContent> {
     const name = getStoredName(attachment);
     const content =
-      (await this.#directory.findFile(name)) ?? (await this.#downloadFile(attachment));
+      (await this.#directory.findFile(name)) ??
+      (await storeFile(
+        this.#directory,
+        attachment,
+        localSource ?? (await this.#downloadFile(attachment)),
+      ));
     const { storedNames } = this.store.getState();
     if (!storedNames.has(name))
       this.store.setState({ storedNames: new Set(storedNames).add(name) });
     return content;
   }
 
-  async #downloadFile(attachment: StoredFileKey): Promise<FileContent> {
+  async #downloadFile(attachment: StoredFileKey): Promise<ArrayBuffer> {
     const { signal } = this.#session;
     this.#setProgress(attachment.id, 0);
     const { body } = await this.#api.send<{ url: string }>({
@@ -108,7 +119,7 @@ export class AttachmentCache {
       signal,
       onProgress: (fraction) => this.#setProgress(attachment.id, fraction),
     });
-    return storeFile(this.#directory, attachment, content);
+    return content;
   }
 
   #setProgress(id: string, fraction: number | undefined): void {

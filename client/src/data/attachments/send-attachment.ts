@@ -49,4 +49,8 @@ export async function sendAttachment(
     path: '/v1/attachments',
     body: { ...upload, blobKey },
   });
+  // An aborted upload may belong to a session whose files have been erased.
+  if (options.signal?.aborted) return;
+  // Keeping the file only saves a download, so a failure here does not fail the upload.
+  await client.attachmentCache.loadFile(upload, content).catch(console.warn);
 }

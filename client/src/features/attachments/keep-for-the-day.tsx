@@ -42,7 +42,7 @@ export function KeepForTheDay({ event }: { event: RecordOf<'events'> }): ReactNo
         <ListRow
           icon={CircleCheck}
           title="Kept for the day"
-          subtitle="Every file of this event opens on this device without signal."
+          subtitle="The files of this event, its lead, tasks and expenses open without signal."
         />
       </Card>
     );
@@ -57,10 +57,8 @@ export function KeepForTheDay({ event }: { event: RecordOf<'events'> }): ReactNo
   return (
     <Card isPadded style={{ gap: 12 }}>
       <Row gap={12} style={{ flexWrap: 'wrap' }}>
-        <Text tone="muted" style={{ flexGrow: 1, flexShrink: 1, flexBasis: 240 }}>
-          Store this event’s files on this device, with those of its lead, tasks and expenses, so
-          they open without signal. {formatCount(missing.length, 'file')} to download ({missingSize}
-          ).
+        <Text variant="secondary" style={{ flexGrow: 1, flexShrink: 1, flexBasis: 120 }}>
+          Store {formatCount(missing.length, 'file')} ({missingSize}) to open without signal.
         </Text>
         <Button
           label="Keep for the day"
