@@ -5,6 +5,7 @@ import { request as sendHttpRequest } from 'node:http';
 import { join } from 'node:path';
 import { describe, test } from 'node:test';
 import { parse as parseContentDisposition } from 'content-disposition';
+import { zipSync } from 'fflate';
 import { sweepBlobs } from '../src/features/attachments/sweep-job.ts';
 import { assertError } from './support/api-client.ts';
 import {
@@ -13,12 +14,17 @@ import {
   requestUploadUrl,
   uploadFile,
 } from './support/attachments.ts';
+import { createWorkbook } from './support/import-files.ts';
 import { buildPdf, buildPdfFileOfSize, PDF_FILE, PHOTO_FILE } from './support/sample-files.ts';
 import { startTestServer } from './support/test-server.ts';
 import { createValidRecord } from './support/valid-values.ts';
 
 const MEGABYTE = 1024 * 1024;
 const MINUTE_MS = 60_000;
+const WORKBOOK = {
+  fileName: 'budget.xlsx',
+  mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+};
 
 const server = await startTestServer();
 const owner = await server.signUpOwner();
@@ -117,6 +123,18 @@ describe('upload', () => {
     const bytes = Buffer.concat([Buffer.from('d0cf11e0a1b11ae1', 'hex')], 8192);
     const response = await putFile({ fileName: 'menu.doc', mimeType: 'application/msword', bytes });
     assert.equal(response.status, 204);
+  });
+
+  test('an Excel workbook is accepted', async () => {
+    const bytes = await createWorkbook({ Budget: [['Flowers', 1200]] });
+    assert.equal((await putFile({ ...WORKBOOK, bytes })).status, 204);
+  });
+
+  test('a plain archive that is declared as a workbook is refused', async () => {
+    const bytes = Buffer.from(
+      zipSync({ 'plan.pdf': buildPdfFileOfSize(9000).bytes }, { level: 0 }),
+    );
+    assertError(await putFile({ ...WORKBOOK, bytes }), 415, 'unsupported_type');
   });
 
   test('SVG that is declared as a PNG is refused', async () => {
