@@ -3,6 +3,7 @@ import { getZonedDate } from '../rules/time-zone.ts';
 import {
   currencyField,
   dateField,
+  defineAmount,
   defineDecimal,
   defineInteger,
   defineLink,
@@ -30,7 +31,7 @@ export const workspaceTodayField = addComputedDefault(dateField, ({ now, workspa
 );
 
 /** In the currency's minor unit. Discounts and refunds are negative. */
-export const signedAmountField = defineInteger(-MAX_AMOUNT, MAX_AMOUNT);
+export const signedAmountField = defineAmount(-MAX_AMOUNT);
 
 export const percentField = defineDecimal(0, 100);
 

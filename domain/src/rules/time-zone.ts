@@ -33,7 +33,7 @@ export function isTimeZone(name: string): boolean {
 }
 
 /** Returns the local time in `timeZone`, encoded as a UTC timestamp with minute precision. */
-function toLocalTimestamp(timestamp: number, timeZone: string): number {
+export function toLocalTimestamp(timestamp: number, timeZone: string): number {
   // iOS throws on zone names newer than its database; UTC keeps such a screen usable.
   const parts = getFormat(isTimeZone(timeZone) ? timeZone : 'UTC').formatToParts(timestamp);
   const readPart = (type: string): number =>

@@ -43,6 +43,10 @@ export function defineInteger(min: number, max: number): Field<number> {
   };
 }
 
+export function defineAmount(min: number): Field<number> {
+  return { ...defineInteger(min, MAX_AMOUNT), valueKind: 'amount' };
+}
+
 /** A number with at most three decimals. */
 export function defineDecimal(min: number, max: number): Field<number> {
   return {
@@ -67,6 +71,7 @@ export function defineJson<Value>(schema: v.GenericSchema<unknown, Value>): Fiel
 
 export const idField: Field<string> = {
   columnType: 'text',
+  valueKind: 'id',
   schema: v.pipe(v.string('Choose a record.'), v.uuid('An id must be a UUID.'), v.toLowerCase()),
 };
 
@@ -96,17 +101,17 @@ export const notesField: Field<string> = defineText(MAX_NOTES_LENGTH);
 export const countField: Field<number> = defineInteger(0, MAX_COUNT);
 export const quantityField: Field<number> = defineDecimal(0.001, MAX_COUNT);
 /** In the currency's minor unit. */
-export const amountField: Field<number> = defineInteger(0, MAX_AMOUNT);
+export const amountField: Field<number> = defineAmount(0);
 
 export const booleanField: Field<boolean> = {
   columnType: 'boolean',
   schema: v.boolean('Choose yes or no.'),
 };
 
-export const dateField: Field<string> = defineFormattedText(
-  isCalendarDate,
-  'Enter a real date between the years 1900 and 2999.',
-);
+export const dateField: Field<string> = {
+  ...defineFormattedText(isCalendarDate, 'Enter a real date between the years 1900 and 2999.'),
+  valueKind: 'date',
+};
 
 export const timeField: Field<string> = defineFormattedText(
   (text) => /^([01]\d|2[0-3]):[0-5]\d$/.test(text),
@@ -116,6 +121,7 @@ export const timeField: Field<string> = defineFormattedText(
 /** Stored in UTC with milliseconds, so that text order equals time order. */
 export const instantField: Field<string> = {
   columnType: 'text',
+  valueKind: 'instant',
   schema: v.pipe(
     defineFormattedText(
       (text) =>

@@ -25,6 +25,8 @@ export interface Reference {
 export interface Field<Value = unknown> {
   schema: v.GenericSchema<unknown, Value>;
   columnType: ColumnType;
+  /** What the stored value means, where `columnType` alone does not say how to present it. */
+  valueKind?: 'id' | 'amount' | 'date' | 'instant';
   isOptional?: true;
   /** Only rules and actions set the field; client input for it is ignored. */
   isReadOnly?: true;
