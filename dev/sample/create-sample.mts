@@ -3,6 +3,7 @@ import { createAppointments } from './appointments.mts';
 import { type Catalog, createCatalog } from './catalog.mts';
 import { createChecklists } from './checklists.mts';
 import { createContacts } from './contacts.mts';
+import { createEnquiry } from './enquiries.mts';
 import { createEvents, type EventIds } from './events.mts';
 import { createFinances } from './finances.mts';
 import { createGuests } from './guests.mts';
@@ -23,6 +24,7 @@ export async function createSample(serverUrl: string): Promise<Sample> {
   const contactLinks = await createContacts(team);
   const leadIds = await createLeads(team, contactLinks);
   const eventIds = await createEvents(team, leadIds, contactLinks);
+  await createEnquiry(team);
   await createSchedules(team, eventIds);
   await createGuests(team, eventIds);
   await createChecklists(team, eventIds);

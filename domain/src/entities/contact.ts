@@ -10,6 +10,13 @@ export function formatContactName(names: {
   return [names.firstName, names.lastName].filter(Boolean).join(' ');
 }
 
+/** The last word is the last name; a single word is a first name. */
+export function splitFullName(name: string): { firstName: string; lastName: string | null } {
+  const spaceIndex = name.lastIndexOf(' ');
+  if (spaceIndex < 0) return { firstName: name, lastName: null };
+  return { firstName: name.slice(0, spaceIndex).trim(), lastName: name.slice(spaceIndex + 1) };
+}
+
 export const contact = defineEntity({
   label: { singular: 'contact', plural: 'contacts' },
   writableBy: 'members',

@@ -3,6 +3,7 @@ import { attachmentsFeature } from './attachments/index.ts';
 import { billingFeature } from './billing/index.ts';
 import { calendarFeature } from './calendar/index.ts';
 import { contactsFeature } from './contacts/index.ts';
+import { enquiriesFeature } from './enquiries/index.ts';
 import { eventsFeature } from './events/index.ts';
 import type { Feature } from './feature.ts';
 import { guestsFeature } from './guests/index.ts';
@@ -32,4 +33,5 @@ export const features: readonly Feature[] = [
   importsFeature,
   linksFeature,
   calendarFeature,
+  enquiriesFeature,
 ];

@@ -18,6 +18,7 @@ import { Text } from '../../ui/text.tsx';
 import { useAppTheme } from '../../ui/theme.ts';
 import { runAction } from '../../ui/toast.tsx';
 import { Touchable } from '../../ui/touchable.tsx';
+import { NewEnquiryBadge } from '../enquiries/new-enquiries-section.tsx';
 import { FollowUpBadge } from './lead-badges.tsx';
 import { chooseLeadStage } from './move-lead.tsx';
 import type { LeadSummary } from './pipeline-queries.ts';
@@ -51,6 +52,7 @@ export function LeadCard({ lead }: { lead: LeadSummary }): ReactNode {
             <Text variant="strong" isTabular style={styles.value}>
               {formatMoney(lead.value, lead.currency)}
             </Text>
+            <NewEnquiryBadge lead={lead} />
             {lead.followUpAt !== null && !isClosedStage(lead.stage) && (
               <FollowUpBadge followUpAt={lead.followUpAt} />
             )}

@@ -7,6 +7,7 @@ import { FilterButton, MemberFilter } from '../../ui/filter-button.tsx';
 import { createAddAction } from '../../ui/record-actions.ts';
 import { Screen, Toolbar } from '../../ui/screen/screen.tsx';
 import { Row } from '../../ui/stack.tsx';
+import { ENQUIRY_FORM_ACTION } from '../enquiries/enquiry-form-screen.tsx';
 import { createImportAction } from '../imports/import-actions.ts';
 import { PipelineBoard } from './pipeline-board.tsx';
 import {
@@ -63,6 +64,7 @@ export function LeadsScreen(): ReactNode {
       title="Leads"
       primaryAction={ADD_LEAD_ACTION}
       actions={[filterAction, createImportAction('leads')]}
+      menuActions={[ENQUIRY_FORM_ACTION]}
     >
       {filter && <PipelineFilters filter={filter} onChange={setFilter} />}
       {totals?.length === 0 && !filter ? (

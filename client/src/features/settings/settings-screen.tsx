@@ -10,6 +10,7 @@ import { ScrollBody, SecondaryScreen } from '../../ui/screen/screen.tsx';
 import { Section } from '../../ui/section.tsx';
 import { SegmentedControl } from '../../ui/segmented-control.tsx';
 import { type Appearance, useAppearance } from '../../ui/theme-provider.tsx';
+import { EnquiryFormRow } from '../enquiries/enquiry-form-screen.tsx';
 import { AccountSection } from './account-section.tsx';
 import { SettingsRow } from './settings-row.tsx';
 
@@ -43,18 +44,19 @@ export function SettingsScreen(): ReactNode {
             />
           </CardList>
         </Section>
-        {isOwner && (
-          <Section title="Your business">
-            <CardList>
+        <Section title="Your business">
+          <CardList>
+            {isOwner && (
               <SettingsRow
                 title="Workspace"
                 subtitle={`${workspace.name} · ${workspace.currency}`}
                 icon={Building}
                 path="/settings/workspace"
               />
-            </CardList>
-          </Section>
-        )}
+            )}
+            <EnquiryFormRow />
+          </CardList>
+        </Section>
         <Section title="Appearance">
           <SegmentedControl
             label="Appearance"

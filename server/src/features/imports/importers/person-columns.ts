@@ -1,4 +1,4 @@
-import { formatContactName } from '@crm/domain/entities/contact';
+import { formatContactName, splitFullName } from '@crm/domain/entities/contact';
 import { toMatchKey } from '../match-key.ts';
 import type { RowReader } from '../values/row-reader.ts';
 
@@ -37,21 +37,11 @@ export interface Person {
 
 type Names = Pick<Person, 'name' | 'firstName' | 'lastName'>;
 
-function splitFullName(name: string): Names {
-  const spaceIndex = name.lastIndexOf(' ');
-  if (spaceIndex < 0) return { name, firstName: name, lastName: null };
-  return {
-    name,
-    firstName: name.slice(0, spaceIndex).trim(),
-    lastName: name.slice(spaceIndex + 1),
-  };
-}
-
 function completeNames({ name, firstName, lastName }: Names): Names | null {
   const knownPart = firstName ?? lastName;
-  if (knownPart === null) return name === null ? null : splitFullName(name);
+  if (knownPart === null) return name === null ? null : { name, ...splitFullName(name) };
   if (name !== null && toMatchKey(name).includes(toMatchKey(knownPart))) {
-    return firstName && lastName ? { name, firstName, lastName } : splitFullName(name);
+    return firstName && lastName ? { name, firstName, lastName } : { name, ...splitFullName(name) };
   }
   // Beside "Surname" or "Vorname", a column called "Name" holds the other part.
   const parts = { firstName: firstName ?? name, lastName: lastName ?? name };

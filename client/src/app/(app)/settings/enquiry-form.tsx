@@ -1,0 +1,1 @@
+export { EnquiryFormScreen as default } from '../../../features/enquiries/enquiry-form-screen.tsx';
