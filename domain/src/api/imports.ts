@@ -20,6 +20,16 @@ export const IMPORT_FIELD_LABELS = {
     company: 'Company, if there is no name',
     rsvp: 'RSVP',
     party: 'Party',
+    /** Distinguishes parties that share a name. */
+    partyNumber: 'Party number',
+    plusOneOf: 'Plus-one of',
+    tags: 'Tags',
+    meal: 'Meal',
+    dietaryNeeds: 'Dietary needs',
+    notes: 'Notes',
+    room: 'Room',
+    arrivalDate: 'Arrival date',
+    arrivalTime: 'Arrival time',
     companionName: 'Partner or child',
     companionLastName: "Partner or child's last name",
   },
@@ -91,6 +101,8 @@ export const importResultSchema = v.object({
   columns: v.array(
     v.object({ header: v.string(), field: v.nullable(v.string()), example: v.string() }),
   ),
+  /** The fields beyond `IMPORT_FIELD_LABELS`, such as one for each function of the event. */
+  extraFieldLabels: v.record(v.string(), v.string()),
   /** Each record's fields, its row number, and the names of the records that it links to. */
   rows: v.array(v.looseObject({ row: v.number() })),
   skipped: v.array(

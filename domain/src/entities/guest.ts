@@ -8,6 +8,8 @@ import {
   defineJson,
   defineLink,
   emailField,
+  instantField,
+  MAX_NAME_LENGTH,
   nameField,
   notesField,
   phoneField,
@@ -34,6 +36,20 @@ export const labelsField: Field<string[]> = addDefault(
   [],
 );
 
+/** Parses the text form of a `labelsField` value, as typed in a form or a spreadsheet cell. */
+export function splitLabels(text: string): string[] {
+  return text
+    .split(/[,;]/)
+    .map((label) => label.trim())
+    .filter((label) => label !== '');
+}
+
+/** The name of a plus-one whose own name is not known yet. */
+export function formatPlusOneName(hostName: string): string {
+  const name = `Guest of ${hostName}`;
+  return name.length > MAX_NAME_LENGTH ? 'Guest' : name;
+}
+
 export const guest = defineEntity({
   label: { singular: 'guest', plural: 'guests' },
   writableBy: 'members',
@@ -44,6 +60,8 @@ export const guest = defineEntity({
     email: makeOptional(emailField),
     /** Once the guest has invitations, the server keeps this equal to `deriveGuestRsvp`. */
     rsvp: rsvpField,
+    /** When the RSVP link whose subject is this guest was last mailed or shared. */
+    rsvpSentAt: makeOptional(instantField),
     partyId: makeOptional(defineLink('parties')),
     /** The guest who brings this one. */
     plusOneOfId: makeOptional(defineLink('guests')),

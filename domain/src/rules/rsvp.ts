@@ -1,4 +1,5 @@
 import type { Rsvp } from '../entities/guest.ts';
+import { getZonedDate } from './time-zone.ts';
 
 /** Yes if any invitation is yes, no if all are no. `invitations` must not be empty. */
 export function deriveGuestRsvp(invitations: readonly { rsvp: Rsvp }[]): Rsvp {
@@ -17,4 +18,12 @@ export function listInvitationsToOverwrite<Invitation extends { rsvp: Rsvp }>(
   const derivedRsvp = deriveGuestRsvp(invitations);
   if (derivedRsvp === guestRsvp) return [];
   return derivedRsvp === 'no' ? invitations : invitations.filter(({ rsvp }) => rsvp !== 'no');
+}
+
+/** The deadline's own date is included, in the event's zone. */
+export function isPastRsvpDeadline(
+  { rsvpDeadline, timeZone }: { rsvpDeadline: string | null; timeZone: string },
+  now: string,
+): boolean {
+  return rsvpDeadline !== null && getZonedDate(now, timeZone) > rsvpDeadline;
 }

@@ -14,6 +14,7 @@ import { linksFeature } from './links/index.ts';
 import { mailFeature } from './mail/index.ts';
 import { membersFeature } from './members/index.ts';
 import { reportsFeature } from './reports/index.ts';
+import { rsvpFeature } from './rsvp/index.ts';
 import { workspaceFeature } from './workspace/index.ts';
 
 /** Hooks run in this order. */
@@ -27,6 +28,7 @@ export const features: readonly Feature[] = [
   eventsFeature,
   billingFeature,
   guestsFeature,
+  rsvpFeature,
   inventoryFeature,
   attachmentsFeature,
   reportsFeature,

@@ -268,6 +268,19 @@ button,
   color: var(--on-primary);
 }
 
+.pass {
+  width: 100%;
+  max-width: 14rem;
+  margin-inline: auto;
+  font-weight: 600;
+  text-align: center;
+}
+
+.pass svg {
+  display: block;
+  border-radius: 10px;
+}
+
 @media print {
   body {
     background: none;

@@ -15,6 +15,7 @@ const MAX_NAMED_COLUMNS = 8;
 interface ColumnMappingProps {
   entityName: ImportEntityName;
   columns: ImportResult['columns'];
+  extraFieldLabels: ImportResult['extraFieldLabels'];
   /** The `mapping` parameter, which `columns` reflects only once its preview has arrived. */
   requestedMapping: string | undefined;
   onChange: (mapping: string) => void;
@@ -31,11 +32,15 @@ function describeHeaders(headers: string[]): string {
 export function ColumnMapping({
   entityName,
   columns,
+  extraFieldLabels,
   requestedMapping,
   onChange,
 }: ColumnMappingProps): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
-  const labelByField: Record<string, string> = IMPORT_FIELD_LABELS[entityName];
+  const labelByField: Record<string, string> = {
+    ...IMPORT_FIELD_LABELS[entityName],
+    ...extraFieldLabels,
+  };
   const fields = requestedMapping?.split(',') ?? columns.map(({ field }) => field ?? '');
   const unusedHeaders = columns.filter((_, index) => !fields[index]).map(({ header }) => header);
 

@@ -138,6 +138,7 @@ export function ImportSettings({
         <CardList>
           {hasColumns && (
             <ColumnMapping
+              extraFieldLabels={preview.extraFieldLabels}
               entityName={entityName}
               columns={preview.columns}
               requestedMapping={parameters.mapping}

@@ -39,6 +39,7 @@ function defineInstantField(key: string, title: string): PreviewField {
 export const PREVIEW_FIELDS: Record<ImportEntityName, [PreviewField, ...PreviewField[]]> = {
   guests: [
     NAME,
+    { key: 'party', title: 'Party' },
     ...ADDRESSES,
     {
       key: 'rsvp',

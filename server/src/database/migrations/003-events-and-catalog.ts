@@ -53,6 +53,7 @@ async function createEventTables(db: Kysely<unknown>): Promise<void> {
       phone: 'text?',
       email: 'text?',
       rsvp: 'text',
+      rsvpSentAt: 'text?',
       partyId: 'text?',
       plusOneOfId: 'text?',
       tags: 'text',

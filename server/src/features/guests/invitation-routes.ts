@@ -1,36 +1,12 @@
-import { ApiError, createFieldError } from '@crm/domain/api/errors';
+import { ApiError } from '@crm/domain/api/errors';
 import { inviteSchema, uninviteSchema } from '@crm/domain/api/invitations';
 import { hasInvitations } from '@crm/domain/queries/invitations';
 import type { RecordOf } from '@crm/domain/schema/registry';
 import { defineRoute, type Route } from '../../http/route.ts';
 import type { Transaction } from '../../records/transaction.ts';
-import {
-  ensureInvitations,
-  type GuestAnswer,
-  inviteGuests,
-  listFunctionIds,
-  listGuestAnswers,
-} from './invitations.ts';
+import { ensureInvitations, inviteGuests } from './invitations.ts';
+import { assertEventHasFunctions, getSelectedGuests } from './selection.ts';
 import { withdrawInvitations } from './uninvite.ts';
-
-/** Returns the selected guests by id. Throws unless all guests and functions are the event's. */
-async function getSelectedGuests(
-  transaction: Transaction,
-  eventId: string,
-  { guestIds, functionIds }: { guestIds: string[]; functionIds: string[] },
-): Promise<Map<string, GuestAnswer>> {
-  await transaction.getRecord('events', eventId);
-  const eventFunctionIds = new Set(await listFunctionIds(transaction.db, eventId));
-  if (!functionIds.every((id) => eventFunctionIds.has(id)))
-    throw createFieldError('invalid', 'functionIds', 'A chosen function is not in this event.');
-
-  const selectedIds = new Set(guestIds);
-  const eventGuests = await listGuestAnswers(transaction.db, eventId);
-  const guests = eventGuests.filter((guest) => selectedIds.has(guest.id));
-  if (guests.length < selectedIds.size)
-    throw createFieldError('invalid', 'guestIds', 'A chosen guest is not on this guest list.');
-  return new Map(guests.map((guest) => [guest.id, guest]));
-}
 
 function listFunctionInvitations(
   { db }: Transaction,
@@ -47,7 +23,8 @@ const inviteRoute = defineRoute({
   responses: { 204: null },
   async handle({ write, id, body, http }) {
     await write(async (transaction) => {
-      const guestById = await getSelectedGuests(transaction, id, body);
+      const guestById = await getSelectedGuests(transaction, id, body.guestIds);
+      await assertEventHasFunctions(transaction, id, body.functionIds);
       await ensureInvitations(transaction, id);
       await inviteGuests(transaction, [...guestById.values()], body.functionIds);
       if (!body.uninviteOthers) return;
@@ -67,7 +44,8 @@ const uninviteRoute = defineRoute({
   responses: { 204: null },
   async handle({ write, id, body, http }) {
     await write(async (transaction) => {
-      const guestById = await getSelectedGuests(transaction, id, body);
+      const guestById = await getSelectedGuests(transaction, id, body.guestIds);
+      await assertEventHasFunctions(transaction, id, body.functionIds);
       await ensureInvitations(transaction, id);
       const invitations = await listFunctionInvitations(transaction, body.functionIds);
       const selected = invitations.filter(({ guestId }) => guestById.has(guestId));

@@ -18,6 +18,13 @@ export async function listFunctionIds(db: Reader, eventId: string): Promise<stri
   return (await listEventFunctions(db, eventId)).map(({ id }) => id);
 }
 
+export function assertInvitationCountAllowed(invitationCount: number): void {
+  if (invitationCount > MAX_INVITATIONS_PER_REQUEST) {
+    const limit = formatNumber(MAX_INVITATIONS_PER_REQUEST);
+    throw new ApiError('too_large', `At most ${limit} invitations can be made at once.`);
+  }
+}
+
 /**
  * Creates the invitations that do not exist yet. A guest's first ones inherit the guest's `rsvp`,
  * as later ones do only with `alwaysInheritRsvp`. Call `ensureInvitations` first: an event's
@@ -29,10 +36,7 @@ export async function inviteGuests(
   functionIds: readonly string[],
   { alwaysInheritRsvp = false } = {},
 ): Promise<void> {
-  if (guests.length * functionIds.length > MAX_INVITATIONS_PER_REQUEST) {
-    const limit = formatNumber(MAX_INVITATIONS_PER_REQUEST);
-    throw new ApiError('too_large', `At most ${limit} invitations can be made at once.`);
-  }
+  assertInvitationCountAllowed(guests.length * functionIds.length);
   const existing = await listGuestInvitations(
     transaction.db,
     guests.map((guest) => guest.id),

@@ -1,6 +1,7 @@
 import { createFieldError } from '@crm/domain/api/errors';
 import { type Cell, formatCell, type TableRow } from './files/table.ts';
 import { type HeaderIndex, normalizeHeader, resemblesEmail, resemblesPhone } from './headers.ts';
+import { toMatchKey } from './match-key.ts';
 
 const SAMPLE_ROW_COUNT = 200;
 const MAX_SHOWN_LENGTH = 100;
@@ -19,12 +20,25 @@ export interface ColumnRules {
   /** The first one names the record. */
   fields: readonly string[];
   repeatableFields: readonly string[];
+  /** These labels must match a header exactly, since digits may be all that tells them apart. */
+  extraFieldLabels: Record<string, string>;
 }
 
 type Mapping = (string | null)[];
 
-function mapByHeader(headers: string[], { headerIndex, repeatableFields }: ColumnRules): Mapping {
-  const matches = headers.map((header) => headerIndex.get(normalizeHeader(header)));
+function mapByHeader(
+  headers: string[],
+  { headerIndex, repeatableFields, extraFieldLabels }: ColumnRules,
+): Mapping {
+  const extraIndex: HeaderIndex = new Map(
+    Object.entries(extraFieldLabels).map(([field, label]) => [
+      toMatchKey(label),
+      { field, rank: 0 },
+    ]),
+  );
+  const matches = headers.map(
+    (header) => extraIndex.get(toMatchKey(header)) ?? headerIndex.get(normalizeHeader(header)),
+  );
   return matches.map((match, index) => {
     if (!match) return null;
     const hasBetterColumn = matches.some(

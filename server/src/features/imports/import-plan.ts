@@ -2,7 +2,7 @@ import type { ImportOptions, ImportResult } from '@crm/domain/api/imports';
 import type { EntityName } from '@crm/domain/schema/registry';
 import { v7 as createUuid } from 'uuid';
 import type { Store } from '../../database/store.ts';
-import type { CreateInput } from '../../records/transaction.ts';
+import type { CreateInput, Transaction } from '../../records/transaction.ts';
 import { processInChunks } from '../../records/yielding-chunks.ts';
 
 /** Collects the records that an import would create. An import never changes an existing record. */
@@ -13,6 +13,8 @@ export class ImportPlan {
   readonly skipped: ImportResult['skipped'] = [];
   readonly warnings: ImportResult['warnings'] = [];
   readonly inputsByEntity = new Map<EntityName, CreateInput<EntityName>[]>();
+  /** Runs before the records are created. Undoing the import does not revert its writes. */
+  beforeSave?: (transaction: Transaction) => Promise<void>;
 
   constructor(store: Store, options: ImportOptions) {
     this.store = store;

@@ -35,6 +35,7 @@ function buildResult(id: string | null, parsed: ParsedImport, plan: ImportPlan):
     id,
     headerRow: parsed.headerRow,
     columns: parsed.columns,
+    extraFieldLabels: parsed.extraFieldLabels,
     rows: plan.rows,
     skipped: mergeByRow(parsed.skipped, plan.skipped),
     warnings: mergeByRow(parsed.warnings, plan.warnings),
@@ -53,16 +54,18 @@ async function runImport(
     memberId: session.member.id,
     workspace: { ...workspace, region: options.region ?? workspace.region },
   };
+  const importer = importers[entityName];
+  const extraFieldLabels = (await importer.loadExtraFieldLabels?.(store.db, options)) ?? {};
   const parsed = await runInWorker<typeof parseImport>(
     import.meta.resolve('./parse-import.ts'),
     'parseImport',
-    { entityName, bytes, options, context },
+    { entityName, bytes, options, context, extraFieldLabels },
     { isIsolated: bytes.length > LARGE_FILE_BYTES },
   );
 
   async function buildPlan(source: Store): Promise<ImportPlan> {
     const plan = new ImportPlan(source, options);
-    await importers[entityName].planRows(plan, parsed.drafts);
+    await importer.planRows(plan, parsed.drafts);
     return plan;
   }
 

@@ -1,3 +1,5 @@
+import type { ImportOptions } from '@crm/domain/api/imports';
+import type { Reader } from '@crm/domain/sql/reader';
 import type { ImportPlan } from './import-plan.ts';
 import type { RowReader } from './values/row-reader.ts';
 
@@ -13,6 +15,8 @@ export interface Importer<Field extends string = string, Values = unknown> {
   aliases: Partial<Record<Field, string>>;
   /** The fields that may be read from several columns. */
   repeatableFields?: readonly Field[];
+  /** Maps the fields that depend on the workspace's records to their labels. */
+  loadExtraFieldLabels?(db: Reader, options: ImportOptions): Promise<Record<string, string>>;
   /** Runs in a worker thread. Returns the row's records; none when it names nothing. */
   readRow(row: RowReader<Field>): Values[];
   /** Must pass each draft to either `plan.acceptRow` or `plan.skipRow`. */

@@ -22,13 +22,15 @@ export interface ImportRequest {
   bytes: Uint8Array;
   options: ImportOptions;
   context: WriteContext;
+  extraFieldLabels: Record<string, string>;
 }
 
 interface ParsedRows extends Pick<ImportResult, 'skipped' | 'warnings'> {
   drafts: Draft<unknown>[];
 }
 
-export type ParsedImport = ParsedRows & Pick<ImportResult, 'headerRow' | 'columns' | 'questions'>;
+export type ParsedImport = ParsedRows &
+  Pick<ImportResult, 'headerRow' | 'columns' | 'extraFieldLabels' | 'questions'>;
 
 /** Returns the reason for skipping a row that belongs to the sheet's layout, or null for data. */
 function describeLayoutRow({ cells }: TableRow, headerCells: Cell[]): string | null {
@@ -73,7 +75,7 @@ function readRows(
 
 /** Turns a file into drafts. It runs in a worker thread and reads no database. */
 export async function parseImport(request: ImportRequest): Promise<ParsedImport> {
-  const { entityName, bytes, options, context } = request;
+  const { entityName, bytes, options, context, extraFieldLabels } = request;
   const importer = importers[entityName];
   const headerIndex = createHeaderIndex(entityName, importer.aliases);
   const { rows, questions } = await readFile(bytes, headerIndex, options.sheet);
@@ -89,8 +91,13 @@ export async function parseImport(request: ImportRequest): Promise<ParsedImport>
   const dataRows = rows.filter(({ number }) => number > headerRow);
   if (dataRows.length > MAX_IMPORT_ROWS) throw createRowLimitError();
 
-  const fields = Object.keys(IMPORT_FIELD_LABELS[entityName]);
-  const rules = { headerIndex, fields, repeatableFields: importer.repeatableFields ?? [] };
+  const fields = Object.keys({ ...IMPORT_FIELD_LABELS[entityName], ...extraFieldLabels });
+  const rules = {
+    headerIndex,
+    fields,
+    repeatableFields: importer.repeatableFields ?? [],
+    extraFieldLabels,
+  };
   const columns = mapColumns(headerCells, dataRows, rules, options.mapping);
   const formats = new ColumnFormats(dataRows, options);
   const columnsByField = groupBy(columns, (column) => column.field);
@@ -98,10 +105,12 @@ export async function parseImport(request: ImportRequest): Promise<ParsedImport>
     ...context,
     columnsByField,
     formats,
+    mappedExtraFields: Object.keys(extraFieldLabels).filter((field) => columnsByField.has(field)),
   });
   return {
     ...parsedRows,
     headerRow,
+    extraFieldLabels,
     columns: columns.map(({ index, labelIndex, ...shownColumn }) => shownColumn),
     questions: [...questions, ...formats.questionByParameter.values()],
   };

@@ -22,6 +22,7 @@ export async function saveImport(
   { entityName, createdBy }: { entityName: ImportEntityName; createdBy: string },
 ): Promise<string | null> {
   if (plan.rows.length === 0) return null;
+  await plan.beforeSave?.(transaction);
   const firstChangeNumber = transaction.lastChangeNumber + 1;
   const createdEntityNames = sortByReferences([...plan.inputsByEntity.keys()]);
   for (const name of createdEntityNames) {

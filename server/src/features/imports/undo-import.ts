@@ -47,7 +47,9 @@ async function listUntouchedIds(
 
   const referencedIds: unknown[][] = [];
   for (const relation of listRelationsTo(entityName, 'link')) {
-    referencedIds.push(await listReferencedIds(store, relation, ids, 0));
+    // A link between two of the import's own records, such as a plus-one's, keeps neither.
+    const changedAfter = relation.source === entityName ? log.lastChangeNumber : 0;
+    referencedIds.push(await listReferencedIds(store, relation, ids, changedAfter));
   }
   for (const relation of listRelationsTo(entityName, 'container')) {
     referencedIds.push(await listReferencedIds(store, relation, ids, log.lastChangeNumber));

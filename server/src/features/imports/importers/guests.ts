@@ -1,42 +1,75 @@
 import type { ImportField } from '@crm/domain/api/imports';
 import { formatContactName } from '@crm/domain/entities/contact';
-import type { Rsvp } from '@crm/domain/entities/guest';
+import { formatPlusOneName, type Rsvp } from '@crm/domain/entities/guest';
+import { listEventFunctions } from '@crm/domain/queries/schedule';
+import { buildFunctionHeaders } from '@crm/domain/rules/function-headers';
 import type { Importer } from '../importer.ts';
 import { indexChoices, toMatchKey } from '../match-key.ts';
 import type { RowReader } from '../values/row-reader.ts';
+import type { GuestValues } from './guest-records.ts';
 import { PERSON_ALIASES, readPerson } from './person-columns.ts';
-import { type GuestValues, planGuests } from './plan-guests.ts';
+import { planGuests } from './plan-guests.ts';
 
 type GuestRow = RowReader<ImportField<'guests'>>;
 
+const YES_WORDS = `y, attending, will attend, accept, accepts, accepted, confirmed, coming, going,
+  checked in, attended, ja, oui, si, sim`;
+const NO_WORDS = `n, not attending, will not attend, regret, regrets, decline, declines, declined,
+  not coming, not going, cancelled, canceled, nein, non, nao, nee`;
+const PENDING_WORDS = `maybe, invited, no response, no reply, not responded, awaiting,
+  awaiting reply, waiting, tentative, unknown, tbc, tbd, ?`;
+
 const RSVP_CHOICES = indexChoices<Rsvp>({
-  yes: `y, true, 1, ✓, ✔, attending, will attend, accept, accepts, accepted, confirmed, coming, going,
-    checked in, attended, ja, oui, si, sim`,
-  no: `n, false, 0, not attending, will not attend, regret, regrets, decline, declines, declined,
-    not coming, not going, cancelled, canceled, nein, non, nao, nee`,
-  pending: `maybe, invited, no response, no reply, not responded, awaiting, awaiting reply, waiting,
-    tentative, unknown, tbc, tbd, n/a, ?, -`,
+  yes: `${YES_WORDS}, true, 1, ✓, ✔`,
+  no: `${NO_WORDS}, false, 0`,
+  pending: `${PENDING_WORDS}, n/a, -`,
+});
+
+/** Under a function, a mere mark says that the guest is invited, not that they have accepted. */
+const INVITATION_CHOICES = indexChoices<Rsvp | 'not invited'>({
+  yes: YES_WORDS,
+  no: NO_WORDS,
+  pending: `${PENDING_WORDS}, x, true, 1, ✓, ✔`,
+  'not invited': 'false, 0, n/a, -, –, —',
 });
 
 const UNNAMED_COMPANION = /^(guest|plus one|plus 1|\+ ?1)$/i;
 
 /** Reads the partner and children of a row that holds a whole household. */
-function listCompanionNames(row: GuestRow, hostName: string): string[] {
+function listCompanions(
+  row: GuestRow,
+  hostName: string,
+): Pick<GuestValues, 'name' | 'plusOneOf'>[] {
   const lastNames = row.readTextList('companionLastName');
   return row
     .readTextList('companionName')
     .map((firstName, index) =>
       UNNAMED_COMPANION.test(firstName ?? '')
-        ? `Guest of ${hostName}`
-        : formatContactName({ firstName, lastName: lastNames[index] ?? null }),
+        ? { name: formatPlusOneName(hostName), plusOneOf: hostName }
+        : {
+            name: formatContactName({ firstName, lastName: lastNames[index] ?? null }),
+            plusOneOf: null,
+          },
     )
-    .filter((name) => name !== '');
+    .filter(({ name }) => name !== '');
 }
 
 function readParty(row: GuestRow, hostName: string, hasCompanions: boolean): GuestValues['party'] {
   const name = row.readText('party');
-  if (name !== null) return { key: `name ${toMatchKey(name)}`, name };
+  const number = row.readText('partyNumber');
+  if (name !== null || number !== null) {
+    return { key: `name ${toMatchKey(name, number)}`, name: name ?? hostName };
+  }
   return hasCompanions ? { key: `row ${row.number}`, name: hostName } : null;
+}
+
+/** The extra fields are the ids of the event's functions. */
+function readInvitations(row: RowReader): GuestValues['rsvpByFunctionId'] {
+  const entries = row.context.mappedExtraFields.map((functionId) => {
+    const choice = row.readChoice(functionId, INVITATION_CHOICES);
+    return [functionId, choice === 'not invited' ? null : choice] as const;
+  });
+  return Object.fromEntries(entries);
 }
 
 export const guestImporter: Importer<ImportField<'guests'>, GuestValues> = {
@@ -46,26 +79,53 @@ export const guestImporter: Importer<ImportField<'guests'>, GuestValues> = {
     rsvp: `rsvp status, wedding day rsvp, wedding rsvp, attendee status, attending, attendance,
       coming, response, reply, confirmed, status`,
     party: 'party name, household, household name',
+    partyNumber: 'party id, household id',
+    tags: 'tag',
+    meal: 'meal choice, meal preference, entree, menu',
+    dietaryNeeds: 'dietary requirements, dietary restrictions, dietary, diet, allergies',
+    notes: 'note, comments, remarks',
+    room: 'room number, hotel room',
+    arrivalDate: 'arrival, arrives',
     companionName: `partner first name, partner name, spouse name, plus one name, child first name,
       child name`,
     companionLastName: 'partner last name, child last name',
   },
   repeatableFields: ['phone', 'email', 'companionName', 'companionLastName'],
 
+  async loadExtraFieldLabels(db, { eventId }) {
+    return eventId ? buildFunctionHeaders(await listEventFunctions(db, eventId)) : {};
+  },
+
   readRow(row) {
     const { name, phone, email } = readPerson(row);
     if (name === null) return [];
-    const rsvp = row.readChoice('rsvp', RSVP_CHOICES) ?? 'pending';
-    const companionNames = listCompanionNames(row, name);
-    const party = readParty(row, name, companionNames.length > 0);
+    const companions = listCompanions(row, name);
+    const arrival = row.readDateParts('arrivalDate');
+    const householdValues = {
+      rsvp: row.readChoice('rsvp', RSVP_CHOICES) ?? 'pending',
+      rsvpByFunctionId: readInvitations(row),
+      party: readParty(row, name, companions.length > 0),
+      tags: row.readLabels('tags') ?? [],
+      room: row.readText('room'),
+      arrivalDate: arrival?.date ?? null,
+      arrivalTime: row.readTime('arrivalTime') ?? arrival?.time ?? null,
+    };
     return [
-      { name, phone, email, rsvp, party },
-      ...companionNames.map((companion) => ({
-        name: companion,
+      {
+        name,
+        phone,
+        email,
+        ...householdValues,
+        plusOneOf: row.readText('plusOneOf'),
+        meal: row.readText('meal'),
+        dietaryNeeds: row.readText('dietaryNeeds'),
+        notes: row.readNotes('notes'),
+      },
+      ...companions.map((companion) => ({
+        ...companion,
         phone: null,
         email: null,
-        rsvp,
-        party,
+        ...householdValues,
       })),
     ];
   },

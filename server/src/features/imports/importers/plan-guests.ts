@@ -1,16 +1,17 @@
 import { createFieldError } from '@crm/domain/api/errors';
 import { describeDuplicatePhone } from '@crm/domain/queries/guest-phones';
-import type { ValuesOf } from '@crm/domain/schema/registry';
+import type { RecordOf, ValuesOf } from '@crm/domain/schema/registry';
 import { type ImportPlan, visitInChunks } from '../import-plan.ts';
 import type { Draft } from '../importer.ts';
 import { toMatchKey } from '../match-key.ts';
+import {
+  addGuestRecords,
+  addInvitationRecords,
+  findSavedPartyIds,
+  type GuestValues,
+} from './guest-records.ts';
 
 type Identity = Pick<ValuesOf<'guests'>, 'name' | 'phone' | 'email'>;
-
-export interface GuestValues extends Identity, Pick<ValuesOf<'guests'>, 'rsvp'> {
-  /** The guests of one household share `key`; two households may share `name`. */
-  party: { key: string; name: string } | null;
-}
 
 /** `row` is the row that adds the guest; undefined when the guest is already saved. */
 type PhoneHolder = Identity & { row?: number };
@@ -37,10 +38,10 @@ function haveSameName(left: Identity, right: Identity): boolean {
   return toMatchKey(left.name) === toMatchKey(right.name);
 }
 
-async function requireEventId({ store, options }: ImportPlan): Promise<string> {
+async function requireEvent({ store, options }: ImportPlan): Promise<RecordOf<'events'>> {
   const event = options.eventId && (await store.findRecord('events', options.eventId));
   if (!event) throw createFieldError('invalid', 'eventId', 'Choose the event for these guests.');
-  return event.id;
+  return event;
 }
 
 /** Leaves a phone that a household shares on its first member. */
@@ -94,11 +95,11 @@ function describeConflict({ name, row }: PhoneHolder): string {
 }
 
 export async function planGuests(plan: ImportPlan, drafts: Draft<GuestValues>[]): Promise<void> {
-  const eventId = await requireEventId(plan);
+  const event = await requireEvent(plan);
   const savedGuests = await plan.store.db
     .selectFrom('guests')
     .select(['name', 'phone', 'email'])
-    .where('eventId', '=', eventId)
+    .where('eventId', '=', event.id)
     .execute();
   const holderByPhone = new Map<string | null, PhoneHolder>(
     savedGuests.filter(({ phone }) => phone !== null).map((guest) => [guest.phone, guest]),
@@ -107,10 +108,12 @@ export async function planGuests(plan: ImportPlan, drafts: Draft<GuestValues>[])
   const guests = drafts.map(({ values }) => values);
   const repeatedGuests = await findRepeatedGuests(guests, savedGuests, holderByPhone);
 
-  function addGuest(row: number, { party, ...guest }: GuestValues): void {
+  const acceptedDrafts: Draft<GuestValues>[] = [];
+
+  function addGuest(row: number, guest: GuestValues): void {
     if (guest.phone !== null) holderByPhone.set(guest.phone, { row, ...guest });
-    plan.addRecord('guests', { eventId, ...guest });
-    plan.acceptRow(row, { ...guest, party: party?.name ?? null });
+    acceptedDrafts.push({ row, values: guest });
+    plan.acceptRow(row, { ...guest, party: guest.party?.name ?? null });
   }
 
   await visitInChunks(drafts, ({ row, values: guest }) => {
@@ -125,4 +128,8 @@ export async function planGuests(plan: ImportPlan, drafts: Draft<GuestValues>[])
     plan.addWarning(row, `${name} is added without a phone number. ${conflict}`);
     addGuest(row, { ...guest, phone: null });
   });
+
+  const savedPartyIdByKey = await findSavedPartyIds(plan, event.id, guests);
+  const guestById = await addGuestRecords(plan, event.id, acceptedDrafts, savedPartyIdByKey);
+  await addInvitationRecords(plan, event, guestById);
 }

@@ -117,3 +117,13 @@ export function parseDate(cell: Cell, order: DateOrder | undefined): ParsedDate 
   const parsed = parseCell(cell, onlyOrder);
   return parsed && isCalendarDate(parsed.date) ? parsed : null;
 }
+
+/** Returns `HH:MM`. A workbook stores a time as a Date, or as a fraction of a day. */
+export function parseTime(cell: Cell): string | null {
+  if (cell instanceof Date) return fromTimestamp(cell.getTime()).time ?? '00:00';
+  if (typeof cell === 'number') {
+    return cell >= 0 && cell < 1 ? parseTime(new Date(cell * MILLISECONDS_PER_DAY)) : null;
+  }
+  const [result] = cell.length > MAX_TEXT_LENGTH ? [] : en.strict.parse(cell);
+  return result && !result.end ? fromComponents(result.start).time : null;
+}

@@ -1,3 +1,4 @@
+import { labelsField, splitLabels } from '@crm/domain/entities/guest';
 import { getCurrencyDigits } from '@crm/domain/rules/currency';
 import { MAX_AMOUNT } from '@crm/domain/rules/money';
 import { choosePhone, isFax } from '@crm/domain/rules/phone-choice';
@@ -9,7 +10,7 @@ import type { Column } from '../columns.ts';
 import { type Cell, formatCell, type TableRow } from '../files/table.ts';
 import { toMatchKey } from '../match-key.ts';
 import type { ColumnFormats } from './column-formats.ts';
-import { parseDate, type ParsedDate } from './dates.ts';
+import { parseDate, type ParsedDate, parseTime } from './dates.ts';
 import { listStatedCurrencies, parseNumber } from './numbers.ts';
 
 const MAX_QUOTED_LENGTH = 60;
@@ -21,6 +22,8 @@ const DAMAGED_TEXT = /\uFFFD|(?!\s)\p{Cc}|^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM
 export interface SheetContext extends WriteContext {
   columnsByField: Map<string | null, Column[]>;
   formats: ColumnFormats;
+  /** The extra fields that have a column. */
+  mappedExtraFields: string[];
 }
 
 interface Entry {
@@ -71,6 +74,14 @@ export class RowReader<FieldName extends string = string> {
     return this.#readFirstValid(field, 'is damaged or too long', ({ cell }) =>
       validateText(notesField, formatCell(cell)),
     );
+  }
+
+  /** Reads a list that is separated by commas or semicolons. */
+  readLabels(field: FieldName): string[] | null {
+    return this.#readFirstValid(field, 'is damaged or too long', ({ cell }) => {
+      const result = v.safeParse(labelsField.schema, splitLabels(formatCell(cell)));
+      return result.success ? result.output : null;
+    });
   }
 
   readEmail(field: FieldName): string | null {
@@ -130,18 +141,22 @@ export class RowReader<FieldName extends string = string> {
   }
 
   readDate(field: FieldName): string | null {
-    return this.#readDateParts(field)?.date ?? null;
+    return this.readDateParts(field)?.date ?? null;
   }
 
   /** A time without an offset is read in the workspace's zone. */
   readInstant(field: FieldName): string | null {
-    const parts = this.#readDateParts(field);
+    const parts = this.readDateParts(field);
     if (!parts) return null;
     const { timeZone } = this.context.workspace;
     return parts.instant ?? toInstant(parts.date, parts.time ?? DEFAULT_TIME, timeZone);
   }
 
-  #readDateParts(field: FieldName): ParsedDate | null {
+  readTime(field: FieldName): string | null {
+    return this.#readFirstValid(field, 'is not a clear time', ({ cell }) => parseTime(cell));
+  }
+
+  readDateParts(field: FieldName): ParsedDate | null {
     return this.#readFirstValid(field, 'is not a clear, real date', ({ cell, column }) =>
       parseDate(cell, this.context.formats.getDateOrder(column)),
     );

@@ -1,0 +1,117 @@
+import { guestIdsSchema } from '@crm/domain/api/invitations';
+import { type RsvpMailResult, rsvpMailResultSchema } from '@crm/domain/api/rsvp';
+import { groupBy } from '@crm/domain/collections';
+import { MILLISECONDS_PER_MINUTE } from '@crm/domain/rules/durations';
+import type { RecordOf } from '@crm/domain/schema/registry';
+import * as v from 'valibot';
+import { formatLongDate } from '../../format-date.ts';
+import { defineRoute, type Route } from '../../http/route.ts';
+import type { Transaction } from '../../records/transaction.ts';
+import { processInChunks } from '../../records/yielding-chunks.ts';
+import { getSelectedGuests } from '../guests/selection.ts';
+import { ensureLinks } from '../links/links.ts';
+import { queueMails } from '../mail/queue-mails.ts';
+import type { Mail } from '../mail/render-mail.ts';
+import { tryConsumeThrottle } from '../throttles/throttle.ts';
+
+/** Makes a retried request, or a second planner's, send no second mail. */
+const RESEND_INTERVAL_MS = 10 * MILLISECONDS_PER_MINUTE;
+
+type Member = Pick<RecordOf<'guests'>, 'id' | 'name' | 'email'>;
+
+interface Recipient {
+  /** The party's first member, who is the subject of its link. */
+  subjectId: string;
+  name: string;
+  email: string;
+}
+
+/** Lists the members of each party that holds one of `guestIds`, sorted by id. */
+async function listSelectedParties(
+  transaction: Transaction,
+  eventId: string,
+  guestIds: string[],
+): Promise<Member[][]> {
+  const selectedById = await getSelectedGuests(transaction, eventId, guestIds);
+  const guests = await transaction.db
+    .selectFrom('guests')
+    .select(['id', 'name', 'email', 'partyId'])
+    .where('eventId', '=', eventId)
+    .orderBy('id')
+    .execute();
+  const parties = [...groupBy(guests, (guest) => guest.partyId ?? guest.id).values()];
+  return parties.filter((members) => members.some(({ id }) => selectedById.has(id)));
+}
+
+function findRecipient(members: Member[]): Recipient | null {
+  const [subject] = members;
+  const addressee = members.find(({ email }) => email !== null);
+  if (!subject || !addressee?.email) return null;
+  return { subjectId: subject.id, name: addressee.name, email: addressee.email };
+}
+
+async function listDueRecipients(
+  transaction: Transaction,
+  recipients: Recipient[],
+): Promise<Recipient[]> {
+  const dueRecipients: Recipient[] = [];
+  await processInChunks(recipients, async (chunk) => {
+    for (const recipient of chunk) {
+      const key = ['rsvp-mail', transaction.workspaceId, recipient.subjectId, recipient.email];
+      const throttle = { key, limit: 1, windowMs: RESEND_INTERVAL_MS };
+      if (await tryConsumeThrottle(transaction, throttle)) dueRecipients.push(recipient);
+    }
+  });
+  return dueRecipients;
+}
+
+async function mailLinks(
+  transaction: Transaction,
+  event: RecordOf<'events'>,
+  recipients: Recipient[],
+): Promise<void> {
+  const { member, workspace, now } = transaction;
+  const targetIds = recipients.map(({ subjectId }) => subjectId);
+  const linkBySubjectId = await ensureLinks(transaction, { kind: 'rsvp', targetIds });
+  const deadline = event.rsvpDeadline ? ` by ${formatLongDate(event.rsvpDeadline)}` : '';
+  const mails = recipients.map(({ subjectId, name, email }): Mail => {
+    const link = linkBySubjectId.get(subjectId);
+    return {
+      to: email,
+      replyTo: member?.email,
+      subject: `You are invited: ${event.name}`,
+      paragraphs: [
+        `Dear ${name},`,
+        `Please tell us${deadline} whether you can come. The same link holds the times and your pass for the door.`,
+        workspace.name,
+      ],
+      button: link && { label: 'Answer the invitation', url: link.url },
+    };
+  });
+  await queueMails(transaction, mails);
+  await transaction.updateRecords(
+    'guests',
+    targetIds.map((id) => ({ id, rsvpSentAt: now })),
+  );
+}
+
+export const mailRsvpLinksRoute: Route = defineRoute({
+  method: 'post',
+  path: '/v1/events/:id/send-rsvp-links',
+  summary: 'Mail one RSVP link to the party of each of the guests',
+  body: v.object({ guestIds: guestIdsSchema }),
+  responses: { 200: rsvpMailResultSchema },
+  handle: ({ write, id, body, http }) =>
+    write(async (transaction) => {
+      const event = await transaction.getRecord('events', id);
+      const parties = await listSelectedParties(transaction, id, body.guestIds);
+      const recipients = parties.map(findRecipient).filter((recipient) => recipient !== null);
+      const dueRecipients = await listDueRecipients(transaction, recipients);
+      await mailLinks(transaction, event, dueRecipients);
+      return http.json({
+        sentCount: dueRecipients.length,
+        recentlySentCount: recipients.length - dueRecipients.length,
+        withoutEmailCount: parties.length - recipients.length,
+      } satisfies RsvpMailResult);
+    }),
+});
