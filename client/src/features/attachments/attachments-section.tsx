@@ -5,10 +5,10 @@ import { Children, type ReactNode } from 'react';
 import { useClient } from '../../data/client-context.tsx';
 import type { LocalFile } from '../../data/files.ts';
 import { usePagedQuery } from '../../data/use-live-query.ts';
-import { Button } from '../../ui/button.tsx';
 import { CardList } from '../../ui/card.tsx';
 import { EmptyNote } from '../../ui/empty-state.tsx';
 import { FileDropZone } from '../../ui/file-drop-zone.tsx';
+import { ShowMoreButton } from '../../ui/list/list-section.tsx';
 import { Section } from '../../ui/section.tsx';
 import { attachFiles, pickFiles } from './attach-files.ts';
 import { listAttachments } from './attachment-queries.ts';
@@ -73,14 +73,7 @@ export function AttachmentsSection({
       {rows.map((attachment) => (
         <AttachmentRow key={attachment.id} attachment={attachment} />
       ))}
-      {hasMore && (
-        <Button
-          label="Show more"
-          accessibilityLabel={`Show more: ${title}`}
-          variant="text"
-          onPress={loadMore}
-        />
-      )}
+      {hasMore && <ShowMoreButton title={title} onPress={loadMore} />}
     </FileSection>
   );
 }

@@ -19,6 +19,24 @@ interface ListSectionProps<Filter, Row> {
   emptyMessage?: string;
 }
 
+/** The last row of the section named `title`. */
+export function ShowMoreButton({
+  title,
+  onPress,
+}: {
+  title: string;
+  onPress: () => void;
+}): ReactNode {
+  return (
+    <Button
+      label="Show more"
+      accessibilityLabel={`Show more: ${title}`}
+      variant="text"
+      onPress={onPress}
+    />
+  );
+}
+
 /** A titled list within a scrolling screen. It shows a few rows, and more on request. */
 export function ListSection<Filter, Row extends { id: string }>({
   title,
@@ -46,14 +64,7 @@ export function ListSection<Filter, Row extends { id: string }>({
         {rows.map((row) => (
           <Fragment key={row.id}>{renderRow(row)}</Fragment>
         ))}
-        {hasMore && (
-          <Button
-            label="Show more"
-            accessibilityLabel={`Show more: ${title}`}
-            variant="text"
-            onPress={loadMore}
-          />
-        )}
+        {hasMore && <ShowMoreButton title={title} onPress={loadMore} />}
       </CardList>
     </Section>
   );
