@@ -1,6 +1,8 @@
 import { computeLineTotal, MAX_AMOUNT } from '../rules/money.ts';
 import { defineEntity } from '../schema/entity.ts';
 import {
+  amountField,
+  dateField,
   defineContainer,
   defineLink,
   idField,
@@ -17,6 +19,9 @@ export const eventService = defineEntity({
     eventId: defineContainer('events'),
     serviceId: makeOptional(defineLink('services')),
     vendorId: makeOptional(defineLink('vendors')),
+    /** What the vendor charges for the whole line. It counts only while `vendorId` is set. */
+    vendorCost: makeOptional(amountField),
+    vendorDueOn: makeOptional(dateField),
     /** When `name` or `price` is omitted on create, the server copies it from the catalog. */
     name: nameField,
     qty: addDefault(quantityField, 1),

@@ -1,5 +1,11 @@
-import { defineEntity } from '../schema/entity.ts';
-import { amountField, defineContainer, defineLink, nameField } from '../schema/field-types.ts';
+import { defineEntity, type FieldErrors } from '../schema/entity.ts';
+import {
+  amountField,
+  currencyField,
+  defineContainer,
+  defineLink,
+  nameField,
+} from '../schema/field-types.ts';
 import { makeOptional } from '../schema/field.ts';
 import { workspaceTodayField } from './shared-fields.ts';
 
@@ -13,5 +19,14 @@ export const expense = defineEntity({
     amount: amountField,
     paidAt: workspaceTodayField,
     vendorId: makeOptional(defineLink('vendors')),
+    /** What was paid, in `originalCurrency`. No total includes it. */
+    originalAmount: makeOptional(amountField),
+    originalCurrency: makeOptional(currencyField),
+  },
+  check({ originalAmount, originalCurrency }): FieldErrors | null {
+    if ((originalAmount === null) === (originalCurrency === null)) return null;
+    return originalAmount === null
+      ? { originalAmount: 'Enter what was paid in that currency.' }
+      : { originalCurrency: 'Choose the currency in which this was paid.' };
   },
 });

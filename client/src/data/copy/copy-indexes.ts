@@ -12,6 +12,16 @@ export const COPY_INDEXES: { [Name in EntityName]?: (keyof RecordOf<Name>)[][] }
   contacts: [['phone', 'email']],
   events: [['firstDay']],
   'event-days': [['date']],
+  'event-services': [
+    ['eventId', 'taxRate', 'total'],
+    ['eventId', 'vendorId', 'vendorDueOn', 'vendorCost'],
+  ],
+  expenses: [
+    ['eventId', 'vendorId', 'amount'],
+    ['eventId', 'paidAt', 'amount'],
+  ],
+  invoices: [['eventId', 'status', 'total']],
+  payments: [['eventId', 'receivedOn', 'amount']],
   invitations: [['guestId', 'functionId', 'rsvp']],
   tasks: [
     ['status', 'dueAt', 'createdAt'],

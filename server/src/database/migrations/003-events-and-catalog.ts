@@ -74,6 +74,8 @@ async function createEventTables(db: Kysely<unknown>): Promise<void> {
       eventId: 'text',
       serviceId: 'text?',
       vendorId: 'text?',
+      vendorCost: 'bigint?',
+      vendorDueOn: 'text?',
       name: 'text',
       qty: 'double precision',
       headCountFunctionId: 'text?',
@@ -87,9 +89,20 @@ async function createEventTables(db: Kysely<unknown>): Promise<void> {
   await createEntityTable(
     db,
     'expenses',
-    { eventId: 'text', description: 'text', amount: 'bigint', paidAt: 'text', vendorId: 'text?' },
+    {
+      eventId: 'text',
+      description: 'text',
+      amount: 'bigint',
+      paidAt: 'text',
+      vendorId: 'text?',
+      originalAmount: 'bigint?',
+      originalCurrency: 'text?',
+    },
     ['eventId', 'vendorId'],
   );
+  await createWorkspaceIndex(db, 'event-services', ['eventId', 'vendorId', 'vendorDueOn']);
+  await createWorkspaceIndex(db, 'expenses', ['eventId', 'vendorId']);
+  await createWorkspaceIndex(db, 'expenses', ['paidAt']);
 }
 
 async function createCatalogTables(db: Kysely<unknown>): Promise<void> {
