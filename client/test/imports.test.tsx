@@ -128,3 +128,15 @@ test('an earlier import can be undone from the import screen', async () => {
   await screen.findByText('Removed 1 contact.');
   expect(await owner.listRecords('contacts')).toEqual([]);
 });
+
+test('leaving the preview of picked contacts asks first', async () => {
+  ports.addressBook.contacts = [{ name: 'Uma Pell' }];
+  await openAddressBook();
+  await pressButton('Select all');
+  await pressButton('Continue with 1');
+  await findButton('Import 1 guest');
+  await pressButton('Back');
+  await pressButton('Discard');
+
+  expect(await screen.findByText('No guests yet')).toBeOnTheScreen();
+});

@@ -1,11 +1,12 @@
 import { IMPORT_ENTITY_NAMES, type ImportResult } from '@crm/domain/api/imports';
 import { canWrite } from '@crm/domain/rules/permissions';
 import { getEntity } from '@crm/domain/schema/registry';
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams, usePreventRemove } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useClient } from '../../data/client-context.tsx';
 import { useViewer } from '../../data/viewer.ts';
+import { confirmDiscard } from '../../ui/dialogs/confirm-action.tsx';
 import { RecordLoader } from '../../ui/screen/record-loader.tsx';
 import { Screen } from '../../ui/screen/screen.tsx';
 import { AddressBookStep } from './address-book-step.tsx';
@@ -22,6 +23,15 @@ function ImportSteps({ target, overline }: { target: ImportTarget; overline?: st
   const title = isFromContacts
     ? 'Import from contacts'
     : `Import ${getEntity(target.entityName).label.plural}`;
+
+  // Unlike a file, pasted rows and picked contacts are lost when the screen closes.
+  usePreventRemove(typeof source?.body === 'string' && result === null, ({ repeat }) => {
+    void confirmDiscard().then((isConfirmed) => {
+      if (!isConfirmed) return;
+      setSource(null);
+      repeat();
+    });
+  });
 
   return (
     <Screen title={title} overline={overline} backPath={target.listPath}>
