@@ -4,6 +4,8 @@ import type { EntityName } from '../schema/registry.ts';
 /** The entity that each kind's `targetId` names. Deleting that record withdraws its links. */
 export const SUBJECT_ENTITY_BY_LINK_KIND = {
   calendar: null,
+  quote: 'quotes',
+  invoice: 'invoices',
   rsvp: 'guests',
   enquiry: null,
 } satisfies Record<string, EntityName | null>;

@@ -16,6 +16,7 @@ export const ENTITY_BY_PARENT_TYPE = {
   event: 'events',
   expense: 'expenses',
   payment: 'payments',
+  workspace: 'workspaces',
 } as const;
 
 export type AttachmentParentType = keyof typeof ENTITY_BY_PARENT_TYPE;

@@ -64,6 +64,8 @@ export type BillingDetails = v.InferOutput<typeof billingDetailsSchema>;
 const totalField = makeReadOnly(addDefault(signedAmountField, 0));
 
 export const documentFields = {
+  /** What the document is for. When omitted on create, it is the name of its lead or event. */
+  title: makeOptional(nameField),
   lines: defineJson(linesSchema),
   terms: makeOptional(notesField),
   /** The server copies it from the document's lead or event. */

@@ -27,6 +27,7 @@ export const workspace = defineEntity({
     /** The legal name on quotes and invoices, where it differs from `name`. */
     businessName: makeOptional(nameField),
     ...billingAddressFields,
+    logoId: makeReadOnly(makeOptional(defineLink('attachments'))),
     paymentInstructions: makeOptional(notesField),
     defaultTerms: makeOptional(notesField),
     defaultTaxRate: makeOptional(percentField),

@@ -15,6 +15,20 @@ export const DOCUMENT_STATE_LABELS: Record<DocumentState, string> = {
   void: 'Void',
 };
 
+export const DOCUMENT_STATE_TONES = {
+  draft: 'neutral',
+  issued: 'info',
+  accepted: 'success',
+  declined: 'danger',
+  replaced: 'warning',
+  expired: 'warning',
+  due: 'info',
+  part_paid: 'warning',
+  paid: 'success',
+  overdue: 'danger',
+  void: 'warning',
+} as const satisfies Record<DocumentState, string>;
+
 const NAMING = {
   quotes: { noun: 'Quote', numberPrefix: 'Q' },
   invoices: { noun: 'Invoice', numberPrefix: 'INV' },

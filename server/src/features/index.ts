@@ -1,6 +1,7 @@
 import { accountsFeature } from './accounts/index.ts';
 import { attachmentsFeature } from './attachments/index.ts';
 import { billingFeature } from './billing/index.ts';
+import { brandingFeature } from './branding/index.ts';
 import { calendarFeature } from './calendar/index.ts';
 import { contactsFeature } from './contacts/index.ts';
 import { enquiriesFeature } from './enquiries/index.ts';
@@ -34,6 +35,7 @@ export const features: readonly Feature[] = [
   reportsFeature,
   importsFeature,
   linksFeature,
+  brandingFeature,
   calendarFeature,
   enquiriesFeature,
 ];

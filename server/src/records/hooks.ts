@@ -19,6 +19,8 @@ export interface EntityHooks<Name extends EntityName> {
   guard?(transaction: Transaction, changes: Change<Name>[]): Promise<void>;
   /** Receives the transaction's net changes, once. It may queue mail but must not write records. */
   beforeCommit?(transaction: Transaction, changes: Change<Name>[]): Promise<void>;
+  /** Throws when one of `records` may not be the subject of a shared link. */
+  assertShareable?(records: RecordOf<Name>[]): void;
 }
 
 export type Hooks = { [Name in EntityName]?: EntityHooks<Name> };

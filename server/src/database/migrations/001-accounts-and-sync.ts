@@ -12,6 +12,7 @@ async function createAccountTables(db: Kysely<unknown>): Promise<void> {
     businessName: 'text?',
     address: 'text?',
     taxNumber: 'text?',
+    logoId: 'text?',
     paymentInstructions: 'text?',
     defaultTerms: 'text?',
     defaultTaxRate: 'double precision?',

@@ -3,6 +3,7 @@ import { createEntityTable, createWorkspaceIndex } from '../migration-steps.ts';
 
 const DOCUMENT_COLUMNS = {
   status: 'text',
+  title: 'text?',
   lines: 'text',
   terms: 'text?',
   currency: 'text',

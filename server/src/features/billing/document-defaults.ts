@@ -4,8 +4,8 @@ import { findLeadEvent } from '../leads/convert-lead.ts';
 
 type Input = Record<string, unknown>;
 
-/** A document is in the currency of its event, or else of its lead. */
-export async function fillDocumentCurrency(
+/** A document takes its currency, and by default its title, from its event or else its lead. */
+export async function fillDocumentDefaults(
   transaction: Transaction,
   inputs: Input[],
 ): Promise<void> {
@@ -13,7 +13,9 @@ export async function fillDocumentCurrency(
     const parent =
       (await transaction.findRecord('events', readInputId(input.eventId) ?? '')) ??
       (await transaction.findRecord('leads', readInputId(input.leadId) ?? ''));
-    input.currency = parent?.currency;
+    if (!parent) continue;
+    input.currency = parent.currency;
+    if (input.title === undefined) input.title = 'title' in parent ? parent.title : parent.name;
   }
 }
 
@@ -25,5 +27,5 @@ export async function fillQuoteDefaults(transaction: Transaction, inputs: Input[
     const event = leadId && !input.eventId ? await findLeadEvent(transaction, leadId) : undefined;
     if (event) Object.assign(input, { leadId: null, eventId: event.id });
   }
-  await fillDocumentCurrency(transaction, inputs);
+  await fillDocumentDefaults(transaction, inputs);
 }

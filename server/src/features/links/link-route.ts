@@ -19,10 +19,10 @@ export interface LinkRequest<Query = unknown> extends PublicRequest<Query> {
   linkPath: string;
   workspace: RecordOf<'workspaces'>;
   store: Store;
-  /** Records written here have no `createdBy`. Only a POST may write. */
+  /** Records written here have no `createdBy`. Only a POST may write records. */
   write: <Result>(work: (transaction: Transaction) => Promise<Result>) => Promise<Result>;
-  /** Wraps the content in the layout, with the agency's name. */
-  sendPage: (page: Page) => Promise<Response>;
+  /** Wraps the content in the layout, with the agency's logo and, by default, its current name. */
+  sendPage: (page: Page, brandName?: string) => Promise<Response>;
 }
 
 interface LinkRouteDeclaration<Query> extends Pick<
@@ -65,14 +65,16 @@ async function openLink<Query>(
   const { workspaceId } = link;
   const store = new Store(services.database.reader, workspaceId);
   const workspace = await store.getRecord('workspaces', workspaceId);
+  const linkPath = getLinkPath(link);
+  const logoPath = workspace.logoId && `${linkPath}/logo`;
   return {
     ...request,
     link,
-    linkPath: getLinkPath(link),
+    linkPath,
     workspace,
     store,
     write: (work) => writeWorkspace(services, { workspaceId, member: null }, work),
-    sendPage: (page) => sendPage(http, page, { name: workspace.name, logoPath: null }),
+    sendPage: (page, name = workspace.name) => sendPage(http, page, { name, logoPath }),
   };
 }
 

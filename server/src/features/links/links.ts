@@ -2,10 +2,11 @@ import { randomBytes } from 'node:crypto';
 import { createFieldError } from '@crm/domain/api/errors';
 import { getSubjectEntity, type LinkKind, type SharedLink } from '@crm/domain/api/links';
 import { listDistinct } from '@crm/domain/collections';
-import { getEntity } from '@crm/domain/schema/registry';
+import { type EntityName, getEntity } from '@crm/domain/schema/registry';
 import { queryInChunks } from '@crm/domain/sql/reader';
 import { v7 as createUuid } from 'uuid';
 import type { ServerTables } from '../../database/tables.ts';
+import type { EntityHooks } from '../../records/hooks.ts';
 import type { Transaction } from '../../records/transaction.ts';
 import { processInChunks } from '../../records/yielding-chunks.ts';
 
@@ -29,7 +30,7 @@ export function toSharedLink(row: LinkRow, publicUrl: string): SharedLink {
   return { id, url: publicUrl + getLinkPath(row), kind, targetId, vendorId, memberId, createdAt };
 }
 
-async function assertSubjectsExist(
+async function assertSubjectsShareable(
   transaction: Transaction,
   { kind, targetIds, vendorId }: LinkTargets,
 ): Promise<void> {
@@ -46,6 +47,10 @@ async function assertSubjectsExist(
       `That ${getEntity(entityName).label.singular} does not exist.`,
     );
   }
+  for (const hooks of transaction.services.hooks) {
+    const entityHooks: EntityHooks<EntityName> | undefined = hooks[entityName];
+    entityHooks?.assertShareable?.([...subjectById.values()]);
+  }
 }
 
 /** Returns the caller's link to each target, by target id, and creates the missing ones. */
@@ -53,7 +58,7 @@ export async function ensureLinks(
   transaction: Transaction,
   targets: LinkTargets,
 ): Promise<Map<string | null, SharedLink>> {
-  await assertSubjectsExist(transaction, targets);
+  await assertSubjectsShareable(transaction, targets);
   const { connection, workspaceId, workspace, now, services } = transaction;
   const { kind, targetIds, vendorId = null } = targets;
   const memberId = transaction.memberId ?? workspace.ownerId;

@@ -1,0 +1,99 @@
+import type { BillingDetails, DocumentEntityName } from '../entities/billing-document.ts';
+import { formatContactName } from '../entities/contact.ts';
+import type { RecordOf } from '../schema/registry.ts';
+import type { Reader } from '../sql/reader.ts';
+
+export type BillingDocument = RecordOf<DocumentEntityName>;
+
+/** What a document takes from its lead or event, as it is now. */
+export interface DocumentContext {
+  ownerId: string | null;
+  clientEmail: string | null;
+  clientDetails: BillingDetails | null;
+}
+
+interface ParentLinks {
+  ownerId: string;
+  contactId: string | null;
+  companyId: string | null;
+}
+
+export function getDocumentParent(document: BillingDocument): {
+  entityName: 'leads' | 'events';
+  id: string;
+} {
+  return 'leadId' in document && document.leadId !== null
+    ? { entityName: 'leads', id: document.leadId }
+    : { entityName: 'events', id: document.eventId ?? '' };
+}
+
+async function findParentLinks(
+  db: Reader,
+  document: BillingDocument,
+): Promise<ParentLinks | undefined> {
+  const { entityName, id } = getDocumentParent(document);
+  if (entityName === 'leads') {
+    return db
+      .selectFrom('leads')
+      .select(['ownerId', 'contactId', 'companyId'])
+      .where('id', '=', id)
+      .executeTakeFirst();
+  }
+  const event = await db
+    .selectFrom('events')
+    .leftJoin('leads', 'leads.id', 'events.leadId')
+    .leftJoin('contacts', 'contacts.id', 'events.clientContactId')
+    .select([
+      'events.ownerId',
+      'events.leadId',
+      'events.clientContactId as contactId',
+      'leads.companyId as leadCompanyId',
+      'contacts.companyId as employerId',
+    ])
+    .where('events.id', '=', id)
+    .executeTakeFirst();
+  // A lead without a company is private, so its event is not billed to the contact's employer.
+  return event && { ...event, companyId: event.leadId ? event.leadCompanyId : event.employerId };
+}
+
+function buildClientDetails(
+  contact: RecordOf<'contacts'> | undefined,
+  company: RecordOf<'companies'> | undefined,
+): BillingDetails | null {
+  const contactName = contact ? formatContactName(contact) : null;
+  const name = company?.name ?? contactName;
+  if (name === null) return null;
+  return {
+    name,
+    contactName: company ? contactName : null,
+    address: company?.address ?? contact?.address ?? null,
+    taxNumber: company?.taxNumber ?? contact?.taxNumber ?? null,
+  };
+}
+
+export function buildBusinessDetails(workspace: RecordOf<'workspaces'>): BillingDetails {
+  const { name, businessName, address, taxNumber } = workspace;
+  return { name: businessName ?? name, contactName: null, address, taxNumber };
+}
+
+export async function loadDocumentContext(
+  db: Reader,
+  document: BillingDocument,
+): Promise<DocumentContext> {
+  const links = await findParentLinks(db, document);
+  const contact = await db
+    .selectFrom('contacts')
+    .selectAll()
+    .where('id', '=', links?.contactId ?? '')
+    .executeTakeFirst();
+  const company = await db
+    .selectFrom('companies')
+    .selectAll()
+    .where('id', '=', links?.companyId ?? '')
+    .executeTakeFirst();
+  return {
+    ownerId: links?.ownerId ?? null,
+    clientEmail: contact?.email ?? company?.email ?? null,
+    clientDetails: buildClientDetails(contact, company),
+  };
+}
