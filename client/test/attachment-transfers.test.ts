@@ -1,10 +1,10 @@
+import { toSafeFileName } from '@crm/domain/rules/safe-file-name';
 import { TEST_PASSWORD } from '../../server/test/support/api-client.ts';
 import { createAttachment } from '../../server/test/support/attachments.ts';
 import { PDF_FILE } from '../../server/test/support/sample-files.ts';
 import { createValidRecord } from '../../server/test/support/valid-values.ts';
 import { createClient } from '../src/data/client.ts';
 import { downloadAndShare, toServerPath } from '../src/data/file-transfers.ts';
-import { toSafeFileName } from '../src/data/safe-file-name.ts';
 import { endSession, restoreSession, signOut, startSession } from '../src/data/session.ts';
 import { ConnectionError } from '../src/data/transport.ts';
 import { waitForState } from '../src/data/wait.ts';

@@ -33,7 +33,7 @@ export const IMPORT_FIELD_LABELS = {
     companionName: 'Partner or child',
     companionLastName: "Partner or child's last name",
   },
-  contacts: PERSON_FIELD_LABELS,
+  contacts: { ...PERSON_FIELD_LABELS, address: 'Address', taxNumber: 'Tax number' },
   leads: {
     title: 'Title',
     ...PERSON_FIELD_LABELS,

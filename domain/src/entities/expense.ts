@@ -20,7 +20,7 @@ export const expense = defineEntity({
     paidAt: workspaceTodayField,
     vendorId: makeOptional(defineLink('vendors')),
     /** What was paid, in `originalCurrency`. No total includes it. */
-    originalAmount: makeOptional(amountField),
+    originalAmount: makeOptional({ ...amountField, currencyFieldName: 'originalCurrency' }),
     originalCurrency: makeOptional(currencyField),
   },
   check({ originalAmount, originalCurrency }): FieldErrors | null {

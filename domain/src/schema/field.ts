@@ -27,6 +27,8 @@ export interface Field<Value = unknown> {
   columnType: ColumnType;
   /** What the stored value means, where `columnType` alone does not say how to present it. */
   valueKind?: 'id' | 'amount' | 'date' | 'instant';
+  /** For an amount that is not in its record's currency: the field that holds its own. */
+  currencyFieldName?: string;
   isOptional?: true;
   /** Only rules and actions set the field; client input for it is ignored. */
   isReadOnly?: true;

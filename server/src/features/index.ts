@@ -6,6 +6,7 @@ import { calendarFeature } from './calendar/index.ts';
 import { contactsFeature } from './contacts/index.ts';
 import { enquiriesFeature } from './enquiries/index.ts';
 import { eventsFeature } from './events/index.ts';
+import { exportsFeature } from './exports/index.ts';
 import type { Feature } from './feature.ts';
 import { guestsFeature } from './guests/index.ts';
 import { importsFeature } from './imports/index.ts';
@@ -34,6 +35,7 @@ export const features: readonly Feature[] = [
   attachmentsFeature,
   reportsFeature,
   importsFeature,
+  exportsFeature,
   linksFeature,
   brandingFeature,
   calendarFeature,

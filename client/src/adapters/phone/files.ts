@@ -1,8 +1,8 @@
+import { toSafeFileName } from '@crm/domain/rules/safe-file-name';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { FileContent, FileDirectory, Files } from '../../data/files.ts';
-import { toSafeFileName } from '../../data/safe-file-name.ts';
 import { pickDocuments, pickPhotos, takePhoto } from './file-pickers.ts';
 
 const TEMPORARY_DIRECTORY_NAME = 'temporary-files';

@@ -48,7 +48,13 @@ export const PREVIEW_FIELDS: Record<ImportEntityName, [PreviewField, ...PreviewF
       formatValue: (rsvp) => RSVP_OPTIONS.find(({ value }) => value === rsvp)?.label ?? rsvp,
     },
   ],
-  contacts: [NAME, COMPANY, ...ADDRESSES],
+  contacts: [
+    NAME,
+    COMPANY,
+    ...ADDRESSES,
+    { key: 'address', title: 'Address' },
+    { key: 'taxNumber', title: 'Tax number', needsTitle: true },
+  ],
   leads: [
     { key: 'title', title: 'Title' },
     { key: 'stage', title: 'Stage', formatValue: (stage) => LEAD_STAGE_LABELS[stage as LeadStage] },

@@ -9,7 +9,7 @@ const MAX_SHEET_ROWS = 1_048_576;
 const MAX_SHEET_COLUMNS = 16_384;
 const SAMPLE_LENGTH = 64 * 1024;
 /** Exports add this apostrophe so that a spreadsheet does not evaluate the cell. */
-const FORMULA_ESCAPE = /^'(?=[=+\-@])/;
+const FORMULA_ESCAPE = /^'(?='*[=+\-@])/;
 
 /**
  * Prefers the delimiter that yields the most known headers, then the one that splits the most

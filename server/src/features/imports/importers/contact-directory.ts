@@ -1,9 +1,12 @@
 import { formatContactName } from '@crm/domain/entities/contact';
+import type { ValuesOf } from '@crm/domain/schema/registry';
 import { type ImportPlan, visitInChunks } from '../import-plan.ts';
 import { toMatchKey } from '../match-key.ts';
 import type { Person } from './person-columns.ts';
 
 type Identity = Pick<Person, 'firstName' | 'lastName' | 'phone' | 'email'>;
+
+export type NewContact = Person & Partial<Pick<ValuesOf<'contacts'>, 'address' | 'taxNumber'>>;
 
 export interface KnownContact extends Identity {
   id: string;
@@ -56,10 +59,11 @@ export class ContactDirectory {
     return keys.map((key) => this.#contactByKey.get(key)).find(Boolean);
   }
 
-  addContact(row: number, { firstName, lastName, phone, email, company }: Person): KnownContact {
+  addContact(row: number, person: NewContact): KnownContact {
+    const { firstName, lastName, phone, email, company, address, taxNumber } = person;
     const identity = { firstName, lastName, phone, email };
     const companyId = this.findOrAddCompany(company);
-    const id = this.#plan.addRecord('contacts', { ...identity, companyId });
+    const id = this.#plan.addRecord('contacts', { ...identity, companyId, address, taxNumber });
     const contact = { id, row, ...identity };
     this.#indexContact(contact);
     return contact;

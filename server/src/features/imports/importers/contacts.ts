@@ -1,8 +1,9 @@
 import type { ImportField } from '@crm/domain/api/imports';
 import { formatContactName } from '@crm/domain/entities/contact';
+import { billingAddressFields } from '@crm/domain/entities/shared-fields';
 import { visitInChunks } from '../import-plan.ts';
 import type { Importer } from '../importer.ts';
-import { ContactDirectory, type KnownContact } from './contact-directory.ts';
+import { ContactDirectory, type KnownContact, type NewContact } from './contact-directory.ts';
 import { type Person, PERSON_ALIASES, readPerson } from './person-columns.ts';
 
 function describeMatch(person: Person, match: KnownContact): string {
@@ -11,13 +12,16 @@ function describeMatch(person: Person, match: KnownContact): string {
   return name === matchName ? name : `${name} matches ${matchName}, who`;
 }
 
-export const contactImporter: Importer<ImportField<'contacts'>, Person> = {
+export const contactImporter: Importer<ImportField<'contacts'>, NewContact> = {
   aliases: { ...PERSON_ALIASES, name: `${PERSON_ALIASES.name}, contact` },
   repeatableFields: ['phone', 'email'],
 
   readRow(row) {
     const person = readPerson(row);
-    return person.name === null ? [] : [person];
+    if (person.name === null) return [];
+    const address = row.readNotes('address', billingAddressFields.address);
+    const taxNumber = row.readNotes('taxNumber', billingAddressFields.taxNumber);
+    return [{ ...person, address, taxNumber }];
   },
 
   async planRows(plan, drafts) {

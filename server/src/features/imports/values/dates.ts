@@ -49,8 +49,8 @@ export function listDateOrders(cell: Cell): DateOrder[] {
 function fromTimestamp(timestamp: number): ParsedDate {
   // Serial numbers carry floating-point error, so 20:09 can arrive as 20:08:59.999.
   const text = new Date(Math.round(timestamp / 1000) * 1000).toISOString();
-  const time = text.slice(11, 16);
-  return { date: text.slice(0, 10), time: time === '00:00' ? null : time, instant: null };
+  const time = text.includes('T00:00:00') ? null : text.slice(11, 16);
+  return { date: text.slice(0, 10), time, instant: null };
 }
 
 function fromComponents(components: ParsedComponents): ParsedDate {

@@ -70,9 +70,9 @@ export class RowReader<FieldName extends string = string> {
     });
   }
 
-  readNotes(field: FieldName): string | null {
+  readNotes(field: FieldName, textField = notesField): string | null {
     return this.#readFirstValid(field, 'is damaged or too long', ({ cell }) =>
-      validateText(notesField, formatCell(cell)),
+      validateText(textField, formatCell(cell)),
     );
   }
 

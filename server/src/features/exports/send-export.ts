@@ -1,0 +1,82 @@
+import { finished } from 'node:stream';
+import { EXPORT_FORMATS, type ExportFormat } from '@crm/domain/api/exports';
+import * as v from 'valibot';
+import { buildDownloadHeaders } from '../../http/download-headers.ts';
+import { RateLimitError } from '../../http/rate-limit-error.ts';
+import type { MemberRequest } from '../../http/route.ts';
+import { streamCsv } from './files/csv-file.ts';
+import { encodeChunks, type FileChunks, type Sheet } from './files/sheet.ts';
+import { streamXlsx, XLSX_MEDIA_TYPE } from './files/xlsx-file.ts';
+
+/** For one workspace, in one server process. */
+const MAX_RUNNING_EXPORTS = 8;
+const RETRY_DELAY_MS = 5000;
+
+const WRITER_BY_FORMAT = {
+  csv: { mediaType: 'text/csv; charset=utf-8', streamSheets: streamCsv },
+  xlsx: { mediaType: XLSX_MEDIA_TYPE, streamSheets: streamXlsx },
+};
+
+export const formatSchema = v.optional(v.picklist(EXPORT_FORMATS, 'Choose csv or xlsx.'), 'csv');
+
+export type ExportRequest = Pick<MemberRequest, 'services' | 'http' | 'store'>;
+
+interface ExportFile {
+  fileName: string;
+  mediaType: string;
+  chunks: FileChunks;
+}
+
+const runningExports = new Set<{ workspaceId: string }>();
+
+function reserveExportSlot({ http, store: { workspaceId } }: ExportRequest): void {
+  const ownExports = [...runningExports].filter((other) => other.workspaceId === workspaceId);
+  if (ownExports.length >= MAX_RUNNING_EXPORTS) {
+    throw new RateLimitError(
+      'Several exports are already running. Try again when one has finished.',
+      RETRY_DELAY_MS,
+    );
+  }
+  const slot = { workspaceId };
+  runningExports.add(slot);
+  finished(http.env.outgoing, () => runningExports.delete(slot));
+}
+
+/**
+ * The 200 status has been sent by the time a later page fails. Destroying the connection leaves
+ * the chunked body unterminated, so the client sees a failed download instead of a shorter file.
+ */
+async function* abortOnError(
+  { services, http }: ExportRequest,
+  chunks: FileChunks,
+): AsyncGenerator<Uint8Array> {
+  try {
+    yield* encodeChunks(chunks);
+  } catch (error) {
+    services.logger.error({ err: error }, 'Export failed');
+    http.env.outgoing.destroy();
+  }
+}
+
+export function sendExport(
+  request: ExportRequest,
+  { fileName, mediaType, chunks }: ExportFile,
+): Response {
+  reserveExportSlot(request);
+  const body = ReadableStream.from(abortOnError(request, chunks));
+  return request.http.body(body, 200, buildDownloadHeaders(fileName, mediaType));
+}
+
+export function sendSheets(
+  request: ExportRequest,
+  title: string,
+  format: ExportFormat,
+  sheets: readonly Sheet[],
+): Response {
+  const { mediaType, streamSheets } = WRITER_BY_FORMAT[format];
+  return sendExport(request, {
+    fileName: `${title}.${format}`,
+    mediaType,
+    chunks: streamSheets(sheets),
+  });
+}
