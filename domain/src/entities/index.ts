@@ -4,6 +4,7 @@ import { attachment } from './attachment.ts';
 import { checklistItem } from './checklist-item.ts';
 import { company } from './company.ts';
 import { contact } from './contact.ts';
+import { cue } from './cue.ts';
 import { eventDay } from './event-day.ts';
 import { eventFunction } from './event-function.ts';
 import { eventService } from './event-service.ts';
@@ -22,6 +23,7 @@ import { quote } from './quote.ts';
 import { service } from './service.ts';
 import { stageChange } from './stage-change.ts';
 import { task } from './task.ts';
+import { template } from './template.ts';
 import { vendor } from './vendor.ts';
 import { workspace } from './workspace.ts';
 
@@ -50,6 +52,8 @@ export const entities = {
   'inventory-items': inventoryItem,
   'inventory-allocations': inventoryAllocation,
   'checklist-items': checklistItem,
+  cues: cue,
+  templates: template,
   attachments: attachment,
   activities: activity,
   'stage-changes': stageChange,

@@ -15,8 +15,11 @@ import { leadsFeature } from './leads/index.ts';
 import { linksFeature } from './links/index.ts';
 import { mailFeature } from './mail/index.ts';
 import { membersFeature } from './members/index.ts';
+import { postponingFeature } from './postponing/index.ts';
 import { reportsFeature } from './reports/index.ts';
 import { rsvpFeature } from './rsvp/index.ts';
+import { runSheetFeature } from './run-sheet/index.ts';
+import { templatesFeature } from './templates/index.ts';
 import { workspaceFeature } from './workspace/index.ts';
 
 /** Hooks run in this order. */
@@ -32,6 +35,9 @@ export const features: readonly Feature[] = [
   guestsFeature,
   rsvpFeature,
   inventoryFeature,
+  runSheetFeature,
+  templatesFeature,
+  postponingFeature,
   attachmentsFeature,
   reportsFeature,
   importsFeature,

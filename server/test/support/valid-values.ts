@@ -14,6 +14,12 @@ const BUILDER_BY_ENTITY = {
     startTime: '18:00',
     endTime: '22:00',
   }),
+  cues: async (createId) => ({
+    functionId: await createId('functions'),
+    title: 'Speeches',
+    startTime: '20:00',
+  }),
+  templates: () => ({ name: 'Gala', plan: { checklist: ['Book venue'] } }),
   'checklist-items': async (createId) => ({
     eventId: await createId('events'),
     text: 'Book venue',

@@ -1,8 +1,10 @@
 import { EVENT_STATUS_LABELS } from '@crm/domain/format/labels';
 import type { RecordOf } from '@crm/domain/schema/registry';
 import { router, useLocalSearchParams } from 'expo-router';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Funnel from 'lucide-react-native/icons/funnel';
+import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import User from 'lucide-react-native/icons/user';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
@@ -15,6 +17,7 @@ import { createEditAction, useDeleteAction } from '../../ui/record-actions.ts';
 import { RecordLoader } from '../../ui/screen/record-loader.tsx';
 import { Screen } from '../../ui/screen/screen.tsx';
 import { TabStrip } from '../../ui/tab-strip.tsx';
+import { saveAsTemplate } from '../templates/template-dialogs.tsx';
 import { chooseEventStatus } from './change-status.ts';
 import { EventStatusBadge } from './event-row.tsx';
 import { EventSubtitle } from './event-subtitle.tsx';
@@ -46,6 +49,18 @@ function useEventMenuActions(event: RecordOf<'events'>): (MenuAction | false)[] 
       icon: CircleDot,
       needsConnection: true,
       onPress: () => chooseEventStatus(client, event),
+    },
+    event.firstDay !== null && {
+      label: 'Postpone',
+      icon: CalendarClock,
+      needsConnection: true,
+      onPress: () => router.push(`/events/${event.id}/postpone`),
+    },
+    {
+      label: 'Save as template',
+      icon: LayoutTemplate,
+      needsConnection: true,
+      onPress: () => saveAsTemplate(event),
     },
     clientContactId !== null && {
       label: 'Open client',

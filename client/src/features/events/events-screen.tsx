@@ -2,7 +2,9 @@ import { formatContactName } from '@crm/domain/entities/contact';
 import { formatNumber } from '@crm/domain/format/count';
 import { EVENT_STATUS_LABELS } from '@crm/domain/format/labels';
 import { formatMoney } from '@crm/domain/format/money';
+import { router } from 'expo-router';
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
+import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import { type ReactNode, useState } from 'react';
 import { usePagedQuery } from '../../data/use-live-query.ts';
 import { EmptyState, NoMatches } from '../../ui/empty-state.tsx';
@@ -18,6 +20,12 @@ import { type EventFilter, type EventSummary, listEvents } from './event-queries
 import { EventRow, EventStatusBadge, formatEventDates } from './event-row.tsx';
 
 export const CREATE_EVENT_ACTION = createAddAction('Create event', 'events');
+
+const TEMPLATES_ACTION = {
+  label: 'Templates',
+  icon: LayoutTemplate,
+  onPress: (): void => router.push('/templates'),
+};
 
 const STATUS_TABS = toOptions<EventFilter['status']>({
   active: 'Active',
@@ -49,7 +57,7 @@ export function EventsScreen(): ReactNode {
   const events = usePagedQuery(listEvents, { status, searchText });
 
   return (
-    <Screen title="Events" primaryAction={CREATE_EVENT_ACTION}>
+    <Screen title="Events" primaryAction={CREATE_EVENT_ACTION} actions={[TEMPLATES_ACTION]}>
       <Toolbar>
         <SearchField label="Search events" value={searchText} onChange={setSearchText} />
       </Toolbar>
@@ -65,8 +73,11 @@ export function EventsScreen(): ReactNode {
             <EmptyState
               icon={CalendarHeart}
               title="No events here"
-              message="Convert a Won lead, or start an event from scratch."
-              actions={[{ ...CREATE_EVENT_ACTION, label: 'Start an event' }]}
+              message="Convert a Won lead, or start an event from scratch or a template."
+              actions={[
+                { ...CREATE_EVENT_ACTION, label: 'Start an event' },
+                { ...TEMPLATES_ACTION, label: 'See templates' },
+              ]}
             />
           )
         }

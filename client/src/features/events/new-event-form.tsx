@@ -1,23 +1,34 @@
 import { event as eventEntity } from '@crm/domain/entities/event';
 import { MAX_DAYS_PER_REQUEST } from '@crm/domain/entities/event-day';
-import { countDaysBetween, listDates } from '@crm/domain/rules/calendar-date';
+import { countDaysBetween } from '@crm/domain/rules/calendar-date';
 import { buildEventValues } from '@crm/domain/rules/lead-conversion';
 import type { FieldErrors } from '@crm/domain/schema/entity';
-import type { RecordOf, ValuesOf } from '@crm/domain/schema/registry';
+import { makeOptional } from '@crm/domain/schema/field';
+import { nameField } from '@crm/domain/schema/field-types';
+import type { RecordOf } from '@crm/domain/schema/registry';
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useClient } from '../../data/client-context.tsx';
-import type { Client } from '../../data/client.ts';
-import { createRecord, sendWrite } from '../../data/writes.ts';
+import { ConnectionError } from '../../data/transport.ts';
+import { Button } from '../../ui/button.tsx';
 import { DateField } from '../../ui/form/date-time-field.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
-import { useForm } from '../../ui/form/use-form.ts';
+import { useForm, useFormValue } from '../../ui/form/use-form.ts';
 import { useNewRecordId } from '../../ui/form/use-record-form.ts';
 import { RecordLoader } from '../../ui/screen/record-loader.tsx';
+import { pickTemplate, TemplateField } from '../templates/template-field.tsx';
+import { createEvent, type NewEventValues } from './create-event.ts';
 import { EventFields } from './event-fields.tsx';
 
-function checkDateRange({ firstDay, lastDay }: ValuesOf<'events'>): FieldErrors | null {
+const FIELDS = { ...eventEntity.fields, templateId: makeOptional(nameField) };
+
+function checkDates({ templateId, firstDay, lastDay }: NewEventValues): FieldErrors | null {
+  if (templateId !== null) {
+    return firstDay === null
+      ? { firstDay: 'Choose the first day. The template counts its dates from it.' }
+      : null;
+  }
   if (lastDay === null) return null;
   if (firstDay === null) return { firstDay: 'Choose the first day too.' };
   if (lastDay < firstDay) return { lastDay: 'The last day cannot be before the first.' };
@@ -26,38 +37,25 @@ function checkDateRange({ firstDay, lastDay }: ValuesOf<'events'>): FieldErrors 
   return null;
 }
 
-/** Both requests are idempotent, so a retry after a failure of either is safe. */
-async function createEvent(
-  client: Client,
-  values: ValuesOf<'events'> & { id: string },
-  leadId: string | undefined,
-): Promise<RecordOf<'events'>> {
-  const event = await createRecord(
-    client,
-    'events',
-    values,
-    leadId && `/v1/leads/${leadId}/convert`,
-  );
-  // A different id means that a teammate converted the lead first; their days must stay.
-  if (event.id !== values.id) return event;
-
-  const { firstDay, lastDay } = values;
-  const dates = firstDay ? listDates({ from: firstDay, to: lastDay ?? firstDay }) : [];
-  await sendWrite(client, { method: 'PUT', path: `/v1/events/${event.id}/days`, body: { dates } });
-  return event;
-}
-
 export function NewEventForm({ lead }: { lead?: RecordOf<'leads'> }): ReactNode {
   const client = useClient();
   const id = useNewRecordId();
-  const { clientContactId } = useLocalSearchParams<{ clientContactId?: string }>();
+  const params = useLocalSearchParams<{ clientContactId?: string; templateId?: string }>();
+  // After a lost response the event may already exist, and then its template cannot change.
+  const [isTemplateLocked, setIsTemplateLocked] = useState(false);
   const form = useForm({
-    group: { ...eventEntity, check: checkDateRange },
+    group: { fields: FIELDS, check: checkDates },
     initialValues: lead
-      ? { ...buildEventValues(lead), firstDay: lead.eventDate }
-      : { clientContactId },
-    save: (values) => createEvent(client, { ...values, id }, lead?.id),
+      ? { ...buildEventValues(lead), leadId: lead.id, firstDay: lead.eventDate }
+      : { clientContactId: params.clientContactId, templateId: params.templateId },
+    save: (values) =>
+      createEvent(client, { ...values, id }).catch((error: unknown) => {
+        if (error instanceof ConnectionError) setIsTemplateLocked(true);
+        throw error;
+      }),
   });
+  const hasTemplate = useFormValue(form, 'templateId') !== null;
+  const currency = useFormValue(form, 'currency');
 
   return (
     <FormScreen
@@ -65,17 +63,40 @@ export function NewEventForm({ lead }: { lead?: RecordOf<'leads'> }): ReactNode 
       form={form}
       submitLabel="Create event"
       backPath={lead ? `/leads/${lead.id}` : '/events'}
+      accessory={
+        !hasTemplate && (
+          <Button
+            label="Use template"
+            variant="text"
+            isDisabled={isTemplateLocked}
+            onPress={() =>
+              pickTemplate(null, (templateId) => form.setValue('templateId', templateId))
+            }
+          />
+        )
+      }
       onSaved={(event) => router.replace(`/events/${event.id}`)}
     >
+      {hasTemplate && (
+        <TemplateField
+          form={form}
+          name="templateId"
+          label="Template"
+          eventCurrency={currency}
+          isDisabled={isTemplateLocked}
+        />
+      )}
       <TextField form={form} name="name" label="Event name" autoFocus={!lead} />
       <DateField form={form} name="firstDay" label="First day" isClearable />
-      <DateField
-        form={form}
-        name="lastDay"
-        label="Last day"
-        hint="Leave it empty for a one-day event."
-        isClearable
-      />
+      {!hasTemplate && (
+        <DateField
+          form={form}
+          name="lastDay"
+          label="Last day"
+          hint="Leave it empty for a one-day event."
+          isClearable
+        />
+      )}
       <EventFields form={form} />
     </FormScreen>
   );

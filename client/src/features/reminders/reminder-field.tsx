@@ -1,10 +1,10 @@
 import { formatCount } from '@crm/domain/format/count';
+import { MINUTES_PER_DAY } from '@crm/domain/rules/durations';
 import type { ReactNode } from 'react';
 import { ChoiceField } from '../../ui/form/choice-field.tsx';
 import { type Form, useFormValue } from '../../ui/form/use-form.ts';
 
 const MINUTES_PER_HOUR = 60;
-const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 const OFFERED_MINUTES = [null, 0, 5, 15, 30, 60, 120, MINUTES_PER_DAY, 7 * MINUTES_PER_DAY];
 
 export function formatReminderOffset(minutes: number | null): string {

@@ -15,7 +15,7 @@ export const FORM_MAX_WIDTH = 640;
 
 interface FormScreenProps<V, Result> extends Pick<
   ScreenProps,
-  'title' | 'overline' | 'menuActions' | 'children'
+  'title' | 'overline' | 'menuActions' | 'accessory' | 'children'
 > {
   form: Form<V, Result>;
   backPath: string;

@@ -22,7 +22,7 @@ export function findLeadEvent(
     .executeTakeFirst();
 }
 
-async function convertLead(
+export async function convertLead(
   transaction: Transaction,
   lead: RecordOf<'leads'>,
   { id, values }: ClientInput,

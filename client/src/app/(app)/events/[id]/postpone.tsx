@@ -1,0 +1,1 @@
+export { PostponeScreen as default } from '../../../../features/postponing/postpone-screen.tsx';

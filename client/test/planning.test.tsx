@@ -1,0 +1,102 @@
+import { screen } from '@testing-library/react-native';
+import { ConnectionError } from '../src/data/transport.ts';
+import { fillFields, findButton, pressButton, renderApp } from './support/render-app.tsx';
+import { createOwner } from './support/test-server.ts';
+
+let owner;
+beforeEach(async () => {
+  owner = await createOwner();
+});
+
+function createParty() {
+  return owner.call('POST', '/v1/events/from-template', {
+    name: 'Gala',
+    templateId: 'party',
+    firstDay: '2091-05-01',
+  });
+}
+
+const findEventScreen = () => screen.findByRole('tab', { name: 'Days & Functions' });
+
+async function pressAndLoseResponse({ ports }, buttonName) {
+  ports.transport.dropsNextWriteResponse = true;
+  await pressButton(buttonName);
+  await screen.findByText(new ConnectionError().message);
+}
+
+describe('templates', () => {
+  test('a lead converts into the days of a starter', async () => {
+    const lead = await owner.createRecord('leads', {
+      title: 'Rao–Ellis',
+      stage: 'won',
+      eventDate: '2091-05-01',
+    });
+    await renderApp(owner, `/leads/${lead.id}/convert`);
+    await pressButton('Use template');
+    await pressButton(/^Multi-day wedding/);
+    await screen.findByRole('button', { name: 'Template: Multi-day wedding' });
+    await pressButton('Create event');
+    await findButton(/Sangeet/);
+
+    expect(await owner.listRecords('events')).toMatchObject([
+      { leadId: lead.id, lastDay: '2091-05-03' },
+    ]);
+  });
+
+  test('a first day corrected after a lost response moves the one event', async () => {
+    const client = await renderApp(owner, '/events/new?templateId=conference');
+    await fillFields({ 'Event name': 'Summit', 'First day': '2091-05-01' });
+    await pressAndLoseResponse(client, 'Create event');
+    await fillFields({ 'First day': '2091-06-01' });
+    await pressButton('Create event');
+    await findEventScreen();
+
+    expect(await owner.listRecords('events')).toMatchObject([
+      { firstDay: '2091-06-01', lastDay: '2091-06-02' },
+    ]);
+  });
+
+  test('an event saved as a template can be renamed in the list', async () => {
+    await renderApp(owner, `/events/${(await createParty()).id}`);
+    await pressButton('More actions');
+    await pressButton('Save as template');
+    await pressButton('Save');
+    await pressButton('View');
+    await pressButton('Actions for Gala');
+    await pressButton('Rename');
+    await fillFields({ 'Template name': 'Annual gala' });
+    await pressButton('Save');
+
+    expect(await findButton(/^Annual gala\s*1 day · 1 function/)).toBeOnTheScreen();
+  });
+});
+
+describe('postponing', () => {
+  test('the preview shows a stock clash', async () => {
+    const { id: eventId } = await createParty();
+    const { id: itemId } = await owner.createRecord('inventory-items', {
+      name: 'Arch',
+      qtyOnHand: 1,
+    });
+    const { id: fairId } = await owner.createRecord('events', { name: 'Fair' });
+    await owner.createRecord('event-days', { eventId: fairId, date: '2091-05-08' });
+    await owner.createRecord('inventory-allocations', { eventId: fairId, itemId, qty: 1 });
+    await owner.createRecord('inventory-allocations', { eventId, itemId, qty: 1 });
+    await renderApp(owner, `/events/${eventId}/postpone`);
+    await fillFields({ 'New first day': '2091-05-08' });
+
+    expect(await screen.findByText(/^Arch: only 0 free .* Fair/)).toBeOnTheScreen();
+  });
+
+  test('a retry after a lost response moves the event once', async () => {
+    const client = await renderApp(owner, `/events/${(await createParty()).id}`);
+    await pressButton('More actions');
+    await pressButton('Postpone');
+    await fillFields({ 'New first day': '2091-05-08' });
+    await pressAndLoseResponse(client, 'Move event');
+    await pressButton('Move event');
+    await findEventScreen();
+
+    expect(await owner.listRecords('events')).toMatchObject([{ firstDay: '2091-05-08' }]);
+  });
+});
