@@ -22,6 +22,7 @@ import { payment } from './payment.ts';
 import { quote } from './quote.ts';
 import { service } from './service.ts';
 import { stageChange } from './stage-change.ts';
+import { table } from './table.ts';
 import { task } from './task.ts';
 import { template } from './template.ts';
 import { vendor } from './vendor.ts';
@@ -57,6 +58,7 @@ export const entities = {
   attachments: attachment,
   activities: activity,
   'stage-changes': stageChange,
+  tables: table,
   parties: party,
   guests: guest,
   invitations: invitation,

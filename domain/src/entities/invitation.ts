@@ -12,7 +12,12 @@ export const invitation = defineEntity({
     functionId: defineContainer('functions'),
     /** When omitted on a guest's first invitations, the server copies the guest's `rsvp`. */
     rsvp: rsvpField,
+    tableId: makeOptional(defineLink('tables')),
     checkedInAt: makeReadOnly(makeOptional(instantField)),
     checkedInBy: makeReadOnly(makeOptional(defineLink('members'))),
+  },
+  derive({ rsvp }, previous) {
+    const hasJustDeclined = rsvp === 'no' && previous !== null && previous.rsvp !== 'no';
+    return hasJustDeclined ? { tableId: null } : {};
   },
 });

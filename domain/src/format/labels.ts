@@ -1,4 +1,5 @@
 import type { EventStatus } from '../entities/event.ts';
+import type { Rsvp } from '../entities/guest.ts';
 import type { LeadStage } from '../entities/lead.ts';
 
 export const LEAD_STAGE_LABELS: Record<LeadStage, string> = {
@@ -17,6 +18,8 @@ export const EVENT_STATUS_LABELS: Record<EventStatus, string> = {
   completed: 'Completed',
   cancelled: 'Cancelled',
 };
+
+export const RSVP_LABELS: Record<Rsvp, string> = { yes: 'Yes', pending: 'Pending', no: 'No' };
 
 /** Joins the parts of a subtitle, skipping the absent ones. */
 export function joinDetails(...details: (string | null | undefined | false)[]): string {

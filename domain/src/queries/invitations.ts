@@ -1,4 +1,4 @@
-import type { Nullable, SelectQueryBuilder } from 'kysely';
+import { type Nullable, type RawBuilder, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 import type { Rsvp } from '../entities/guest.ts';
 import type { EntityTables, RecordOf } from '../schema/registry.ts';
 import { queryInChunks, type Reader } from '../sql/reader.ts';
@@ -14,6 +14,12 @@ type InvitedGuestTables = Omit<EntityTables, 'invitations'> & {
   invitations: Nullable<RecordOf<'invitations'>>;
 };
 
+type InvitedGuestQuery = SelectQueryBuilder<
+  InvitedGuestTables,
+  'guests' | 'invitations',
+  InvitedGuest
+>;
+
 export function selectEventInvitations(
   db: Reader,
   eventId: string,
@@ -28,16 +34,12 @@ export async function hasInvitations(db: Reader, eventId: string): Promise<boole
   return rows.length > 0;
 }
 
-/**
- * Selects the guests of one function from `guests`, left-joined to their `invitations` row.
- * An event without invitations treats every guest as invited to every function.
- */
-export function selectInvitedGuests(
+/** Selects every guest of the event, left-joined to their `invitations` row for one function. */
+export function selectGuestsWithInvitation(
   db: Reader,
   eventId: string,
   functionId: string,
-): SelectQueryBuilder<InvitedGuestTables, 'guests' | 'invitations', InvitedGuest> {
-  const eventInvitations = selectEventInvitations(db, eventId).select('functionId');
+): InvitedGuestQuery {
   return db
     .selectFrom('guests')
     .leftJoin('invitations', (join) =>
@@ -50,10 +52,28 @@ export function selectInvitedGuests(
       'invitations.id as invitationId',
       eb.fn.coalesce('invitations.rsvp', 'guests.rsvp').as('functionRsvp'),
     ])
-    .where('guests.eventId', '=', eventId)
-    .where((eb) =>
-      eb.or([eb('invitations.guestId', 'is not', null), eb.not(eb.exists(eventInvitations))]),
-    );
+    .where('guests.eventId', '=', eventId);
+}
+
+/**
+ * A condition on `selectGuestsWithInvitation`. An event without invitations treats every guest as
+ * invited. So does one with `invitesEveryone`, whose rows may not all have reached a device yet.
+ */
+export function isInvited(db: Reader, eventId: string): RawBuilder<SqlBool> {
+  const eventInvitations = selectEventInvitations(db, eventId).select('functionId');
+  const invitesEveryone = db
+    .selectFrom('events')
+    .select('invitesEveryone')
+    .where('id', '=', eventId);
+  return sql`(invitations."guestId" is not null or ${invitesEveryone} or not exists ${eventInvitations})`;
+}
+
+export function selectInvitedGuests(
+  db: Reader,
+  eventId: string,
+  functionId: string,
+): InvitedGuestQuery {
+  return selectGuestsWithInvitation(db, eventId, functionId).where(isInvited(db, eventId));
 }
 
 export function listGuestInvitations(

@@ -3,6 +3,7 @@ import { attachmentsFeature } from './attachments/index.ts';
 import { billingFeature } from './billing/index.ts';
 import { brandingFeature } from './branding/index.ts';
 import { calendarFeature } from './calendar/index.ts';
+import { checkInFeature } from './check-in/index.ts';
 import { contactsFeature } from './contacts/index.ts';
 import { enquiriesFeature } from './enquiries/index.ts';
 import { eventsFeature } from './events/index.ts';
@@ -19,6 +20,7 @@ import { postponingFeature } from './postponing/index.ts';
 import { reportsFeature } from './reports/index.ts';
 import { rsvpFeature } from './rsvp/index.ts';
 import { runSheetFeature } from './run-sheet/index.ts';
+import { seatingFeature } from './seating/index.ts';
 import { templatesFeature } from './templates/index.ts';
 import { workspaceFeature } from './workspace/index.ts';
 
@@ -34,6 +36,8 @@ export const features: readonly Feature[] = [
   billingFeature,
   guestsFeature,
   rsvpFeature,
+  seatingFeature,
+  checkInFeature,
   inventoryFeature,
   runSheetFeature,
   templatesFeature,

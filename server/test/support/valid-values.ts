@@ -32,6 +32,11 @@ const BUILDER_BY_ENTITY = {
     const guest = await owner.createRecord('guests', { eventId, name: 'Anil Rao' });
     return { guestId: guest.id, functionId };
   },
+  tables: async (createId) => ({
+    functionId: await createId('functions'),
+    name: 'Table 1',
+    capacity: 8,
+  }),
   vendors: () => ({ name: 'Olive Kitchen', category: 'Catering' }),
   services: () => ({ name: 'Dinner menu', unitPrice: 8450, unit: 'guest' }),
   'event-services': async (createId) => ({

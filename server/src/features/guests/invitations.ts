@@ -60,7 +60,8 @@ export async function inviteGuests(
 export async function ensureInvitations(transaction: Transaction, eventId: string): Promise<void> {
   const { db } = transaction;
   if (await hasInvitations(db, eventId)) return;
+  // Written first, so that it syncs before the rows and no device shows a guest as uninvited.
+  await transaction.updateRecord('events', { id: eventId, invitesEveryone: true });
   const guests = await listGuestAnswers(db, eventId);
   await inviteGuests(transaction, guests, await listFunctionIds(db, eventId));
-  await transaction.updateRecord('events', { id: eventId, invitesEveryone: true });
 }
