@@ -1,3 +1,4 @@
+import { groupBy, sumBy } from '../collections.ts';
 import { getCurrencyDigits } from './currency.ts';
 
 /** The largest single amount, in minor units. */
@@ -23,4 +24,11 @@ export function computeLineTotal({ qty, price }: { qty: number; price: number })
 
 export function toMajorUnits(amount: number, currency: string): number {
   return amount / 10 ** getCurrencyDigits(currency);
+}
+
+/** Sorted by currency. */
+export function sumMoneyByCurrency(amounts: readonly Money[]): Money[] {
+  return [...groupBy(amounts, (money) => money.currency)]
+    .map(([currency, group]) => ({ currency, amount: sumBy(group, (money) => money.amount) }))
+    .sort((left, right) => left.currency.localeCompare(right.currency));
 }

@@ -16,6 +16,7 @@ import { leadsFeature } from './leads/index.ts';
 import { linksFeature } from './links/index.ts';
 import { mailFeature } from './mail/index.ts';
 import { membersFeature } from './members/index.ts';
+import { paymentsFeature } from './payments/index.ts';
 import { postponingFeature } from './postponing/index.ts';
 import { reportsFeature } from './reports/index.ts';
 import { rsvpFeature } from './rsvp/index.ts';
@@ -34,6 +35,7 @@ export const features: readonly Feature[] = [
   leadsFeature,
   eventsFeature,
   billingFeature,
+  paymentsFeature,
   guestsFeature,
   rsvpFeature,
   seatingFeature,

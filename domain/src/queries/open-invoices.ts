@@ -1,0 +1,53 @@
+import type { Reader } from '../sql/reader.ts';
+import { selectInvoicedTotal, selectReceivedTotal } from './client-balances.ts';
+import type { EventSelection } from './event-profit.ts';
+import { type InvoiceBalance, listInvoiceBalances } from './invoice-balances.ts';
+
+export interface OpenInvoice extends InvoiceBalance {
+  eventName: string;
+  /** `balance`, less the event's overpayments and payments without an issued invoice. */
+  openAmount: number;
+}
+
+/**
+ * Lists the issued invoices that their event's payments do not cover, earliest due date first.
+ * `today` is the calendar date in the workspace's zone.
+ */
+export async function listOpenInvoices(
+  db: Reader,
+  selection: EventSelection,
+  today: string,
+): Promise<OpenInvoice[]> {
+  const unpaidEvents = selection.where((eb) =>
+    eb(selectInvoicedTotal(eb), '>', selectReceivedTotal(eb)),
+  );
+  const [events, invoices] = await Promise.all([
+    unpaidEvents
+      .select((eb) => [
+        'events.id',
+        'events.name',
+        eb(selectInvoicedTotal(eb), '-', selectReceivedTotal(eb)).$castTo<number>().as('unpaid'),
+      ])
+      .execute(),
+    listInvoiceBalances(
+      db
+        .selectFrom('invoices')
+        .where('eventId', 'in', unpaidEvents.select('events.id'))
+        .orderBy('dueOn', 'desc')
+        .orderBy('id', 'desc'),
+      today,
+    ),
+  ]);
+
+  // The latest invoices take the unpaid amount first, so that credit settles the earliest ones.
+  const eventById = new Map(events.map((event) => [event.id, event]));
+  const openInvoices: OpenInvoice[] = [];
+  for (const invoice of invoices) {
+    const event = eventById.get(invoice.eventId);
+    const openAmount = Math.min(invoice.balance, event?.unpaid ?? 0);
+    if (!event || openAmount <= 0) continue;
+    event.unpaid -= openAmount;
+    openInvoices.push({ ...invoice, eventName: event.name, openAmount });
+  }
+  return openInvoices.reverse();
+}
