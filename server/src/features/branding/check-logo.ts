@@ -11,5 +11,7 @@ export async function assertLogoDrawable(logo: Logo): Promise<void> {
   if (size?.type !== expectedType || size.width * size.height > MAX_LOGO_PIXELS) {
     throw new Error(`logo is not a ${expectedType} image of at most ${MAX_LOGO_PIXELS} pixels`);
   }
-  await renderPdf({ title: 'Logo', brandName: 'Logo', region: 'US', logo, blocks: [] });
+  const pdf = await renderPdf({ title: 'Logo', brandName: 'Logo', region: 'US', logo, blocks: [] });
+  // The renderer leaves out an image that it cannot parse, without an error.
+  if (!Buffer.from(pdf).includes('/Subtype /Image')) throw new Error('logo cannot be parsed');
 }
