@@ -8,6 +8,7 @@ import { createEvents, type EventIds } from './events.mts';
 import { createFinances } from './finances.mts';
 import { createGuests } from './guests.mts';
 import { createLeads, type LeadIds } from './leads.mts';
+import { createQuotes } from './quotes.mts';
 import { createSchedules } from './schedules.mts';
 import { createTasks } from './tasks.mts';
 import { createTeam, type Team } from './team.mts';
@@ -28,6 +29,7 @@ export async function createSample(serverUrl: string): Promise<Sample> {
   await createSchedules(team, eventIds);
   await createGuests(team, eventIds);
   await createChecklists(team, eventIds);
+  await createQuotes(team, leadIds, eventIds, catalog);
   await createFinances(team, eventIds, catalog);
   await createAllocations(team, eventIds, catalog);
   await createTasks(team, eventIds, leadIds);

@@ -30,13 +30,21 @@ const discountSchema = v.variant(
   'A discount is a percent or an amount.',
 );
 
+export const lineFields = {
+  description: nameField,
+  qty: addDefault(quantityField, 1),
+  price: signedAmountField,
+  taxRate: addDefault(percentField, 0),
+  serviceId: makeOptional(idField),
+};
+
 const lineSchema = v.object(
   {
-    description: nameField.schema,
-    qty: v.optional(quantityField.schema, 1),
-    price: signedAmountField.schema,
-    taxRate: v.nullish(percentField.schema, 0),
-    serviceId: v.nullish(idField.schema, null),
+    description: lineFields.description.schema,
+    qty: v.optional(lineFields.qty.schema, 1),
+    price: lineFields.price.schema,
+    taxRate: v.nullish(lineFields.taxRate.schema, 0),
+    serviceId: v.nullish(lineFields.serviceId.schema, null),
     /** Marks a discount's lines, so that the editor can recompute them when other lines change. */
     discount: v.optional(discountSchema),
   },

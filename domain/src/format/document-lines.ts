@@ -10,6 +10,8 @@ interface PricedDocument {
 }
 
 export interface LineRow {
+  /** The line's position, which is its only identity. */
+  index: number;
   description: string;
   qty: string;
   price: string;
@@ -28,11 +30,12 @@ export interface TotalRow {
 /** An undefined `locale` means the device's. */
 export function formatLineRows({ lines, currency }: PricedDocument, locale?: string): LineRow[] {
   const numberFormat = new Intl.NumberFormat(locale);
-  return lines.map((line) => {
+  return lines.map((line, index) => {
     const qty = numberFormat.format(line.qty);
     const price = formatExactMoney(line.price, currency, locale);
     const taxRate = `${numberFormat.format(line.taxRate)}%`;
     return {
+      index,
       description: line.description,
       qty,
       price,

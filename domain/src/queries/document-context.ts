@@ -7,12 +7,14 @@ export type BillingDocument = RecordOf<DocumentEntityName>;
 
 /** What a document takes from its lead or event, as it is now. */
 export interface DocumentContext {
+  parentName: string | null;
   ownerId: string | null;
   clientEmail: string | null;
   clientDetails: BillingDetails | null;
 }
 
 interface ParentLinks {
+  name: string;
   ownerId: string;
   contactId: string | null;
   companyId: string | null;
@@ -35,7 +37,7 @@ async function findParentLinks(
   if (entityName === 'leads') {
     return db
       .selectFrom('leads')
-      .select(['ownerId', 'contactId', 'companyId'])
+      .select(['title as name', 'ownerId', 'contactId', 'companyId'])
       .where('id', '=', id)
       .executeTakeFirst();
   }
@@ -44,6 +46,7 @@ async function findParentLinks(
     .leftJoin('leads', 'leads.id', 'events.leadId')
     .leftJoin('contacts', 'contacts.id', 'events.clientContactId')
     .select([
+      'events.name',
       'events.ownerId',
       'events.leadId',
       'events.clientContactId as contactId',
@@ -92,6 +95,7 @@ export async function loadDocumentContext(
     .where('id', '=', links?.companyId ?? '')
     .executeTakeFirst();
   return {
+    parentName: links?.name ?? null,
     ownerId: links?.ownerId ?? null,
     clientEmail: contact?.email ?? company?.email ?? null,
     clientDetails: buildClientDetails(contact, company),

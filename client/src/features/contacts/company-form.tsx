@@ -5,6 +5,7 @@ import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { useRecordForm } from '../../ui/form/use-record-form.ts';
 import { RecordLoader } from '../../ui/screen/record-loader.tsx';
+import { BillingAddressFields } from '../billing/billing-address.tsx';
 
 export const COMPANY_LIST_PATH = '/contacts?segment=companies';
 
@@ -20,6 +21,7 @@ export function CompanyForm({ company }: { company?: RecordOf<'companies'> }): R
       <TextField form={form} name="name" label="Company name" kind="name" autoFocus={!company} />
       <TextField form={form} name="phone" label="Phone" kind="phone" />
       <TextField form={form} name="email" label="E-mail" kind="email" />
+      <BillingAddressFields form={form} />
       <TextField form={form} name="notes" label="Notes" kind="notes" />
     </FormScreen>
   );

@@ -10,6 +10,7 @@ import { RecordLoader } from '../../ui/screen/record-loader.tsx';
 import { Screen, ScrollBody } from '../../ui/screen/screen.tsx';
 import { Section, SectionColumns } from '../../ui/section.tsx';
 import { Column } from '../../ui/stack.tsx';
+import { renderBillingAddressRows } from '../billing/billing-address.tsx';
 import { EmailRow, PhoneRow } from './address-row.tsx';
 import { COMPANY_LIST_PATH } from './company-form.tsx';
 import { listCompanyContacts } from './contact-queries.ts';
@@ -41,6 +42,7 @@ function CompanyView({ company }: { company: RecordOf<'companies'> }): ReactNode
               <CardList>
                 {phone !== null && <PhoneRow name={name} phone={phone} />}
                 {email !== null && <EmailRow name={name} email={email} />}
+                {renderBillingAddressRows(company)}
                 {notes !== null && <DetailRow label="Notes" value={notes} />}
                 <CreationRow record={company} />
               </CardList>

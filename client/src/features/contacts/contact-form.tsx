@@ -7,6 +7,7 @@ import { TextField } from '../../ui/form/text-field.tsx';
 import { type RecordForm, useRecordForm } from '../../ui/form/use-record-form.ts';
 import { openRecord } from '../../ui/navigation.ts';
 import { RecordLoader } from '../../ui/screen/record-loader.tsx';
+import { BillingAddressFields } from '../billing/billing-address.tsx';
 import { CompanyField } from './company-field.tsx';
 import { DuplicateWarning } from './duplicate-warning.tsx';
 
@@ -52,6 +53,7 @@ export function ContactForm({ contact }: { contact?: RecordOf<'contacts'> }): Re
         onSelect={({ id }) => openRecord('contacts', id)}
       />
       <CompanyField form={form} name="companyId" label="Company" />
+      <BillingAddressFields form={form} />
     </FormScreen>
   );
 }

@@ -9,6 +9,7 @@ import { createAddAction, createEditAction, useDeleteAction } from '../../ui/rec
 import { RecordLoader } from '../../ui/screen/record-loader.tsx';
 import { Screen, ScrollBody } from '../../ui/screen/screen.tsx';
 import { Section, SectionColumns } from '../../ui/section.tsx';
+import { renderBillingAddressRows } from '../billing/billing-address.tsx';
 import { EmailRow, PhoneRow } from './address-row.tsx';
 import { CreationRow } from './creation-row.tsx';
 import { HistorySections } from './history-sections.tsx';
@@ -54,6 +55,7 @@ function ContactView({ contact }: { contact: RecordOf<'contacts'> }): ReactNode 
                   onPress={() => openRecord('companies', company.id)}
                 />
               )}
+              {renderBillingAddressRows(contact)}
               <CreationRow record={contact} />
             </CardList>
           </Section>

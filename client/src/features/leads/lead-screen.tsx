@@ -17,6 +17,7 @@ import { SectionColumns } from '../../ui/section.tsx';
 import { Column, Row } from '../../ui/stack.tsx';
 import { LeadAppointmentsSection } from '../appointments/lead-appointments-section.tsx';
 import { AttachmentsSection } from '../attachments/attachments-section.tsx';
+import { QuotesSection } from '../billing/quotes-section.tsx';
 import { LeadTasksSection } from '../tasks/lead-tasks-section.tsx';
 import { openActivityDialog } from './activity-dialog.tsx';
 import { openFollowUpDialog } from './follow-up-dialog.tsx';
@@ -87,6 +88,9 @@ function LeadView({ storedLead }: { storedLead: LeadSummary }): ReactNode {
         <SectionColumns>
           <Column>
             <LeadDetails lead={lead} />
+            <QuotesSection
+              parent={lead.eventId === null ? { leadId: lead.id } : { eventId: lead.eventId }}
+            />
             <SameDayEventsSection lead={lead} />
             <AttachmentsSection parentType="lead" parentId={lead.id} />
           </Column>

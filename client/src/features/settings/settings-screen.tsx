@@ -1,5 +1,6 @@
 import Building from 'lucide-react-native/icons/building';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 import { useViewer } from '../../data/viewer.ts';
@@ -52,6 +53,14 @@ export function SettingsScreen(): ReactNode {
                 subtitle={`${workspace.name} · ${workspace.currency}`}
                 icon={Building}
                 path="/settings/workspace"
+              />
+            )}
+            {isOwner && (
+              <SettingsRow
+                title="Business details"
+                subtitle="Logo, address and terms on quotes and invoices"
+                icon={ReceiptText}
+                path="/settings/business"
               />
             )}
             <EnquiryFormRow />

@@ -1,4 +1,4 @@
-import { LOGO_MIME_TYPES, LOGO_REQUIREMENTS, MAX_LOGO_BYTES } from '@crm/domain/api/billing';
+import { assertLogoFile, describeRefusedLogo } from '@crm/domain/api/billing';
 import { ApiError, createFieldError } from '@crm/domain/api/errors';
 import { LINK_KINDS, type LinkKind } from '@crm/domain/api/links';
 import { idField } from '@crm/domain/schema/field-types';
@@ -18,11 +18,10 @@ async function assertUsableLogo(
   services: Services,
   attachment: RecordOf<'attachments'>,
 ): Promise<void> {
-  const message = `“${attachment.fileName}” cannot be the logo. ${LOGO_REQUIREMENTS}`;
-  if (attachment.sizeBytes > MAX_LOGO_BYTES) throw new ApiError('too_large', message);
-  const refusal = new ApiError('unsupported_type', message);
+  assertLogoFile(attachment);
+  const refusal = new ApiError('unsupported_type', describeRefusedLogo(attachment));
   const logo = await readLogo(services, attachment);
-  if (!logo || !LOGO_MIME_TYPES.includes(attachment.mimeType)) throw refusal;
+  if (!logo) throw refusal;
   await runInWorker<typeof assertLogoDrawable>(
     import.meta.resolve('./check-logo.ts'),
     'assertLogoDrawable',

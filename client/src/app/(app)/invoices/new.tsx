@@ -1,0 +1,1 @@
+export { InvoiceFormScreen as default } from '../../../features/billing/invoice-form.tsx';
