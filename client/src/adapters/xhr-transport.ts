@@ -9,7 +9,17 @@ function toRequestBody(body: TransportRequest['body']): XMLHttpRequestBodyInit |
 /** XMLHttpRequest is the only network API that certificate pinning covers on phones. */
 export function createXhrTransport(serverUrl: string): Transport {
   return {
-    send: ({ method, path, headers, body, isBinaryResponse, timeoutMs, signal, onProgress }) =>
+    send: ({
+      method,
+      path,
+      headers,
+      body,
+      isBinaryResponse,
+      timeoutMs,
+      signal,
+      onProgress,
+      onBytesReceived,
+    }) =>
       new Promise((resolve, reject) => {
         if (signal?.aborted) throw new ConnectionError();
         const request = new XMLHttpRequest();
@@ -22,6 +32,9 @@ export function createXhrTransport(serverUrl: string): Transport {
           target.addEventListener('progress', ({ loaded, total }) => {
             if (total > 0) onProgress(loaded / total);
           });
+        }
+        if (onBytesReceived) {
+          request.addEventListener('progress', ({ loaded }) => onBytesReceived(loaded));
         }
         request.addEventListener('load', () =>
           resolve({

@@ -7,8 +7,14 @@ import { runWrite } from './writes.ts';
 /** On Android the timeout covers the whole transfer: this allows 20 MB at 300 kbit/s. */
 const TRANSFER_TIMEOUT_MS = 10 * 60 * 1000;
 
-export type TransferOptions = Pick<TransportRequest, 'onProgress' | 'signal'>;
+export type TransferOptions = Pick<TransportRequest, 'onProgress' | 'onBytesReceived' | 'signal'>;
 type Transfer = TransferOptions & { path: string; headers?: Record<string, string> };
+
+export interface DownloadRequest {
+  path: string;
+  /** Makes the request a POST with this body. */
+  json?: object;
+}
 
 /**
  * Drops the host of a signed URL. The transport adds its own, pinned origin, so no URL can direct
@@ -37,12 +43,13 @@ export async function sendBytes<Body>(
 
 export async function receiveBytes(
   transport: Transport,
-  { headers = {}, ...request }: Transfer,
+  { headers = {}, json, ...request }: Transfer & DownloadRequest,
 ): Promise<{ content: ArrayBuffer; mimeType: string }> {
   const response = await transport.send({
     ...request,
-    method: 'GET',
-    headers,
+    method: json ? 'POST' : 'GET',
+    headers: json ? { ...headers, 'Content-Type': 'application/json' } : headers,
+    body: json && JSON.stringify(json),
     isBinaryResponse: true,
     timeoutMs: TRANSFER_TIMEOUT_MS,
   });
@@ -72,7 +79,7 @@ export function postFile<Body>(
 /** Downloads an API path, and hands it to the share sheet or the browser's downloads. */
 export async function downloadAndShare(
   { api, ports }: Client,
-  { fileName, ...request }: TransferOptions & { path: string; fileName: string },
+  { fileName, ...request }: TransferOptions & DownloadRequest & { fileName: string },
 ): Promise<void> {
   const file = await api.runAuthorized((headers) =>
     receiveBytes(ports.transport, { ...request, headers }),

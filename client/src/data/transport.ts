@@ -12,6 +12,8 @@ export interface TransportRequest {
   isBinaryResponse?: boolean;
   /** Receives the fraction, from 0 to 1, of a binary response or else of the request's body. */
   onProgress?: (fraction: number) => void;
+  /** For a binary response of unknown size, on which `onProgress` cannot report. */
+  onBytesReceived?: (byteCount: number) => void;
   timeoutMs: number;
   signal?: AbortSignal;
 }

@@ -13,6 +13,7 @@ import { SegmentedControl } from '../../ui/segmented-control.tsx';
 import { Column, Fill, Row } from '../../ui/stack.tsx';
 import { listEventsOnDate } from '../events/event-date-queries.ts';
 import { EventRow } from '../events/event-row.tsx';
+import { useExportAction } from '../exports/export-actions.ts';
 import { PermissionBanner } from '../reminders/permission-banner.tsx';
 import { listDayAppointments } from './appointment-queries.ts';
 import { AppointmentRow } from './appointment-row.tsx';
@@ -50,12 +51,14 @@ export function AppointmentsScreen(): ReactNode {
   const defaultView = useIsWide() ? 'month' : 'week';
   const view = VIEW_OPTIONS.find(({ value }) => value === params.view)?.value ?? defaultView;
   const date = useDateParam();
+  const exportAction = useExportAction('appointments');
   const selectDate = (nextDate: string): void => router.setParams({ date: nextDate });
 
   return (
     <SecondaryScreen
       title="Appointments"
       primaryAction={createAddAction('Add appointment', 'appointments', { date })}
+      menuActions={[{ ...exportAction, label: 'Export all appointments' }]}
     >
       <ScrollBody>
         <PermissionBanner />

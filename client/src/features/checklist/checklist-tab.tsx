@@ -7,6 +7,7 @@ import { EmptyState } from '../../ui/empty-state.tsx';
 import { QuickEntry } from '../../ui/form/quick-entry.tsx';
 import { RecordList } from '../../ui/list/record-list.tsx';
 import type { EventTab, EventTabProps } from '../events/event-tab.ts';
+import { createExportAction } from '../exports/export-actions.ts';
 import { listChecklistItems } from './checklist-queries.ts';
 import { ChecklistRow } from './checklist-row.tsx';
 
@@ -40,5 +41,13 @@ export const checklistTab: EventTab = {
   key: 'checklist',
   label: 'Checklist',
   Content: Checklist,
-  getActions: () => ({}),
+  getActions: (event, client) => ({
+    menuActions: [
+      createExportAction(client, {
+        entityName: 'checklist-items',
+        event,
+        listRows: (db) => listChecklistItems(db, event.id),
+      }),
+    ],
+  }),
 };

@@ -1,14 +1,17 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Merge from 'lucide-react-native/icons/merge';
 import { type ReactNode, useState } from 'react';
+import { searchRecords } from '../../data/record-queries.ts';
 import { toOptions } from '../../ui/options.ts';
 import { createAddAction } from '../../ui/record-actions.ts';
 import { Screen, Toolbar } from '../../ui/screen/screen.tsx';
 import { SearchField } from '../../ui/search-field.tsx';
 import { SegmentedControl } from '../../ui/segmented-control.tsx';
+import { useExportAction } from '../exports/export-actions.ts';
 import { createImportAction } from '../imports/import-actions.ts';
 import { CompanyList } from './company-list.tsx';
 import { ContactList } from './contact-list.tsx';
+import { listContacts } from './contact-queries.ts';
 
 const SEGMENT_OPTIONS = toOptions({ contacts: 'Contacts', companies: 'Companies' });
 
@@ -28,13 +31,18 @@ export function ContactsScreen(): ReactNode {
   const [searchText, setSearchText] = useState('');
   const entityName = segment === 'companies' ? 'companies' : 'contacts';
   const { addLabel, searchLabel, List } = SEGMENTS[entityName];
+  const exportAction = useExportAction(entityName, (db, limit) =>
+    entityName === 'contacts'
+      ? listContacts(db, searchText, limit)
+      : searchRecords(db, { entityName, searchText }, limit),
+  );
 
   return (
     <Screen
       title="Contacts"
       primaryAction={createAddAction(addLabel, entityName)}
       actions={[createImportAction('contacts')]}
-      menuActions={[FIND_DUPLICATES_ACTION]}
+      menuActions={[FIND_DUPLICATES_ACTION, exportAction]}
     >
       <Toolbar>
         <SegmentedControl

@@ -16,6 +16,7 @@ import { createAddAction } from '../../ui/record-actions.ts';
 import { Screen, Toolbar } from '../../ui/screen/screen.tsx';
 import { SearchField } from '../../ui/search-field.tsx';
 import { TabStrip } from '../../ui/tab-strip.tsx';
+import { useExportAction } from '../exports/export-actions.ts';
 import { type EventFilter, type EventSummary, listEvents } from './event-queries.ts';
 import { EventRow, EventStatusBadge, formatEventDates } from './event-row.tsx';
 
@@ -55,9 +56,17 @@ export function EventsScreen(): ReactNode {
   const [status, setStatus] = useState<EventFilter['status']>('active');
   const [searchText, setSearchText] = useState('');
   const events = usePagedQuery(listEvents, { status, searchText });
+  const exportAction = useExportAction('events', (db, limit) =>
+    listEvents(db, { status, searchText }, limit),
+  );
 
   return (
-    <Screen title="Events" primaryAction={CREATE_EVENT_ACTION} actions={[TEMPLATES_ACTION]}>
+    <Screen
+      title="Events"
+      primaryAction={CREATE_EVENT_ACTION}
+      actions={[TEMPLATES_ACTION]}
+      menuActions={[exportAction]}
+    >
       <Toolbar>
         <SearchField label="Search events" value={searchText} onChange={setSearchText} />
       </Toolbar>

@@ -15,6 +15,8 @@ import { createAddAction } from '../../ui/record-actions.ts';
 import { Text } from '../../ui/text.tsx';
 import type { EventTab, EventTabProps } from '../events/event-tab.ts';
 import { ProfitTiles } from '../events/profit-tiles.tsx';
+import { createExportAction } from '../exports/export-actions.ts';
+import { createReceiptsExportAction } from '../exports/export-archives.tsx';
 import { ReceiptStatus } from './receipt-status.tsx';
 
 type Expense = RecordOf<'expenses'> & { vendorName: string | null; receiptCount: number | null };
@@ -92,7 +94,15 @@ export const expensesTab: EventTab = {
   key: 'expenses',
   label: 'Expenses',
   Content: Expenses,
-  getActions: (event) => ({
+  getActions: (event, client) => ({
     primaryAction: createAddAction('Add expense', 'expenses', { eventId: event.id }),
+    menuActions: [
+      createExportAction(client, {
+        entityName: 'expenses',
+        event,
+        listRows: (db, limit) => listExpenses(db, event.id, limit),
+      }),
+      createReceiptsExportAction(client, event),
+    ],
   }),
 };

@@ -14,6 +14,7 @@ import { openRecord } from '../../ui/navigation.ts';
 import { createAddAction } from '../../ui/record-actions.ts';
 import { SecondaryScreen, Toolbar } from '../../ui/screen/screen.tsx';
 import { SearchField } from '../../ui/search-field.tsx';
+import { useExportAction } from '../exports/export-actions.ts';
 import { createImportAction } from '../imports/import-actions.ts';
 import { type ItemSummary, listItemSummaries } from './inventory-queries.ts';
 import { formatFreeQty, Quantity } from './quantity.tsx';
@@ -56,12 +57,16 @@ export function InventoryScreen(): ReactNode {
   const isEditable = canWrite(useViewer().member, 'inventory-items');
   const [searchText, setSearchText] = useState('');
   const items = usePagedQuery(listItemSummaries, { searchText, today });
+  const exportAction = useExportAction('inventory-items', (db, limit) =>
+    listItemSummaries(db, { searchText, today }, limit),
+  );
 
   return (
     <SecondaryScreen
       title="Inventory"
       primaryAction={isEditable && createAddAction('Add item', 'inventory-items')}
       actions={[isEditable && createImportAction('inventory-items')]}
+      menuActions={[exportAction]}
     >
       <Toolbar>
         <SearchField label="Search inventory" value={searchText} onChange={setSearchText} />

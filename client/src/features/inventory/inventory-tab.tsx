@@ -10,6 +10,7 @@ import { openRecord } from '../../ui/navigation.ts';
 import { Notice } from '../../ui/notice.tsx';
 import { createAddAction, createEditAction } from '../../ui/record-actions.ts';
 import type { EventTab, EventTabProps } from '../events/event-tab.ts';
+import { createExportAction } from '../exports/export-actions.ts';
 import { listEventAllocations } from './inventory-queries.ts';
 import { Quantity } from './quantity.tsx';
 
@@ -60,7 +61,8 @@ export const inventoryTab: EventTab = {
   key: 'inventory',
   label: 'Inventory',
   Content: AllocatedInventory,
-  getActions: (event) => ({
+  getActions: (event, client) => ({
     primaryAction: createAddAction('Allocate item', 'inventory-allocations', { eventId: event.id }),
+    menuActions: [createExportAction(client, { entityName: 'inventory-allocations', event })],
   }),
 };

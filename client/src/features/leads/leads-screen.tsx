@@ -8,9 +8,11 @@ import { createAddAction } from '../../ui/record-actions.ts';
 import { Screen, Toolbar } from '../../ui/screen/screen.tsx';
 import { Row } from '../../ui/stack.tsx';
 import { ENQUIRY_FORM_ACTION } from '../enquiries/enquiry-form-screen.tsx';
+import { useExportAction } from '../exports/export-actions.ts';
 import { createImportAction } from '../imports/import-actions.ts';
 import { PipelineBoard } from './pipeline-board.tsx';
 import {
+  listLeadIds,
   listStageTotals,
   listUsedValues,
   NO_PIPELINE_FILTER,
@@ -53,6 +55,9 @@ export function LeadsScreen(): ReactNode {
   // Null hides the filters, so that a hidden filter can never be active.
   const [filter, setFilter] = useState<PipelineFilter | null>(null);
   const totals = useLiveQuery(listStageTotals, filter ?? NO_PIPELINE_FILTER);
+  const exportAction = useExportAction('leads', (db, limit) =>
+    listLeadIds(db, filter ?? NO_PIPELINE_FILTER, limit),
+  );
   const filterAction = {
     label: filter ? 'Clear filters' : 'Filter',
     icon: SlidersHorizontal,
@@ -64,7 +69,7 @@ export function LeadsScreen(): ReactNode {
       title="Leads"
       primaryAction={ADD_LEAD_ACTION}
       actions={[filterAction, createImportAction('leads')]}
-      menuActions={[ENQUIRY_FORM_ACTION]}
+      menuActions={[ENQUIRY_FORM_ACTION, exportAction]}
     >
       {filter && <PipelineFilters filter={filter} onChange={setFilter} />}
       {totals?.length === 0 && !filter ? (

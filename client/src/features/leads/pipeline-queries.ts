@@ -65,6 +65,14 @@ export function listStageLeads(
   );
 }
 
+export function listLeadIds(
+  db: Reader,
+  filter: PipelineFilter,
+  limit: number,
+): Promise<{ id: string }[]> {
+  return selectLeads(db, filter).select('id').orderBy('createdAt').limit(limit).execute();
+}
+
 export async function findLeadSummary(db: Reader, leadId: string): Promise<LeadSummary | null> {
   const [lead] = await listLeadSummaries(db.selectFrom('leads').where('leads.id', '=', leadId));
   return lead ?? null;

@@ -8,6 +8,7 @@ import { FORM_MAX_WIDTH } from '../../ui/form/form-screen.tsx';
 import { ScrollBody, SecondaryScreen } from '../../ui/screen/screen.tsx';
 import { Section } from '../../ui/section.tsx';
 import { ServerContent } from '../../ui/server-content.tsx';
+import { useExportAction } from '../exports/export-actions.ts';
 import { InviteCard } from './invite-card.tsx';
 import { MemberRow } from './member-row.tsx';
 import { OwnerOnly } from './owner-only.tsx';
@@ -16,9 +17,10 @@ const TITLE = 'Members & invites';
 
 function MembersAndInvites(): ReactNode {
   const members = useActiveMembers();
+  const exportAction = useExportAction('members', async () => members);
   const inviteQuery = useServerQuery<Invite>('/v1/invite');
   return (
-    <SecondaryScreen title={TITLE}>
+    <SecondaryScreen title={TITLE} menuActions={[exportAction]}>
       <ScrollBody maxWidth={FORM_MAX_WIDTH}>
         <ServerContent query={inviteQuery}>
           {(invite) => <InviteCard invite={invite} onReplaced={inviteQuery.reload} />}

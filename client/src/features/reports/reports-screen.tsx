@@ -14,6 +14,7 @@ import { Notice } from '../../ui/notice.tsx';
 import { ScrollBody, SecondaryScreen } from '../../ui/screen/screen.tsx';
 import { SectionColumns } from '../../ui/section.tsx';
 import { StatRow, StatTile } from '../../ui/stat-tile.tsx';
+import { useReportExportAction } from '../exports/export-actions.ts';
 import { ConversionChart } from './conversion-chart.tsx';
 import { CountChart } from './count-chart.tsx';
 import { ProfitChart } from './profit-chart.tsx';
@@ -88,9 +89,14 @@ export function ReportsScreen(): ReactNode {
   const { from, to } = range;
   const isOwner = member.role === 'owner';
   const isValidRange = isCalendarDate(from) && isCalendarDate(to) && from <= to;
+  const exportAction = useReportExportAction({ from, to, ownerId });
 
   return (
-    <SecondaryScreen title="Reports" overline={isOwner ? undefined : 'Your leads and events'}>
+    <SecondaryScreen
+      title="Reports"
+      menuActions={[isValidRange && exportAction]}
+      overline={isOwner ? undefined : 'Your leads and events'}
+    >
       <ScrollBody>
         <RangePicker range={range} onChange={setRange}>
           {isOwner && <MemberFilter label="Member" value={ownerId} onChange={setOwnerId} />}

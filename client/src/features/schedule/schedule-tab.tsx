@@ -8,6 +8,7 @@ import { EmptyState } from '../../ui/empty-state.tsx';
 import type { IconAction } from '../../ui/screen/screen-header.tsx';
 import { ScrollBody } from '../../ui/screen/screen.tsx';
 import type { EventTab, EventTabProps } from '../events/event-tab.ts';
+import { createExportAction } from '../exports/export-actions.ts';
 import { openDayDialog } from './day-dialog.tsx';
 import { DaySection } from './day-section.tsx';
 
@@ -47,5 +48,14 @@ export const scheduleTab: EventTab = {
   key: 'days',
   label: 'Days & Functions',
   Content: Schedule,
-  getActions: (event) => ({ primaryAction: createAddDayAction(event, 'Add day') }),
+  getActions: (event, client) => ({
+    primaryAction: createAddDayAction(event, 'Add day'),
+    menuActions: [
+      createExportAction(client, {
+        entityName: 'functions',
+        event,
+        listRows: (db) => listEventFunctions(db, event.id),
+      }),
+    ],
+  }),
 };

@@ -3,7 +3,7 @@ import { canWrite } from '@crm/domain/rules/permissions';
 import type { RecordOf } from '@crm/domain/schema/registry';
 import Tag from 'lucide-react-native/icons/tag';
 import { type ReactNode, useState } from 'react';
-import { useRecordSearch } from '../../data/record-queries.ts';
+import { searchRecords, useRecordSearch } from '../../data/record-queries.ts';
 import { useViewer } from '../../data/viewer.ts';
 import { EmptyState, NoMatches } from '../../ui/empty-state.tsx';
 import { ListRow } from '../../ui/list/list-row.tsx';
@@ -14,6 +14,7 @@ import { createAddAction } from '../../ui/record-actions.ts';
 import { SecondaryScreen, Toolbar } from '../../ui/screen/screen.tsx';
 import { SearchField } from '../../ui/search-field.tsx';
 import { Text } from '../../ui/text.tsx';
+import { useExportAction } from '../exports/export-actions.ts';
 import { createImportAction } from '../imports/import-actions.ts';
 
 type Service = RecordOf<'services'>;
@@ -22,6 +23,9 @@ export function ServicesScreen(): ReactNode {
   const { member, workspace } = useViewer();
   const [searchText, setSearchText] = useState('');
   const services = useRecordSearch('services', searchText);
+  const exportAction = useExportAction('services', (db, limit) =>
+    searchRecords(db, { entityName: 'services', searchText }, limit),
+  );
   const isEditable = canWrite(member, 'services');
   const editService = (service: Service): void => openEditForm('services', service.id);
   const columns: TableColumn<Service>[] = [
@@ -39,6 +43,7 @@ export function ServicesScreen(): ReactNode {
       title="Services"
       primaryAction={isEditable && createAddAction('Add service', 'services')}
       actions={[isEditable && createImportAction('services')]}
+      menuActions={[exportAction]}
     >
       <Toolbar>
         <SearchField label="Search services" value={searchText} onChange={setSearchText} />

@@ -10,9 +10,10 @@ import { createAddAction } from '../../ui/record-actions.ts';
 import { Screen, Toolbar } from '../../ui/screen/screen.tsx';
 import { SearchField } from '../../ui/search-field.tsx';
 import { TabStrip } from '../../ui/tab-strip.tsx';
+import { useExportAction } from '../exports/export-actions.ts';
 import { PermissionBanner } from '../reminders/permission-banner.tsx';
 import { TaskList } from './task-list.tsx';
-import type { TaskFilter } from './task-queries.ts';
+import { listTasks, type TaskFilter } from './task-queries.ts';
 
 type TaskTab = 'mine' | 'all' | 'due' | 'done';
 
@@ -37,16 +38,22 @@ export function TasksScreen(): ReactNode {
     due: { status: 'open', dueBefore: getEndOfDay(today) },
     done: { status: 'done' },
   };
+  const filter = { ...filterByTab[tab], searchText };
+  const exportAction = useExportAction('tasks', (db, limit) => listTasks(db, filter, limit));
 
   return (
-    <Screen title="Tasks" primaryAction={createAddAction('Add task', 'tasks')}>
+    <Screen
+      title="Tasks"
+      primaryAction={createAddAction('Add task', 'tasks')}
+      menuActions={[exportAction]}
+    >
       <Toolbar>
         <PermissionBanner />
         <SearchField label="Search tasks" value={searchText} onChange={setSearchText} />
       </Toolbar>
       <TabStrip tabs={TABS} value={tab} onChange={(value) => router.setParams({ tab: value })} />
       <TaskList
-        filter={{ ...filterByTab[tab], searchText }}
+        filter={filter}
         emptyState={
           searchText ? (
             <NoMatches />

@@ -4,7 +4,9 @@ import { EmptyState } from '../../ui/empty-state.tsx';
 import { createAddAction } from '../../ui/record-actions.ts';
 import type { IconAction } from '../../ui/screen/screen-header.tsx';
 import type { EventTab, EventTabProps } from '../events/event-tab.ts';
+import { createExportAction } from '../exports/export-actions.ts';
 import { TaskList } from './task-list.tsx';
+import { listTasks } from './task-queries.ts';
 
 function createAddTaskAction(label: string, eventId: string): IconAction {
   return createAddAction(label, 'tasks', { parentType: 'event', parentId: eventId });
@@ -30,5 +32,14 @@ export const tasksTab: EventTab = {
   key: 'tasks',
   label: 'Tasks',
   Content: EventTasks,
-  getActions: (event) => ({ primaryAction: createAddTaskAction('Add task', event.id) }),
+  getActions: (event, client) => ({
+    primaryAction: createAddTaskAction('Add task', event.id),
+    menuActions: [
+      createExportAction(client, {
+        entityName: 'tasks',
+        event,
+        listRows: (db, limit) => listTasks(db, { parentId: event.id }, limit),
+      }),
+    ],
+  }),
 };

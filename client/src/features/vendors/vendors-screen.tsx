@@ -14,6 +14,7 @@ import { SearchField } from '../../ui/search-field.tsx';
 import { TabStrip } from '../../ui/tab-strip.tsx';
 import { useAddressColumns } from '../contacts/address-row.tsx';
 import { DirectoryRow } from '../contacts/directory-row.tsx';
+import { useExportAction } from '../exports/export-actions.ts';
 import { createImportAction } from '../imports/import-actions.ts';
 import { listVendorCategories, listVendors } from './vendor-queries.ts';
 
@@ -27,6 +28,9 @@ export function VendorsScreen(): ReactNode {
   // The selected category disappears with its last vendor.
   const category = categories.includes(selectedTab) ? selectedTab : null;
   const vendors = usePagedQuery(listVendors, { category, searchText });
+  const exportAction = useExportAction('vendors', (db, limit) =>
+    listVendors(db, { category, searchText }, limit),
+  );
   const columns: TableColumn<RecordOf<'vendors'>>[] = [
     { title: 'Vendor', flex: 3, renderCell: (vendor) => vendor.name },
     { title: 'Category', flex: 2, renderCell: (vendor) => vendor.category },
@@ -39,6 +43,7 @@ export function VendorsScreen(): ReactNode {
       title="Vendors"
       primaryAction={isEditable && createAddAction('Add vendor', 'vendors')}
       actions={[isEditable && createImportAction('vendors')]}
+      menuActions={[exportAction]}
     >
       <Toolbar>
         <SearchField label="Search vendors" value={searchText} onChange={setSearchText} />
