@@ -18,6 +18,7 @@ import { ImportPlan } from './import-plan.ts';
 import { importers } from './importers/index.ts';
 import type { ParsedImport, parseImport } from './parse-import.ts';
 import { saveImport } from './save-import.ts';
+import { streamResult } from './stream-result.ts';
 
 const MAX_WAITING_IMPORTS = 16;
 /** Above this size, the parser's memory is released before saving begins. */
@@ -93,7 +94,8 @@ export function createImportRoute(entityName: ImportEntityName): Route {
       if (importQueue.pendingCount >= MAX_WAITING_IMPORTS) {
         throw new ApiError('unavailable', 'Many imports are running. Try again in a moment.');
       }
-      return request.http.json(await importQueue(() => runImport(request, entityName, bytes)));
+      const result = await importQueue(() => runImport(request, entityName, bytes));
+      return request.http.body(streamResult(result), 200, { 'Content-Type': 'application/json' });
     },
   });
 }
