@@ -8,6 +8,7 @@ import { createEvents, type EventIds } from './events.mts';
 import { createFinances } from './finances.mts';
 import { createGuests } from './guests.mts';
 import { createLeads, type LeadIds } from './leads.mts';
+import { createInvoicesAndPayments } from './payments.mts';
 import { createQuotes } from './quotes.mts';
 import { createSchedules } from './schedules.mts';
 import { createTasks } from './tasks.mts';
@@ -34,5 +35,6 @@ export async function createSample(serverUrl: string): Promise<Sample> {
   await createAllocations(team, eventIds, catalog);
   await createTasks(team, eventIds, leadIds);
   await createAppointments(team, eventIds, leadIds, contactLinks);
+  await createInvoicesAndPayments(team, eventIds);
   return { ...team, ...catalog, leadIds, eventIds };
 }

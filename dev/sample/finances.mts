@@ -7,25 +7,32 @@ import { getRelativeDate, toCents } from './values.mts';
 type VendorKey = keyof Catalog['vendorIds'];
 type ServiceKey = keyof Catalog['serviceIds'];
 
-const SERVICE_LINES: [event: EventKey, service: ServiceKey, qty: number, vendor?: VendorKey][] = [
+const SERVICE_LINES: [
+  event: EventKey,
+  service: ServiceKey,
+  qty: number,
+  vendor?: VendorKey,
+  costDollars?: number,
+  dueDayOffset?: number,
+][] = [
   ['wedding', 'planning', 1],
   ['wedding', 'coordination', 3],
-  ['wedding', 'dinner', 600, 'caterer'],
-  ['wedding', 'flowers', 7, 'florist'],
-  ['wedding', 'photography', 24, 'photographer'],
-  ['wedding', 'music', 2, 'band'],
-  ['wedding', 'stage', 2, 'technician'],
+  ['wedding', 'dinner', 600, 'caterer', 38_000, 5],
+  ['wedding', 'flowers', 7, 'florist', 8700, -12],
+  ['wedding', 'photography', 24, 'photographer', 4800, 20],
+  ['wedding', 'music', 2, 'band', 3600, -1],
+  ['wedding', 'stage', 2, 'technician', 3400, 9],
   ['summit', 'planning', 1],
-  ['summit', 'dinner', 240, 'caterer'],
-  ['summit', 'reception', 240, 'caterer'],
-  ['summit', 'stage', 2, 'technician'],
+  ['summit', 'dinner', 240, 'caterer', 15_000, -6],
+  ['summit', 'reception', 240, 'caterer', 4200, 18],
+  ['summit', 'stage', 2, 'technician', 3200, -2],
   ['bookLaunch', 'coordination', 1],
-  ['bookLaunch', 'reception', 80, 'baker'],
+  ['bookLaunch', 'reception', 80, 'baker', 1200, -3],
   ['anniversary', 'coordination', 1],
-  ['anniversary', 'dinner', 60, 'caterer'],
+  ['anniversary', 'dinner', 60, 'caterer', 3800, 30],
   ['gala', 'planning', 1],
-  ['gala', 'dinner', 200, 'caterer'],
-  ['gala', 'music', 1, 'band'],
+  ['gala', 'dinner', 200, 'caterer', 11_800, -32],
+  ['gala', 'music', 1, 'band', 1800, -34],
 ];
 
 const EXPENSES: [
@@ -55,12 +62,16 @@ export async function createFinances(
   eventIds: EventIds,
   { serviceIds, vendorIds }: Catalog,
 ): Promise<void> {
-  const lines = SERVICE_LINES.map(([eventKey, serviceKey, qty, vendorKey]) => ({
-    eventId: eventIds[eventKey],
-    serviceId: serviceIds[serviceKey],
-    vendorId: vendorKey && vendorIds[vendorKey],
-    qty,
-  }));
+  const lines = SERVICE_LINES.map(
+    ([eventKey, serviceKey, qty, vendorKey, costDollars, dueDayOffset]) => ({
+      eventId: eventIds[eventKey],
+      serviceId: serviceIds[serviceKey],
+      vendorId: vendorKey && vendorIds[vendorKey],
+      vendorCost: costDollars && toCents(costDollars),
+      vendorDueOn: dueDayOffset === undefined ? null : getRelativeDate(dueDayOffset),
+      qty,
+    }),
+  );
   const expenses = EXPENSES.map(([eventKey, description, dollars, dayOffset, vendorKey]) => ({
     eventId: eventIds[eventKey],
     vendorId: vendorIds[vendorKey],

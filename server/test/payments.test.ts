@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, test } from 'node:test';
+import { sumBy } from '@crm/domain/collections';
 import { assertError } from './support/api-client.ts';
+import { issueDocument } from './support/documents.ts';
 import { createBillableEvent, issueInvoice } from './support/payments.ts';
 import { startTestServer } from './support/test-server.ts';
 
@@ -154,5 +156,56 @@ describe('after a paid invoice is voided', () => {
 
   test('it refuses a new payment', async () => {
     assertError(await sendPayment({ invoiceId, amount: 100 }), 400, 'invalid');
+  });
+});
+
+describe('applying credit', () => {
+  let depositId;
+  let finalId;
+  beforeEach(async () => {
+    depositId = await issueInvoice(owner, eventId, { instalments: [DEPOSIT] });
+    const [draft] = await owner.listRecords('invoices', { eventId, status: 'draft' });
+    finalId = (await issueDocument(owner, 'invoices', draft)).id;
+  });
+
+  /** Returns what is then paid on the deposit, on the final invoice, and on neither. */
+  async function applyCredit() {
+    await owner.call('POST', `/v1/events/${eventId}/apply-credit`);
+    const payments = await owner.listRecords('payments', { eventId });
+    return [depositId, finalId, null].map((id) =>
+      sumBy(payments, ({ invoiceId, amount }) => (invoiceId === id ? amount : 0)),
+    );
+  }
+
+  test('an overpayment moves to the next invoice', async () => {
+    await sendPayment({ invoiceId: depositId, amount: 50_000 });
+    assert.deepEqual(await applyCredit(), [36_000, 14_000, 0]);
+  });
+
+  test('a payment without an invoice fills the invoices and keeps its rest', async () => {
+    await sendPayment({ amount: 125_000 });
+    assert.deepEqual(await applyCredit(), [36_000, 84_000, 5000]);
+  });
+
+  test('refunded money is not applied', async () => {
+    await sendPayment({ invoiceId: depositId, amount: 50_000 });
+    await sendPayment({ amount: -14_000 });
+    assert.deepEqual(await applyCredit(), [50_000, 0, -14_000]);
+  });
+
+  test('repeating it changes nothing', async () => {
+    await sendPayment({ amount: 40_000 });
+    await applyCredit();
+    assert.deepEqual(await applyCredit(), [36_000, 4000, 0]);
+  });
+
+  test('the parts of a split payment keep its date', async () => {
+    await sendPayment({ amount: 40_000, receivedOn: '2026-03-04' });
+    await applyCredit();
+    const payments = await owner.listRecords('payments', { eventId });
+    assert.deepEqual(
+      payments.map((payment) => payment.receivedOn),
+      ['2026-03-04', '2026-03-04'],
+    );
   });
 });

@@ -51,3 +51,28 @@ export async function listOpenInvoices(
   }
   return openInvoices.reverse();
 }
+
+export interface EventInvoice extends InvoiceBalance {
+  /** The part of `balance` that the event's other payments cover. */
+  credit: number;
+}
+
+/** Lists every invoice of the event, earliest due date first. */
+export async function listEventInvoices(
+  db: Reader,
+  eventId: string,
+  today: string,
+): Promise<EventInvoice[]> {
+  const [invoices, openInvoices] = await Promise.all([
+    listInvoiceBalances(
+      db.selectFrom('invoices').where('eventId', '=', eventId).orderBy('dueOn').orderBy('id'),
+      today,
+    ),
+    listOpenInvoices(db, db.selectFrom('events').where('events.id', '=', eventId), today),
+  ]);
+  const openAmountById = new Map(openInvoices.map(({ id, openAmount }) => [id, openAmount]));
+  return invoices.map((invoice) => ({
+    ...invoice,
+    credit: Math.max(0, invoice.balance) - (openAmountById.get(invoice.id) ?? 0),
+  }));
+}

@@ -1,3 +1,5 @@
+import { issueDocument } from './documents.ts';
+
 /** Creates an event with one service of 1,000.00 plus 20% tax, and returns its id. */
 export async function createBillableEvent(client, values = {}) {
   const { id: eventId } = await client.createRecord('events', { name: 'Gala', ...values });
@@ -10,6 +12,5 @@ export async function createBillableEvent(client, values = {}) {
 export async function issueInvoice(client, eventId, schedule = {}) {
   const body = { dueOn: '2091-05-01', ...schedule };
   const { items } = await client.call('POST', `/v1/events/${eventId}/invoices`, body);
-  await client.call('POST', `/v1/invoices/${items[0].id}/issue`);
-  return items[0].id;
+  return (await issueDocument(client, 'invoices', items[0])).id;
 }

@@ -5,7 +5,7 @@ import { EventChildLoader } from '../events/event-child-loader.tsx';
 import { DocumentForm } from './document-form.tsx';
 import { useWorkspaceToday } from './use-workspace-today.ts';
 
-const DEFAULT_PAYMENT_DAYS = 14;
+export const DEFAULT_PAYMENT_DAYS = 14;
 
 export function InvoiceFormScreen(): ReactNode {
   const dueOn = addDays(useWorkspaceToday(), DEFAULT_PAYMENT_DAYS);

@@ -5,6 +5,7 @@ import { useClient } from '../../data/client-context.tsx';
 import { sendWrite } from '../../data/writes.ts';
 import { confirmAction } from '../../ui/dialogs/confirm-action.tsx';
 import { RecordLoader } from '../../ui/screen/record-loader.tsx';
+import { InvoicePayments } from '../payments/invoice-payments.tsx';
 import { DocumentScreen } from './document-screen.tsx';
 import { RestoreNotice } from './invoice-numbering.tsx';
 
@@ -36,7 +37,7 @@ function InvoiceView({ invoice }: { invoice: RecordOf<'invoices'> }): ReactNode 
       record={invoice}
       menuAction={invoice.status === 'issued' && voidAction}
     >
-      {invoice.status === 'draft' && <RestoreNotice />}
+      {invoice.status === 'draft' ? <RestoreNotice /> : <InvoicePayments invoice={invoice} />}
     </DocumentScreen>
   );
 }

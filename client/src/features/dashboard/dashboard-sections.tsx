@@ -13,6 +13,7 @@ import { listTasks, type TaskFilter } from '../tasks/task-queries.ts';
 import { TaskRow } from '../tasks/task-row.tsx';
 import { openDueTasks } from './dashboard-tiles.tsx';
 import { FollowUpsSection } from './follow-ups-section.tsx';
+import { PaymentsDueSections } from './payments-due-sections.tsx';
 
 /** Few enough that the tasks due start on a phone's first screen. */
 const INITIAL_EVENT_COUNT = 3;
@@ -51,6 +52,7 @@ export function DashboardSections(): ReactNode {
           emptyMessage="No appointments today."
         />
         <FollowUpsSection />
+        <PaymentsDueSections />
       </Column>
     </SectionColumns>
   );

@@ -1,7 +1,9 @@
 import { OPEN_LEAD_STAGES } from '@crm/domain/entities/lead';
 import { formatCount } from '@crm/domain/format/count';
 import { formatCompactMoney } from '@crm/domain/format/money';
+import { sumReceivables } from '@crm/domain/queries/receivables';
 import type { Money } from '@crm/domain/rules/money';
+import { resolveReportOwnerId } from '@crm/domain/rules/permissions';
 import { type Reader, sumColumn } from '@crm/domain/sql/reader';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
@@ -27,17 +29,24 @@ function sumOpenLeads(db: Reader): Promise<Money[]> {
     .execute();
 }
 
-function PipelineTile(): ReactNode {
+function TotalsTile({
+  label,
+  totals,
+  path,
+}: {
+  label: string;
+  totals: Money[] | undefined;
+  path: string;
+}): ReactNode {
   const { workspace } = useViewer();
-  const totals = useLiveQuery(sumOpenLeads);
   const shownTotals = totals?.length === 0 ? [{ amount: 0, currency: workspace.currency }] : totals;
   return (
     <StatTile
-      label="Pipeline"
+      label={label}
       value={
         shownTotals?.map(({ amount, currency }) => formatCompactMoney(amount, currency)) ?? '–'
       }
-      onPress={() => router.navigate('/leads')}
+      onPress={() => router.navigate(path)}
     />
   );
 }
@@ -59,9 +68,12 @@ function OverdueTile(): ReactNode {
 }
 
 export function DashboardTiles(): ReactNode {
+  const pipeline = useLiveQuery(sumOpenLeads);
+  const receivables = useLiveQuery(sumReceivables, resolveReportOwnerId(useViewer().member, null));
   return (
     <StatRow>
-      <PipelineTile />
+      <TotalsTile label="Pipeline" totals={pipeline} path="/leads" />
+      <TotalsTile label="To collect" totals={receivables} path="/balances" />
       <OverdueTile />
     </StatRow>
   );

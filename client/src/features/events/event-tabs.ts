@@ -3,6 +3,7 @@ import { checklistTab } from '../checklist/checklist-tab.tsx';
 import { expensesTab } from '../expenses/expenses-tab.tsx';
 import { guestsTab } from '../guests/guests-tab.tsx';
 import { inventoryTab } from '../inventory/inventory-tab.tsx';
+import { billingTab } from '../payments/billing-tab.tsx';
 import { scheduleTab } from '../schedule/schedule-tab.tsx';
 import { serviceLinesTab } from '../service-lines/service-lines-tab.tsx';
 import { tasksTab } from '../tasks/tasks-tab.tsx';
@@ -15,6 +16,7 @@ export const EVENT_TABS: [EventTab, ...EventTab[]] = [
   guestsTab,
   serviceLinesTab,
   expensesTab,
+  billingTab,
   inventoryTab,
   tasksTab,
   attachmentsTab,

@@ -1,4 +1,5 @@
 import type { RecordOf } from '@crm/domain/schema/registry';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useClient } from '../../data/client-context.tsx';
 import { DateField } from '../../ui/form/date-time-field.tsx';
@@ -19,6 +20,7 @@ import {
 } from '../attachments/staged-files.tsx';
 import { EventChildLoader } from '../events/event-child-loader.tsx';
 import { VendorField } from '../vendors/vendor-field.tsx';
+import { OriginalAmountFields } from './original-amount-fields.tsx';
 
 function ExpenseForm({
   event,
@@ -29,7 +31,15 @@ function ExpenseForm({
 }): ReactNode {
   const client = useClient();
   const backPath = `/events/${event.id}?tab=expenses`;
-  const form = useRecordForm('expenses', expense, { eventId: event.id, ...NO_STAGED_FILES });
+  const { vendorId, description, amount } = useLocalSearchParams<{
+    vendorId?: string;
+    description?: string;
+    amount?: string;
+  }>();
+  const form = useRecordForm('expenses', expense, {
+    ...(!expense && { eventId: event.id, vendorId, description, amount: Number(amount) || null }),
+    ...NO_STAGED_FILES,
+  });
   const receipts = useStagedFiles(form);
   const deleteAction = useDeleteAction({
     entityName: 'expenses',
@@ -62,6 +72,7 @@ function ExpenseForm({
         <MoneyField form={form} name="amount" label="Amount" currency={event.currency} />
         <DateField form={form} name="paidAt" label="Paid on" />
       </FieldRow>
+      <OriginalAmountFields form={form} eventCurrency={event.currency} />
       <VendorField form={form} name="vendorId" label="Vendor" />
       {expense ? (
         <AttachmentsSection title="Receipts" parentType="expense" parentId={expense.id} />

@@ -1,0 +1,24 @@
+import { findInvoiceBalance } from '@crm/domain/queries/invoice-balances';
+import type { RecordOf } from '@crm/domain/schema/registry';
+import type { ReactNode } from 'react';
+import { useLiveQuery } from '../../data/use-live-query.ts';
+import { Button } from '../../ui/button.tsx';
+import { createAddAction } from '../../ui/record-actions.ts';
+import { useWorkspaceToday } from '../billing/use-workspace-today.ts';
+import { PaymentsSection } from './payments-section.tsx';
+
+export function InvoicePayments({ invoice }: { invoice: RecordOf<'invoices'> }): ReactNode {
+  const { id: invoiceId, eventId, currency } = invoice;
+  const { balance = 0, paidAmount = 0 } =
+    useLiveQuery(findInvoiceBalance, invoiceId, useWorkspaceToday()) ?? {};
+  return (
+    <>
+      {balance > 0 && (
+        <Button {...createAddAction('Record payment', 'payments', { eventId, invoiceId })} />
+      )}
+      {paidAmount !== 0 && (
+        <PaymentsSection eventId={eventId} invoiceId={invoiceId} currency={currency} />
+      )}
+    </>
+  );
+}
