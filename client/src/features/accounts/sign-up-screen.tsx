@@ -50,6 +50,11 @@ export function SignUpScreen(): ReactNode {
     save: (values) => startSession(client, 'sign-up', values),
   });
 
+  function selectRegionCurrency(region: string): void {
+    const currency = findRegionCurrency(region);
+    if (currency) form.setValue('currency', currency);
+  }
+
   return (
     <AccountPage
       title="Create an account"
@@ -84,7 +89,13 @@ export function SignUpScreen(): ReactNode {
             autoComplete="organization"
           />
           <FieldRow>
-            <ChoiceField form={form} name="region" label="Country" options={REGION_OPTIONS} />
+            <ChoiceField
+              form={form}
+              name="region"
+              label="Country"
+              options={REGION_OPTIONS}
+              onPick={selectRegionCurrency}
+            />
             <ChoiceField form={form} name="currency" label="Currency" options={CURRENCY_OPTIONS} />
           </FieldRow>
         </>

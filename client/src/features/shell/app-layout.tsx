@@ -11,6 +11,7 @@ import { openSearch } from '../../ui/navigation.ts';
 import { createStyles } from '../../ui/theme.ts';
 import { ReminderTapHandler } from '../reminders/reminder-tap-handler.tsx';
 import { useSearchShortcut } from '../search/search-shortcut';
+import { RequestedLinkHandler } from './requested-link.tsx';
 import { Sidebar } from './sidebar.tsx';
 import { SyncStatusBar } from './sync-status-bar.tsx';
 import { TabBar } from './tab-bar.tsx';
@@ -40,6 +41,7 @@ function Workspace({ memberId }: { memberId: string }): ReactNode {
           </KeyboardAvoidingView>
         </View>
       </DialogHost>
+      <RequestedLinkHandler />
       <ReminderTapHandler />
     </ViewerContext>
   );

@@ -4,6 +4,7 @@ import { useSession } from '../../data/client-context.tsx';
 import { ThemeProvider } from '../../ui/theme-provider.tsx';
 import { ToastHost } from '../../ui/toast.tsx';
 import { useReminderSchedule } from '../reminders/use-reminder-schedule.ts';
+import { RequestedLinkProvider } from './requested-link.tsx';
 
 export function RootLayout(): ReactNode {
   const session = useSession();
@@ -14,14 +15,16 @@ export function RootLayout(): ReactNode {
   const isSignedIn = session.status === 'signed-in';
   return (
     <ThemeProvider>
-      <Stack screenOptions={{ headerShown: false }}>
-        <Stack.Protected guard={isSignedIn} redirectTo="(auth)">
-          <Stack.Screen name="(app)" />
-        </Stack.Protected>
-        <Stack.Protected guard={!isSignedIn} redirectTo="(app)">
-          <Stack.Screen name="(auth)" />
-        </Stack.Protected>
-      </Stack>
+      <RequestedLinkProvider>
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Protected guard={isSignedIn} redirectTo="(auth)">
+            <Stack.Screen name="(app)" />
+          </Stack.Protected>
+          <Stack.Protected guard={!isSignedIn} redirectTo="(app)">
+            <Stack.Screen name="(auth)" />
+          </Stack.Protected>
+        </Stack>
+      </RequestedLinkProvider>
       <ToastHost />
     </ThemeProvider>
   );

@@ -15,8 +15,8 @@ interface Choice<Value> {
 }
 
 interface OptionDialogProps<Value> extends Choice<Value> {
-  /** Adds a search field. The caller filters `options`. */
-  search?: { text: string; onChange: (text: string) => void };
+  /** Adds a search field. The caller filters `options`. `onSubmit` defaults to picking the first. */
+  search?: { text: string; onChange: (text: string) => void; onSubmit?: () => void };
   onClose: (option: Option<Value> | null) => void;
 }
 
@@ -42,7 +42,7 @@ export function OptionDialog<Value>({
             label="Search"
             value={search.text}
             onChange={search.onChange}
-            onSubmit={selectFirstOption}
+            onSubmit={search.text.trim() ? (search.onSubmit ?? selectFirstOption) : undefined}
             autoFocus
           />
         )
@@ -56,9 +56,15 @@ export function OptionDialog<Value>({
 function SearchableOptionDialog<Value>(props: OptionDialogProps<Value>): ReactNode {
   const [text, setText] = useState('');
   const term = foldText(text.trim());
-  const options = props.options.filter(({ label, description }) =>
+  const matches = props.options.filter(({ label, description }) =>
     foldText(`${label} ${description ?? ''}`).includes(term),
   );
+  // Enter picks the first option, so "India" must precede "British Indian Ocean Territory".
+  const isPrefixMatch = ({ label }: Option<Value>): boolean => foldText(label).startsWith(term);
+  const options = [
+    ...matches.filter(isPrefixMatch),
+    ...matches.filter((match) => !isPrefixMatch(match)),
+  ];
   return <OptionDialog {...props} options={options} search={{ text, onChange: setText }} />;
 }
 

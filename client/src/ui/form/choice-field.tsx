@@ -8,29 +8,32 @@ import { FieldFrame, type FieldProps, useField } from './field-frame.tsx';
 import { PickerButton } from './picker-button.tsx';
 import { useFormValue } from './use-form.ts';
 
-interface ChoiceFieldProps<V> extends FieldProps<V> {
-  options: readonly Option<unknown>[];
+interface ChoiceFieldProps<V, Value = unknown> extends FieldProps<V> {
+  options: readonly Option<Value>[];
   isDisabled?: boolean;
 }
 
 /** Opens a list of the options, with a search field when there are many. */
-export function ChoiceField<V>({
+export function ChoiceField<V, Value = unknown>({
   form,
   name,
   label,
   hint,
   options,
   isDisabled,
-}: ChoiceFieldProps<V>): ReactNode {
-  const { value, setValue, error } = useField<unknown>(form, name);
+  onPick,
+}: ChoiceFieldProps<V, Value> & { onPick?: (value: Value) => void }): ReactNode {
+  const { value, setValue, error } = useField<Value>(form, name);
   // A valid value can be missing from the options, such as an alias of a time zone.
   const text =
     options.find((option) => option.value === value)?.label ??
     (typeof value === 'string' ? value : null);
 
   async function chooseValue(): Promise<void> {
-    const option = await chooseOption({ title: label, options, selectedValue: value });
-    if (option) setValue(option.value);
+    const option = await chooseOption({ title: label, options, selectedValue: value as Value });
+    if (!option) return;
+    setValue(option.value);
+    onPick?.(option.value);
   }
 
   return (
