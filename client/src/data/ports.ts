@@ -1,5 +1,5 @@
 import type { SqliteValue, SqlRow } from '@crm/domain/sql/rows';
-import type { ComponentType } from 'react';
+import type { ComponentType, Ref } from 'react';
 import type { AddressBook } from './address-book.ts';
 import type { AppCache } from './app-cache.ts';
 import type { FileViewers } from './file-viewers.ts';
@@ -33,7 +33,14 @@ export interface Preferences {
   setItem(key: string, value: string): void;
 }
 
+export interface DateTimeInputHandle {
+  /** True while the typed text is not a complete value, which `onChange` reports as null. */
+  isIncomplete(): boolean;
+}
+
 export interface DateTimeInputProps {
+  /** Only an input that accepts typing sets it. */
+  ref?: Ref<DateTimeInputHandle>;
   mode: 'date' | 'time';
   label: string;
   /** `YYYY-MM-DD` or `HH:MM`. */

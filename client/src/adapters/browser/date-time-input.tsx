@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useImperativeHandle, useRef } from 'react';
 import type { DateTimeInputProps } from '../../data/ports.ts';
 import { FONT_FAMILY, useAppTheme } from '../../ui/theme.ts';
 
 export function BrowserDateTimeInput({
+  ref,
   mode,
   label,
   value,
@@ -10,16 +11,20 @@ export function BrowserDateTimeInput({
   onSubmit,
 }: DateTimeInputProps): ReactNode {
   const { colors, dark } = useAppTheme();
+  const inputRef = useRef<HTMLInputElement>(null);
+  useImperativeHandle(ref, () => ({
+    isIncomplete: (): boolean => inputRef.current?.validity.badInput === true,
+  }));
   return (
     <input
+      ref={inputRef}
       type={mode}
       aria-label={label}
       value={value ?? ''}
       max={mode === 'date' ? '2999-12-31' : undefined}
       onChange={(event) => onChange(event.target.value || null)}
       onKeyDown={(event) => {
-        // A half-typed value reads as empty, so the browser is asked to point it out instead.
-        if (event.key === 'Enter' && event.currentTarget.reportValidity()) onSubmit?.();
+        if (event.key === 'Enter') onSubmit?.();
       }}
       style={{
         flex: 1,

@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { useClient } from '../../data/client-context.tsx';
 import { useToday } from '../clock.ts';
 import { fromDeviceTime, getDeviceDate, getDeviceTime } from '../device-time.ts';
 import { Row } from '../stack.tsx';
 import { InputBox } from '../text-input.tsx';
 import { FieldFrame, type FieldProps, useField } from './field-frame.tsx';
+import { FormDateTimeInput } from './form-date-time-input.tsx';
 import { ClearButton } from './picker-button.tsx';
 
 const DEFAULT_TIME = '09:00';
@@ -22,17 +22,17 @@ function PlatformPickerField<V>({
   isClearable,
   mode,
 }: DateTimeFieldProps<V> & { mode: 'date' | 'time' }): ReactNode {
-  const { DateTimeInput } = useClient().ports;
   const { value, setValue, error } = useField<string>(form, name);
   return (
     <FieldFrame label={label} hint={hint} error={error}>
       <InputBox hasError={error !== undefined}>
-        <DateTimeInput
+        <FormDateTimeInput
+          form={form}
+          name={name}
           mode={mode}
           label={label}
           value={value}
           onChange={setValue}
-          onSubmit={form.submit}
         />
         {isClearable && value !== null && (
           <ClearButton label={label} onPress={() => setValue(null)} />
@@ -73,7 +73,6 @@ export function InstantField<V>({
   isClearable,
   onChange,
 }: DateTimeFieldProps<V> & { onChange?: (instant: string | null) => void }): ReactNode {
-  const { DateTimeInput } = useClient().ports;
   const today = useToday();
   const { value, setValue, error } = useField<string>(form, name);
   // The parts are kept separately, so that retyping one does not erase the other.
@@ -92,24 +91,26 @@ export function InstantField<V>({
       <Row style={{ flexWrap: 'wrap' }}>
         <View style={{ flexGrow: 3, flexBasis: 156 }}>
           <InputBox hasError={error !== undefined}>
-            <DateTimeInput
+            <FormDateTimeInput
+              form={form}
+              name={name}
               mode="date"
               label={`${label} date`}
               value={date}
               onChange={(nextDate) => setParts(nextDate, time ?? DEFAULT_TIME)}
-              onSubmit={form.submit}
             />
           </InputBox>
         </View>
         <Row gap={0} style={{ flexGrow: 2, flexBasis: isClearable && value !== null ? 176 : 132 }}>
           <View style={{ flex: 1 }}>
             <InputBox hasError={error !== undefined}>
-              <DateTimeInput
+              <FormDateTimeInput
+                form={form}
+                name={name}
                 mode="time"
                 label={`${label} time`}
                 value={time}
                 onChange={(nextTime) => setParts(date ?? today, nextTime)}
-                onSubmit={form.submit}
               />
             </InputBox>
           </View>

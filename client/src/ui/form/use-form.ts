@@ -25,6 +25,9 @@ const NO_WORKSPACE: WriteContext['workspace'] = {
 /** A field's value in its stored form; null while the field is empty. */
 export type Draft<V> = { [Name in keyof V]?: V[Name] | null };
 
+/** Reports typed text that an input could not turn into a value. */
+export type InputCheck = () => FieldErrors;
+
 export interface Form<V, Result = unknown> {
   control: Control;
   /** Validates and saves. It does nothing while offline or while a save is in flight. */
@@ -33,6 +36,8 @@ export interface Form<V, Result = unknown> {
   reset: () => void;
   /** The names of the mounted fields. An error on any other field is shown as `error`. */
   visibleFieldNames: Set<string>;
+  /** Run with each validation. */
+  inputChecks: Set<InputCheck>;
   isSaving: boolean;
   error: string | null;
   /** Set once a save has succeeded. */
@@ -72,11 +77,14 @@ function createResolver<F extends Fields>(
   group: FieldGroup<F>,
   previous: Values<F> | null,
   viewer: Viewer | null,
+  inputChecks: Set<InputCheck>,
 ): Resolver {
   return (draft) => {
     const result = validateValues(group, draft, previous, createWriteContext(viewer));
-    if (result.isValid) return { values: result.values, errors: {} };
-    const errors = Object.entries(result.errors).map(
+    const inputErrors = [...inputChecks].flatMap((checkInput) => Object.entries(checkInput()));
+    if (result.isValid && inputErrors.length === 0) return { values: result.values, errors: {} };
+    const valueErrors = result.isValid ? [] : Object.entries(result.errors);
+    const errors = [...valueErrors, ...inputErrors].map(
       ([name, message]) => [name, { type: 'validate', message }] as const,
     );
     return { values: {}, errors: Object.fromEntries(errors) };
@@ -96,13 +104,14 @@ export function useForm<F extends Fields, Result>({
     buildDefaultValues(group.fields, { ...previous, ...initialValues }, createWriteContext(viewer)),
   );
   const [visibleFieldNames] = useState(() => new Set<string>());
+  const [inputChecks] = useState(() => new Set<InputCheck>());
   const [isSaving, setIsSaving] = useState(false);
   const [error, setFormError] = useState<string | null>(null);
   const [saved, setSaved] = useState<{ result: Result } | null>(null);
   const isSubmittingRef = useRef(false);
   const { control, handleSubmit, setValue, setError, getFieldState, reset } = useHookForm({
     defaultValues,
-    resolver: createResolver(group, previous, viewer),
+    resolver: createResolver(group, previous, viewer, inputChecks),
   });
 
   function showFieldErrors(errors: FieldErrors): void {
@@ -146,6 +155,7 @@ export function useForm<F extends Fields, Result>({
       setSaved(null);
     },
     visibleFieldNames,
+    inputChecks,
     isSaving,
     error,
     saved,
