@@ -42,6 +42,10 @@ export function parseResponse<Body>({
   throw error ? new ApiError(error.code, error.message, error.fields) : new ConnectionError();
 }
 
+function createSignedOutError(): ApiError {
+  return new ApiError('unauthenticated', 'Please sign in again.');
+}
+
 /** Sends JSON requests and keeps the access token fresh. */
 export class Api {
   credentials: Credentials | null = null;
@@ -66,7 +70,7 @@ export class Api {
   async runAuthorized<Result>(
     sendRequest: (headers: Record<string, string>) => Promise<Result>,
   ): Promise<Result> {
-    const { token } = this.#requireCredentials();
+    const { token, memberId } = this.#requireCredentials();
     try {
       return await sendRequest({ Authorization: `Bearer ${token}` });
     } catch (error) {
@@ -80,11 +84,13 @@ export class Api {
         });
       await this.#pendingRefresh;
     }
-    return sendRequest({ Authorization: `Bearer ${this.#requireCredentials().token}` });
+    // A retry under another member's session could write to another workspace.
+    if (this.credentials?.memberId !== memberId) throw createSignedOutError();
+    return sendRequest({ Authorization: `Bearer ${this.credentials.token}` });
   }
 
   #requireCredentials(): Credentials {
-    if (!this.credentials) throw new ApiError('unauthenticated', 'Please sign in again.');
+    if (!this.credentials) throw createSignedOutError();
     return this.credentials;
   }
 

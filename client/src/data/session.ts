@@ -28,6 +28,7 @@ async function activateSession(client: Client, credentials: Credentials): Promis
   // Not awaited: the app must open at once, even where files cannot be stored.
   client.attachmentCache.scanFiles(client.copy).catch(console.warn);
   client.queries.queryClient.clear();
+  client.pendingUpdates.setState({}, true);
   client.api.credentials = credentials;
   client.sync.start();
   client.session.setState({ status: 'signed-in', memberId: credentials.memberId }, true);
