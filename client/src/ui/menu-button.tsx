@@ -6,6 +6,8 @@ import { chooseOption } from './dialogs/choose-option.tsx';
 
 export interface MenuAction extends Action {
   isDestructive?: boolean;
+  /** True once a deletion is confirmed. A form with this action stops guarding its changes. */
+  isDeleting?: boolean;
 }
 
 interface MenuButtonProps {

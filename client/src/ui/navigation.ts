@@ -1,4 +1,5 @@
 // Every entity with screens uses these paths: /{entity}/new, /{entity}/:id and /{entity}/:id/edit.
+// Unlike `router.push`, `router.navigate` opens one screen after a double tap.
 import type { EntityName } from '@crm/domain/schema/registry';
 import { router, useSegments } from 'expo-router';
 
@@ -7,15 +8,15 @@ export function openRecord(
   id: string,
   params: Record<string, string> = {},
 ): void {
-  router.push({ pathname: `/${entityName}/${id}`, params });
+  router.navigate({ pathname: `/${entityName}/${id}`, params });
 }
 
 export function openNewForm(entityName: EntityName, params: Record<string, string> = {}): void {
-  router.push({ pathname: `/${entityName}/new`, params });
+  router.navigate({ pathname: `/${entityName}/new`, params });
 }
 
 export function openEditForm(entityName: EntityName, id: string): void {
-  router.push(`/${entityName}/${id}/edit`);
+  router.navigate(`/${entityName}/${id}/edit`);
 }
 
 export function openSearch(): void {

@@ -6,6 +6,7 @@ import { type EntityName, getEntity } from '@crm/domain/schema/registry';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
 import { useClient } from '../data/client-context.tsx';
 import { useViewer } from '../data/viewer.ts';
 import { deleteRecord } from '../data/writes.ts';
@@ -59,6 +60,7 @@ export function useDeleteAction({
 }: DeleteOptions): MenuAction | false {
   const client = useClient();
   const { member } = useViewer();
+  const [isDeleting, setIsDeleting] = useState(false);
   if (!record || !canDelete(member, entityName, record)) return false;
   const { singular } = getEntity(entityName).label;
 
@@ -72,7 +74,11 @@ export function useDeleteAction({
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await deleteRecord(client, entityName, id);
+    setIsDeleting(true);
+    await deleteRecord(client, entityName, id).catch((error: unknown) => {
+      setIsDeleting(false);
+      throw error;
+    });
     onDeleted?.();
     showToast(`The ${singular} was deleted.`);
   }
@@ -82,6 +88,7 @@ export function useDeleteAction({
     icon: Trash,
     isDestructive: true,
     needsConnection: true,
+    isDeleting,
     onPress: () => confirmAndDelete(record.id),
   };
 }

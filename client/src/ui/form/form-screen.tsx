@@ -6,6 +6,7 @@ import { Divider } from '../card.tsx';
 import { confirmDiscard } from '../dialogs/confirm-action.tsx';
 import { useGutter, useIsWide } from '../layout.ts';
 import { goBack } from '../navigation.ts';
+import { useRecordRetention } from '../screen/record-retention.ts';
 import { Screen, type ScreenProps } from '../screen/screen.tsx';
 import { Fill, Row } from '../stack.tsx';
 import { FormError, SubmitButton, useHasUnsavedChanges, useSavedEffect } from './form-parts.tsx';
@@ -33,10 +34,13 @@ export function FormScreen<V, Result>({
 }: FormScreenProps<V, Result>): ReactNode {
   const isWide = useIsWide();
   const paddingHorizontal = useGutter();
+  const isDeleting = screenProps.menuActions?.some((action) => action && action.isDeleting);
+  const hasUnsavedChanges = useHasUnsavedChanges(form) && !isDeleting;
   const closeForm = (): void => goBack(screenProps.backPath);
 
   useSavedEffect(form, onSaved ?? closeForm);
-  usePreventRemove(useHasUnsavedChanges(form), ({ repeat }) => {
+  useRecordRetention(hasUnsavedChanges);
+  usePreventRemove(hasUnsavedChanges, ({ repeat }) => {
     void confirmDiscard().then((isConfirmed) => {
       if (!isConfirmed) return;
       form.reset();

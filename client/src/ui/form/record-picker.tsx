@@ -1,10 +1,13 @@
 import type { Reader } from '@crm/domain/sql/reader';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ComponentType, type ReactNode, useState } from 'react';
+import { useClient } from '../../data/client-context.tsx';
 import { usePagedQuery } from '../../data/use-live-query.ts';
 import { OptionDialog } from '../dialogs/choose-option.tsx';
 import { openDialog } from '../dialogs/dialog-host.tsx';
+import { MAX_VISIBLE_OPTIONS } from '../dialogs/option-list.tsx';
 import type { Option } from '../options.ts';
+import { runAction } from '../toast.tsx';
 
 export interface CreationDialogProps {
   searchText: string;
@@ -33,19 +36,28 @@ function RecordPicker({
   selectedId,
   onClose,
 }: RecordPickerOptions & { onClose: (selection: Selection | null) => void }): ReactNode {
+  const { copy } = useClient();
   const [text, setText] = useState('');
   const { rows = [] } = usePagedQuery(source.searchOptions, text);
   const searchText = text.trim();
   const creationOptions: Option<Selection>[] = source.creation
     ? [{ value: { searchText }, label: source.creation.label, description: searchText, icon: Plus }]
     : [];
+
+  // `rows` may still belong to an earlier `text`, so Enter runs its own query.
+  async function selectFirstMatch(): Promise<void> {
+    const matches = await source.searchOptions(copy.db, text, MAX_VISIBLE_OPTIONS);
+    const option = [...matches, ...creationOptions].find(({ isDisabled }) => !isDisabled);
+    if (option) onClose(option.value);
+  }
+
   return (
     <OptionDialog<Selection>
       title={title}
       // Enter picks the first option, so matches go before the offer to create.
       options={searchText ? [...rows, ...creationOptions] : [...creationOptions, ...rows]}
       selectedValue={selectedId ?? undefined}
-      search={{ text, onChange: setText }}
+      search={{ text, onChange: setText, onSubmit: () => runAction(selectFirstMatch) }}
       onClose={(option) => onClose(option?.value ?? null)}
     />
   );

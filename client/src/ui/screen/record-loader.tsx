@@ -1,10 +1,11 @@
 import { type EntityName, getEntity, type RecordOf } from '@crm/domain/schema/registry';
 import { useLocalSearchParams } from 'expo-router';
 import FileX from 'lucide-react-native/icons/file-x';
-import { Fragment, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useSyncState } from '../../data/client-context.tsx';
 import { useRecord } from '../../data/record-queries.ts';
 import { EmptyState } from '../empty-state.tsx';
+import { RecordRetentionContext, useRecordRetention } from './record-retention.ts';
 import { Screen } from './screen.tsx';
 
 interface RecordLoaderProps<Name extends EntityName> {
@@ -43,8 +44,19 @@ export function RecordLoader<Name extends EntityName>({
   children,
 }: RecordLoaderProps<Name>): ReactNode {
   const params = useLocalSearchParams<{ id?: string }>();
-  const record = useRecord(entityName, id ?? params.id);
+  const storedRecord = useRecord(entityName, id ?? params.id);
+  const [lastRecord, setLastRecord] = useState(storedRecord);
+  const [isRetained, setIsRetained] = useState(false);
+  // An enclosing loader would otherwise unmount this one.
+  useRecordRetention(isRetained);
+  if (storedRecord && storedRecord !== lastRecord) setLastRecord(storedRecord);
+
+  const record = storedRecord === null && isRetained ? lastRecord : storedRecord;
   if (record === undefined) return null;
   if (record === null) return <MissingRecord entityName={entityName} />;
-  return <Fragment key={record.id}>{children(record)}</Fragment>;
+  return (
+    <RecordRetentionContext key={record.id} value={setIsRetained}>
+      {children(record)}
+    </RecordRetentionContext>
+  );
 }
