@@ -1,6 +1,7 @@
 import { signUpOwner } from '../../../server/test/support/api-client.ts';
 import { startServerProcess } from '../../../server/test/support/server-process.ts';
 import { saveCredentials } from '../../src/data/credentials.ts';
+import './query-timeouts.ts';
 import { createTestPorts } from './test-ports.tsx';
 
 let server;
