@@ -3,12 +3,13 @@ import { signUpOwner } from '../../server/test/support/api-client.ts';
 import { startServerProcess } from '../../server/test/support/server-process.ts';
 import { AppPage } from './app-page.ts';
 
-/** Fails the test on an uncaught exception or a logged error. Failed requests are expected. */
+/** Fails the test on an uncaught exception or a logged error or warning. Failed requests are expected. */
 async function provideAppPage(page, provide) {
   const errors = [];
   page.on('pageerror', (error) => errors.push(error.stack));
   page.on('console', (message) => {
-    if (message.type() === 'error' && !message.text().startsWith('Failed to load resource'))
+    const isProblem = ['error', 'warning'].includes(message.type());
+    if (isProblem && !message.text().startsWith('Failed to load resource'))
       errors.push(message.text());
   });
   await provide(new AppPage(page));

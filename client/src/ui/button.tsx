@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { Button as PaperButton } from 'react-native-paper';
 import { useIsOnline } from '../data/client-context.tsx';
+import { Spinner } from './spinner.tsx';
 import { createStyles, MIN_TARGET_SIZE, RADIUS, useAppTheme } from './theme.ts';
 import { runAction } from './toast.tsx';
 import { Touchable } from './touchable.tsx';
@@ -31,6 +32,10 @@ export function useIsActionDisabled({
   return isDisabled || (needsConnection && !isOnline);
 }
 
+function LoadingIcon({ color }: { size: number; color: string }): ReactNode {
+  return <Spinner aria-hidden color={color} />;
+}
+
 export function Button({
   variant = 'secondary',
   isLoading,
@@ -40,7 +45,8 @@ export function Button({
   const { colors } = useAppTheme();
   const styles = useStyles();
   const isDisabled = useIsActionDisabled(action);
-  const { icon: Icon, label, onPress } = action;
+  const { icon, label, onPress } = action;
+  const Icon = isLoading ? LoadingIcon : icon;
   const variantProps = {
     primary: { mode: 'contained' },
     danger: { mode: 'contained', buttonColor: colors.error, textColor: colors.onError },
@@ -52,7 +58,6 @@ export function Button({
     <PaperButton
       {...variantProps[variant]}
       icon={Icon && (({ color }): ReactNode => <Icon size={18} color={color} />)}
-      loading={isLoading}
       disabled={isDisabled}
       accessibilityLabel={accessibilityLabel}
       onPress={() => runAction(onPress)}

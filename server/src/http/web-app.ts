@@ -35,6 +35,8 @@ export function createWebApp(buildDirectory: string): Hono<{ Bindings: HttpBindi
       http.text('The browser app is not built. Run `npm run build` and restart the server.', 404),
     );
   }
+  // Browsers request this path for a document that cannot name its icon, such as a PDF.
+  app.get('/favicon.ico', (http) => http.redirect('/icon.svg'));
   app.get(
     '*',
     addFileHeaders,

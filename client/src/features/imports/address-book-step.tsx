@@ -2,11 +2,11 @@ import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import BookUser from 'lucide-react-native/icons/book-user';
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native-paper';
 import type { AddressBook } from '../../data/address-book.ts';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { ScrollBody } from '../../ui/screen/screen.tsx';
+import { Spinner } from '../../ui/spinner.tsx';
 import { formatVCards, loadAddressBook } from './address-book-entries.ts';
 import { ContactPicker } from './contact-picker.tsx';
 import type { ImportSource, ImportTarget } from './import-requests.ts';
@@ -50,8 +50,7 @@ export function AddressBookStep({
     await refetch();
   }
 
-  if (isPending)
-    return <ActivityIndicator aria-label="Reading your contacts" style={{ margin: 40 }} />;
+  if (isPending) return <Spinner aria-label="Reading your contacts" style={{ margin: 40 }} />;
   if (!data || data.access === 'denied') {
     return (
       <ScrollBody>

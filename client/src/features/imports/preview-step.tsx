@@ -2,7 +2,6 @@ import type { ImportResult } from '@crm/domain/api/imports';
 import { formatPercent } from '@crm/domain/format/count';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import { Bar } from '../../ui/bar.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Divider } from '../../ui/card.tsx';
@@ -10,6 +9,7 @@ import { FORM_MAX_WIDTH } from '../../ui/form/form-screen.tsx';
 import { useGutter, useIsWide } from '../../ui/layout.ts';
 import { Notice } from '../../ui/notice.tsx';
 import { ScrollBody } from '../../ui/screen/screen.tsx';
+import { Spinner } from '../../ui/spinner.tsx';
 import { Column, Fill, Row } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
 import { describeError } from '../../ui/toast.tsx';
@@ -32,7 +32,7 @@ function Progress({ label, uploadProgress }: { label: string; uploadProgress: nu
   return (
     <Column gap={8} aria-live="polite">
       <Row>
-        <ActivityIndicator size={16} aria-label={label} />
+        <Spinner aria-label={label} />
         <Text tone="muted">
           {isUploading ? `Sending… ${formatPercent(uploadProgress)}` : label}
         </Text>

@@ -1,32 +1,34 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
-import { FAB } from 'react-native-paper';
 import { useIsActionDisabled } from '../button.tsx';
 import { FAB_CLEARANCE, useGutter, useIsWide } from '../layout.ts';
 import { createStyles, useAppTheme } from '../theme.ts';
 import { runAction } from '../toast.tsx';
+import { Touchable } from '../touchable.tsx';
 import { type IconAction, ScreenHeader, type ScreenHeaderProps } from './screen-header.tsx';
 
 export interface ScreenProps extends ScreenHeaderProps {
   children?: ReactNode;
 }
 
+/** Not Paper's `FAB`, which requests the native animation driver in browsers too. */
 function FloatingButton({ action }: { action: IconAction }): ReactNode {
   const { colors } = useAppTheme();
   const styles = useStyles();
   const isDisabled = useIsActionDisabled(action);
   const { icon: Icon, label, onPress } = action;
   return (
-    <FAB
-      mode="flat"
-      icon={({ color }) => <Icon size={24} color={color} />}
-      color={colors.onPrimary}
-      accessibilityLabel={label}
-      disabled={isDisabled}
-      onPress={() => runAction(onPress)}
-      style={styles.floatingButton}
-    />
+    <View style={[styles.floatingButton, isDisabled && styles.disabledFloatingButton]}>
+      <Touchable
+        aria-label={label}
+        disabled={isDisabled}
+        onPress={() => runAction(onPress)}
+        style={styles.floatingButtonTarget}
+      >
+        <Icon size={24} color={isDisabled ? colors.onSurfaceDisabled : colors.onPrimary} />
+      </Touchable>
+    </View>
   );
 }
 
@@ -85,5 +87,13 @@ export function ScrollBody({
 
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  floatingButton: { position: 'absolute', right: 16, bottom: 16, backgroundColor: colors.primary },
+  floatingButton: {
+    position: 'absolute',
+    right: 16,
+    bottom: 16,
+    borderRadius: 16,
+    backgroundColor: colors.primary,
+  },
+  disabledFloatingButton: { backgroundColor: colors.surfaceDisabled },
+  floatingButtonTarget: { padding: 16, borderRadius: 16 },
 }));
