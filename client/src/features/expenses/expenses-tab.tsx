@@ -41,15 +41,24 @@ function listExpenses(db: Reader, eventId: string, limit: number): Promise<Expen
     .execute();
 }
 
+function formatOriginalAmount({ originalAmount, originalCurrency }: Expense): string | null {
+  if (originalAmount === null || originalCurrency === null) return null;
+  return `Paid as ${formatMoney(originalAmount, originalCurrency)}`;
+}
+
 function Expenses({ event }: EventTabProps): ReactNode {
   const { id: eventId, currency } = event;
   const expenses = usePagedQuery(listExpenses, eventId);
   const openExpense = (expense: Expense): void => openEditForm('expenses', expense.id);
   const columns: TableColumn<Expense>[] = [
-    { title: 'Description', flex: 3, renderCell: (expense) => expense.description },
+    {
+      title: 'Description',
+      flex: 3,
+      renderCell: (expense) => joinDetails(expense.description, formatOriginalAmount(expense)),
+    },
     { title: 'Vendor', flex: 2, renderCell: (expense) => expense.vendorName },
     { title: 'Paid on', renderCell: (expense) => formatDate(expense.paidAt) },
-    { title: 'Receipts', renderCell: (expense) => <ReceiptStatus expense={expense} /> },
+    { title: 'Receipts', renderCell: (expense) => <ReceiptStatus record={expense} /> },
     {
       title: 'Amount',
       flex: 1.5,
@@ -65,10 +74,14 @@ function Expenses({ event }: EventTabProps): ReactNode {
       renderRow={(expense) => (
         <ListRow
           title={expense.description}
-          subtitle={joinDetails(formatDate(expense.paidAt), expense.vendorName)}
+          subtitle={joinDetails(
+            formatDate(expense.paidAt),
+            expense.vendorName,
+            formatOriginalAmount(expense),
+          )}
           trailing={
             <>
-              <ReceiptStatus expense={expense} />
+              <ReceiptStatus record={expense} />
               <Text variant="strong" isTabular>
                 {formatMoney(expense.amount, currency)}
               </Text>

@@ -8,9 +8,9 @@ import { useAppTheme } from '../../ui/theme.ts';
 import { useUploads } from '../attachments/upload-list.tsx';
 
 export function ReceiptStatus({
-  expense: { id, receiptCount },
+  record: { id, receiptCount },
 }: {
-  expense: { id: string; receiptCount: number | null };
+  record: { id: string; receiptCount: number | null };
 }): ReactNode {
   const { colors } = useAppTheme();
   const uploads = useUploads(id);

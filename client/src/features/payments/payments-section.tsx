@@ -62,7 +62,7 @@ export function PaymentsSection({
           )}
           trailing={
             <>
-              <ReceiptStatus expense={payment} />
+              <ReceiptStatus record={payment} />
               <AmountText amount={payment.amount} currency={currency} />
             </>
           }

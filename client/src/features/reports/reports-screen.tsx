@@ -15,11 +15,14 @@ import { ScrollBody, SecondaryScreen } from '../../ui/screen/screen.tsx';
 import { SectionColumns } from '../../ui/section.tsx';
 import { StatRow, StatTile } from '../../ui/stat-tile.tsx';
 import { useReportExportAction } from '../exports/export-actions.ts';
+import { BalanceSections } from '../payments/balance-sections.tsx';
+import { CashTable } from './cash-table.tsx';
 import { ConversionChart } from './conversion-chart.tsx';
 import { CountChart } from './count-chart.tsx';
 import { ProfitChart } from './profit-chart.tsx';
 import { ProfitTable } from './profit-table.tsx';
 import { getPeriodRange, RangePicker } from './range-picker.tsx';
+import { RetainedTile } from './retained-tile.tsx';
 
 function ReportContent({ filter }: { filter: ReportFilter }): ReactNode {
   const { workspace } = useViewer();
@@ -43,6 +46,7 @@ function ReportContent({ filter }: { filter: ReportFilter }): ReactNode {
           tone={totals.some(({ profit }) => profit < 0) ? 'danger' : 'success'}
         />
         <StatTile label="Conversion" value={formatPercent(report.conversionRate)} />
+        <RetainedTile filter={filter} />
       </StatRow>
       <SectionColumns>
         <ProfitChart events={report.events} />
@@ -55,6 +59,8 @@ function ReportContent({ filter }: { filter: ReportFilter }): ReactNode {
         />
       </SectionColumns>
       <ProfitTable report={report} />
+      <CashTable filter={filter} />
+      <BalanceSections ownerId={filter.ownerId} />
       <SectionColumns>
         <ConversionChart
           title="Conversion by source"

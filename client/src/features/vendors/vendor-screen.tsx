@@ -17,6 +17,7 @@ import { Section, SectionColumns } from '../../ui/section.tsx';
 import { StatRow, StatTile } from '../../ui/stat-tile.tsx';
 import { EmailRow, PhoneRow } from '../contacts/address-row.tsx';
 import { EventStatusBadge, formatEventDates } from '../events/event-row.tsx';
+import { PayablesSection } from '../payments/payables-section.tsx';
 import { listPaidTotals, listVendorEvents, type VendorEvent } from './vendor-queries.ts';
 
 function PaidTotals({ vendorId }: { vendorId: string }): ReactNode {
@@ -72,6 +73,7 @@ function VendorView({ vendor }: { vendor: RecordOf<'vendors'> }): ReactNode {
     >
       <ScrollBody>
         <PaidTotals vendorId={id} />
+        <PayablesSection title="Still to pay" filter={{ vendorId: id }} />
         <SectionColumns>
           <Section title="Details">
             <CardList>

@@ -1,6 +1,7 @@
 import { sumBy } from '@crm/domain/collections';
 import { LEAD_STAGES } from '@crm/domain/entities/lead';
 import { EVENT_STATUS_LABELS, LEAD_STAGE_LABELS } from '@crm/domain/format/labels';
+import { buildCashReport, type CashReport } from '@crm/domain/queries/cash-report';
 import type { Conversion } from '@crm/domain/queries/conversion';
 import type { ProfitTotals } from '@crm/domain/queries/event-profit';
 import { buildReport, type Report } from '@crm/domain/queries/report';
@@ -76,6 +77,43 @@ function listLeadSheets(report: Report): Sheet[] {
   ];
 }
 
+function listCashSheets({ months, retained, receivables, payables }: CashReport): Sheet[] {
+  return [
+    createSheet(
+      'Cash by month',
+      ['Month', 'Currency', 'Received', 'Paid out', 'Net'],
+      months.map((row) => [
+        row.month,
+        ...toMoneyCells(row.currency, row.received, row.paid, row.net),
+      ]),
+    ),
+    createSheet(
+      'Kept from cancelled events',
+      ['Event', 'Currency', 'Kept, without tax'],
+      retained.map((row) => [row.eventName, ...toMoneyCells(row.currency, row.amount)]),
+    ),
+    createSheet(
+      'Still to collect',
+      ['Client', 'Event', 'Currency', 'To collect', 'Overdue'],
+      receivables.map((row) => [
+        row.clientName,
+        row.eventName,
+        ...toMoneyCells(row.currency, row.toCollect, row.overdue),
+      ]),
+    ),
+    createSheet(
+      'Still to pay',
+      ['Vendor', 'Event', 'Due on', 'Currency', 'Owed'],
+      payables.map((row) => [
+        row.vendorName,
+        row.eventName,
+        row.dueOn === null ? null : { kind: 'date', date: row.dueOn },
+        ...toMoneyCells(row.currency, row.owed),
+      ]),
+    ),
+  ];
+}
+
 export const reportExportRoute: Route = defineRoute({
   method: 'get',
   path: '/v1/exports/reports',
@@ -84,8 +122,18 @@ export const reportExportRoute: Route = defineRoute({
   responses: { 200: '*/*' },
   async handle(request) {
     const { from, to, format } = request.query;
-    const report = await buildReport(request.store.db, await resolveReportFilter(request));
-    const sheets = [createProfitSheet(report), ...listLeadSheets(report)];
+    const filter = await resolveReportFilter(request);
+    const report = await buildReport(request.store.db, filter);
+    const cashReport = await buildCashReport(
+      request.store.db,
+      filter,
+      request.services.clock.now(),
+    );
+    const sheets = [
+      createProfitSheet(report),
+      ...listLeadSheets(report),
+      ...listCashSheets(cashReport),
+    ];
     return sendSheets(request, `Report ${from} to ${to}`, format, sheets);
   },
 });

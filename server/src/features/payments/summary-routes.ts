@@ -1,10 +1,5 @@
 import { findBillingSummary } from '@crm/domain/queries/billing-summary';
-import { listCashByMonth } from '@crm/domain/queries/cash-by-month';
-import { listPayables } from '@crm/domain/queries/payables';
-import { listReceivables } from '@crm/domain/queries/receivables';
-import { selectEventsInRange } from '@crm/domain/queries/report';
-import { listRetainedAmounts } from '@crm/domain/queries/retained-amounts';
-import { getZonedDate } from '@crm/domain/rules/time-zone';
+import { buildCashReport } from '@crm/domain/queries/cash-report';
 import * as v from 'valibot';
 import { createNotFoundError } from '../../database/store.ts';
 import { sendCompressibleJson } from '../../http/compressed-json.ts';
@@ -69,16 +64,11 @@ export const cashReportRoute: Route = defineRoute({
     }),
   },
   async handle(request) {
-    const { db } = request.store;
+    const { store, services, http } = request;
     const filter = await resolveReportFilter(request);
-    const { ownerId, timeZone } = filter;
-    const today = getZonedDate(request.services.clock.now().toISOString(), timeZone);
-    const [months, retained, receivables, payables] = await Promise.all([
-      listCashByMonth(db, filter),
-      listRetainedAmounts(db, selectEventsInRange(db, filter)),
-      listReceivables(db, { ownerId, today }),
-      listPayables(db, { ownerId }),
-    ]);
-    return sendCompressibleJson(request.http, { months, retained, receivables, payables });
+    return sendCompressibleJson(
+      http,
+      await buildCashReport(store.db, filter, services.clock.now()),
+    );
   },
 });
