@@ -12,6 +12,7 @@ import { Section } from '../../ui/section.tsx';
 import { SegmentedControl } from '../../ui/segmented-control.tsx';
 import { type Appearance, useAppearance } from '../../ui/theme-provider.tsx';
 import { EnquiryFormRow } from '../enquiries/enquiry-form-screen.tsx';
+import { WorkspaceExportRow } from '../exports/export-archives.tsx';
 import { AccountSection } from './account-section.tsx';
 import { SettingsRow } from './settings-row.tsx';
 
@@ -64,6 +65,7 @@ export function SettingsScreen(): ReactNode {
               />
             )}
             <EnquiryFormRow />
+            {isOwner && <WorkspaceExportRow />}
           </CardList>
         </Section>
         <Section title="Appearance">

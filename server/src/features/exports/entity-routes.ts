@@ -29,7 +29,7 @@ async function sendEntityExport(
   ids?: string[],
 ): Promise<Response> {
   const { format, ...filters } = request.query;
-  const scope = await loadExportScope(request.store, filters);
+  const scope = await loadExportScope(request, filters);
   if (format === 'xlsx' && !ids && (await countRecords(scope, entityName)) > MAX_XLSX_ROWS) {
     throw new ApiError(
       'too_large',

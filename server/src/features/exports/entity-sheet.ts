@@ -2,7 +2,7 @@ import type { AnyRecord } from '@crm/domain/schema/entity';
 import { type EntityName, getEntity } from '@crm/domain/schema/registry';
 import type { Column, ColumnOverrides, ExportScope } from './columns/column.ts';
 import { listDeclaredColumns } from './columns/declared-columns.ts';
-import { getDocumentOverrides } from './columns/document-columns.ts';
+import { getInvoiceOverrides, getQuoteOverrides } from './columns/document-columns.ts';
 import { getGuestOverrides } from './columns/guest-columns.ts';
 import { toLabel } from './columns/labels.ts';
 import { getLeadOverrides } from './columns/lead-columns.ts';
@@ -15,8 +15,9 @@ type GetOverrides = (scope: ExportScope) => ColumnOverrides | Promise<ColumnOver
 const OVERRIDES_BY_ENTITY: Partial<Record<EntityName, GetOverrides>> = {
   guests: getGuestOverrides,
   leads: getLeadOverrides,
-  quotes: getDocumentOverrides,
-  invoices: getDocumentOverrides,
+  quotes: getQuoteOverrides,
+  invoices: getInvoiceOverrides,
+  templates: () => ({ columnsByFieldName: { plan: [] } }),
   attachments: () => ({ columnsByFieldName: { blobKey: [] } }),
 };
 

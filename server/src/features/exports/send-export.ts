@@ -1,4 +1,6 @@
+import type { Socket } from 'node:net';
 import { finished } from 'node:stream';
+import { TLSSocket } from 'node:tls';
 import { EXPORT_FORMATS, type ExportFormat } from '@crm/domain/api/exports';
 import * as v from 'valibot';
 import { buildDownloadHeaders } from '../../http/download-headers.ts';
@@ -42,10 +44,13 @@ function reserveExportSlot({ http, store: { workspaceId } }: ExportRequest): voi
   finished(http.env.outgoing, () => runningExports.delete(slot));
 }
 
-/**
- * The 200 status has been sent by the time a later page fails. Destroying the connection leaves
- * the chunked body unterminated, so the client sees a failed download instead of a shorter file.
- */
+/** A proxy that speaks HTTP/1.0 takes an orderly close for the end of the file, but not a reset. */
+function abortConnection(socket: Socket): void {
+  if (socket instanceof TLSSocket) socket.destroy();
+  else socket.resetAndDestroy();
+}
+
+/** The 200 status precedes any failure, so only an aborted connection can tell the client. */
 async function* abortOnError(
   { services, http }: ExportRequest,
   chunks: FileChunks,
@@ -54,7 +59,7 @@ async function* abortOnError(
     yield* encodeChunks(chunks);
   } catch (error) {
     services.logger.error({ err: error }, 'Export failed');
-    http.env.outgoing.destroy();
+    abortConnection(http.env.incoming.socket);
   }
 }
 

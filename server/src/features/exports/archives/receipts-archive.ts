@@ -50,7 +50,7 @@ export const receiptsArchiveRoutes: Route[] = defineArchiveRoutes({
   subject: "an event's expenses with their receipts",
   async openArchive({ services, store, id: eventId }) {
     const event = await store.getRecord('events', eventId);
-    const scope = await loadExportScope(store, { eventId });
+    const scope = await loadExportScope({ services, store }, { eventId });
     return {
       title: `${event.name} expenses`,
       entries: readEntries(scope, eventId, services.files),

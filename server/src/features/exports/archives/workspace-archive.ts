@@ -58,7 +58,7 @@ export const workspaceArchiveRoutes: Route[] = defineArchiveRoutes({
   subject: 'every record and attachment',
   access: 'owner',
   async openArchive({ services, store }) {
-    const scope = await loadExportScope(store);
+    const scope = await loadExportScope({ services, store });
     return { title: scope.workspace.name, entries: readEntries(scope, services.files) };
   },
 });

@@ -1,11 +1,15 @@
+import { getZonedDate } from '@crm/domain/rules/time-zone';
 import type { AnyRecord } from '@crm/domain/schema/entity';
 import type { RecordOf } from '@crm/domain/schema/registry';
 import type { Store } from '../../../database/store.ts';
+import type { MemberRequest } from '../../../http/route.ts';
 import type { Cell } from '../files/sheet.ts';
 
 export interface ExportScope {
   store: Store;
   workspace: RecordOf<'workspaces'>;
+  /** The calendar date in the workspace's zone. */
+  today: string;
   /** The values that the exported records' fields must have. */
   filters: Record<string, unknown>;
 }
@@ -23,8 +27,10 @@ export interface ColumnOverrides {
 }
 
 export async function loadExportScope(
-  store: Store,
+  { services, store }: Pick<MemberRequest, 'services' | 'store'>,
   filters: ExportScope['filters'] = {},
 ): Promise<ExportScope> {
-  return { store, filters, workspace: await store.getRecord('workspaces', store.workspaceId) };
+  const workspace = await store.getRecord('workspaces', store.workspaceId);
+  const today = getZonedDate(services.clock.now().toISOString(), workspace.timeZone);
+  return { store, workspace, today, filters };
 }

@@ -3,7 +3,7 @@ import type { Field } from '@crm/domain/schema/field';
 import { instantField } from '@crm/domain/schema/field-types';
 import { type EntityName, getEntity } from '@crm/domain/schema/registry';
 import { listRelationsFrom, type Relation } from '@crm/domain/schema/relations';
-import type { Cell } from '../files/sheet.ts';
+import { type Cell, toDateCell } from '../files/sheet.ts';
 import type { Column, ColumnOverrides, ExportScope } from './column.ts';
 import { toFieldCell } from './field-cells.ts';
 import { getFieldHeader, toLabel } from './labels.ts';
@@ -27,7 +27,7 @@ function createNameColumn(
       return targets.map((record): Cell => {
         if (!record) return null;
         const name = formatRecordName(target, record);
-        return name === record.date ? { kind: 'date', date: name } : name;
+        return name === record.date ? toDateCell(name) : name;
       });
     },
   };

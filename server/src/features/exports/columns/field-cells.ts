@@ -1,7 +1,7 @@
 import { MILLISECONDS_PER_HOUR } from '@crm/domain/rules/durations';
 import { toLocalTimestamp } from '@crm/domain/rules/time-zone';
 import type { Field } from '@crm/domain/schema/field';
-import type { Cell } from '../files/sheet.ts';
+import { type Cell, toDateCell } from '../files/sheet.ts';
 import { toLabel } from './labels.ts';
 
 /** When clocks go back, a local time names only its first occurrence; the second is given in UTC. */
@@ -26,7 +26,7 @@ export function toFieldCell(field: Field, value: unknown, timeZone: string): Cel
   if (typeof value === 'number') return value;
   if (typeof value === 'boolean') return value ? 'Yes' : 'No';
   if (typeof value !== 'string') return formatJson(value);
-  if (field.valueKind === 'date') return { kind: 'date', date: value };
+  if (field.valueKind === 'date') return toDateCell(value);
   if (field.valueKind === 'instant') return toInstantCell(value, timeZone);
   return field.enumValues ? toLabel(value) : value;
 }

@@ -11,6 +11,7 @@ const HEADER_BY_FIELD_NAME: Labels = {
   body: 'Text',
   byMemberId: 'By',
   clientContactId: 'Client',
+  durationMinutes: 'Duration (minutes)',
   email: 'E-mail',
   isTaskMailEnabled: 'E-mail about tasks',
   mimeType: 'File type',
@@ -18,7 +19,6 @@ const HEADER_BY_FIELD_NAME: Labels = {
   plusOneOfId: 'Plus-one of',
   qty: 'Quantity',
   reminderMinutes: 'Reminder (minutes before)',
-  rsvp: 'RSVP',
   sizeBytes: 'Size (bytes)',
   taxRate: 'Tax rate (%)',
 };
@@ -28,7 +28,8 @@ export function toLabel(identifier: string): string {
   const words = identifier
     .split(/_|(?=[A-Z])/)
     .join(' ')
-    .toLowerCase();
+    .toLowerCase()
+    .replace('rsvp', 'RSVP');
   return words.charAt(0).toUpperCase() + words.slice(1);
 }
 

@@ -5,11 +5,11 @@ import type { Store } from '../../../database/store.ts';
 
 /** The first group in which a record has a value names it. */
 const NAME_FIELD_GROUPS = [
+  ['number'],
   ['name'],
   ['title'],
   ['displayName'],
   ['firstName', 'lastName'],
-  ['number'],
   ['description'],
   ['date'],
 ];

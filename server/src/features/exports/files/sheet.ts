@@ -22,6 +22,19 @@ export interface Sheet {
   pages: Sequence<Cell[][]>;
 }
 
+export function createSheet(name: string, headers: string[], rows: Cell[][]): Sheet {
+  return { name, headers, pages: [rows] };
+}
+
+/** The currency, then the amounts. */
+export function toMoneyCells(currency: string, ...amounts: number[]): Cell[] {
+  return [currency, ...amounts.map((amount): Cell => ({ kind: 'amount', amount, currency }))];
+}
+
+export function toDateCell(date: string | null): Cell {
+  return date === null ? null : { kind: 'date', date };
+}
+
 export async function* encodeChunks(chunks: FileChunks): AsyncGenerator<Uint8Array> {
   for await (const chunk of chunks) yield typeof chunk === 'string' ? Buffer.from(chunk) : chunk;
 }

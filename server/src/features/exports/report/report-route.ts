@@ -1,27 +1,19 @@
 import { sumBy } from '@crm/domain/collections';
 import { LEAD_STAGES } from '@crm/domain/entities/lead';
 import { EVENT_STATUS_LABELS, LEAD_STAGE_LABELS } from '@crm/domain/format/labels';
-import { buildCashReport, type CashReport } from '@crm/domain/queries/cash-report';
+import { buildCashReport } from '@crm/domain/queries/cash-report';
 import type { Conversion } from '@crm/domain/queries/conversion';
 import type { ProfitTotals } from '@crm/domain/queries/event-profit';
 import { buildReport, type Report } from '@crm/domain/queries/report';
 import * as v from 'valibot';
-import { defineRoute, type Route } from '../../http/route.ts';
-import { reportQuerySchema, resolveReportFilter } from '../reports/report-route.ts';
-import type { Cell, Sheet } from './files/sheet.ts';
-import { formatSchema, sendSheets } from './send-export.ts';
+import { defineRoute, type Route } from '../../../http/route.ts';
+import { reportQuerySchema, resolveReportFilter } from '../../reports/report-route.ts';
+import { type Cell, createSheet, type Sheet, toDateCell, toMoneyCells } from '../files/sheet.ts';
+import { formatSchema, sendSheets } from '../send-export.ts';
+import { listCashSheets } from './cash-sheets.ts';
 
 const PROFIT_HEADERS = ['Currency', 'Revenue', 'Expenses', 'Profit'];
 const CONVERSION_HEADERS = ['Won', 'Lost', 'Conversion'];
-
-function createSheet(name: string, headers: string[], rows: Cell[][]): Sheet {
-  return { name, headers, pages: [rows] };
-}
-
-/** The currency, then the amounts. */
-function toMoneyCells(currency: string, ...amounts: number[]): Cell[] {
-  return [currency, ...amounts.map((amount): Cell => ({ kind: 'amount', amount, currency }))];
-}
 
 function toProfitCells({ currency, revenue, expenses, profit }: ProfitTotals): Cell[] {
   return toMoneyCells(currency, revenue, expenses, profit);
@@ -34,7 +26,7 @@ function toConversionCells({ won, lost, conversionRate }: Conversion): Cell[] {
 function createProfitSheet({ events, totals }: Report): Sheet {
   const eventRows = events.map((event): Cell[] => [
     event.name,
-    { kind: 'date', date: event.date },
+    toDateCell(event.date),
     EVENT_STATUS_LABELS[event.status],
     ...toProfitCells(event),
   ]);
@@ -73,43 +65,6 @@ function listLeadSheets(report: Report): Sheet[] {
       'Why leads were lost',
       ['Reason', 'Leads'],
       lostReasons.map(({ reason, count }) => [reason, count]),
-    ),
-  ];
-}
-
-function listCashSheets({ months, retained, receivables, payables }: CashReport): Sheet[] {
-  return [
-    createSheet(
-      'Cash by month',
-      ['Month', 'Currency', 'Received', 'Paid out', 'Net'],
-      months.map((row) => [
-        row.month,
-        ...toMoneyCells(row.currency, row.received, row.paid, row.net),
-      ]),
-    ),
-    createSheet(
-      'Kept from cancelled events',
-      ['Event', 'Currency', 'Kept, without tax'],
-      retained.map((row) => [row.eventName, ...toMoneyCells(row.currency, row.amount)]),
-    ),
-    createSheet(
-      'Still to collect',
-      ['Client', 'Event', 'Currency', 'To collect', 'Overdue'],
-      receivables.map((row) => [
-        row.clientName,
-        row.eventName,
-        ...toMoneyCells(row.currency, row.toCollect, row.overdue),
-      ]),
-    ),
-    createSheet(
-      'Still to pay',
-      ['Vendor', 'Event', 'Due on', 'Currency', 'Owed'],
-      payables.map((row) => [
-        row.vendorName,
-        row.eventName,
-        row.dueOn === null ? null : { kind: 'date', date: row.dueOn },
-        ...toMoneyCells(row.currency, row.owed),
-      ]),
     ),
   ];
 }
