@@ -1,4 +1,4 @@
-// Builds what the browser loads outside Metro's bundle: the SQLite worker, its wasm, and the CSS.
+// Builds what the browser loads outside Metro's bundle: SQLite, the QR decoder and the CSS.
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { build } from 'esbuild';
@@ -12,6 +12,8 @@ await build({
   entryPoints: {
     'sql-worker': 'src/adapters/browser/sql-worker.ts',
     sqlite3: '@sqlite.org/sqlite-wasm/sqlite3.wasm',
+    'qr-decoder': 'src/adapters/browser/qr-decoder.ts',
+    'zxing-reader': 'zxing-wasm/reader/zxing_reader.wasm',
     page: 'src/adapters/browser/page.css',
   },
   outdir: outputDirectory,

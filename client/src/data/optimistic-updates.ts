@@ -1,5 +1,6 @@
 import type { EntityName, ValuesOf } from '@crm/domain/schema/registry';
 import { useStore } from 'zustand';
+import type { ApiRequest, ApiResponse } from './api.ts';
 import { useClient } from './client-context.tsx';
 import type { Client } from './client.ts';
 import { sendWrite } from './writes.ts';
@@ -21,39 +22,60 @@ export interface PendingUpdate<Row extends Identified = Identified> {
 /** Keyed by record id. */
 export type PendingUpdates = Record<string, PendingUpdate>;
 
+interface OptimisticWrite {
+  entityName: EntityName;
+  rows: readonly Identified[];
+  values: Record<string, unknown>;
+  apiRequest: ApiRequest;
+}
+
 /** Shows `values` at once. They are withdrawn when the copy has them, or the server refuses. */
+export async function writeOptimistically<Body>(
+  client: Client,
+  { entityName, rows, values, apiRequest }: OptimisticWrite,
+): Promise<ApiResponse<Body>> {
+  const { pendingUpdates, sync } = client;
+  const earlierUpdates = pendingUpdates.getState();
+  // Requests for one record are sent in order, so that the last tap wins.
+  const earlierRequests = rows.flatMap(({ id }) => earlierUpdates[id]?.request ?? []);
+  const request = Promise.allSettled(earlierRequests).then(() =>
+    sendWrite<Body>(client, apiRequest),
+  );
+  const updates = rows.map((row): [string, PendingUpdate] => [
+    row.id,
+    { entityName, row, values: { ...earlierUpdates[row.id]?.values, ...values }, request },
+  ]);
+  pendingUpdates.setState(Object.fromEntries(updates));
+
+  function withdrawUpdates(): void {
+    const otherUpdates = Object.entries(pendingUpdates.getState()).filter(
+      ([, update]) => update.request !== request,
+    );
+    pendingUpdates.setState(Object.fromEntries(otherUpdates), true);
+  }
+
+  try {
+    const response = await request;
+    void sync.waitForChange(response.changeNumber, MAX_PENDING_MS).then(withdrawUpdates);
+    return response;
+  } catch (error) {
+    withdrawUpdates();
+    throw error;
+  }
+}
+
 export async function updateOptimistically<Name extends EntityName>(
   client: Client,
   entityName: Name,
   row: Identified,
   values: Partial<ValuesOf<Name>>,
 ): Promise<void> {
-  const { pendingUpdates, sync } = client;
-  const earlierUpdate = pendingUpdates.getState()[row.id];
-  // Requests for one record are sent in order, so that the last tap wins.
-  const request = Promise.allSettled([earlierUpdate?.request]).then(() =>
-    sendWrite(client, { method: 'PATCH', path: `/v1/${entityName}/${row.id}`, body: values }),
-  );
-  const update: PendingUpdate = {
-    entityName,
-    row,
-    values: { ...earlierUpdate?.values, ...values },
-    request,
-  };
-  pendingUpdates.setState({ [row.id]: update });
-
-  function withdrawUpdate(): void {
-    const { [row.id]: latestUpdate, ...otherUpdates } = pendingUpdates.getState();
-    if (latestUpdate === update) pendingUpdates.setState(otherUpdates, true);
-  }
-
-  try {
-    const { changeNumber } = await request;
-    void sync.waitForChange(changeNumber, MAX_PENDING_MS).then(withdrawUpdate);
-  } catch (error) {
-    withdrawUpdate();
-    throw error;
-  }
+  const apiRequest = {
+    method: 'PATCH',
+    path: `/v1/${entityName}/${row.id}`,
+    body: values,
+  } as const;
+  await writeOptimistically(client, { entityName, rows: [row], values, apiRequest });
 }
 
 /** Returns `row` with its pending values applied. */

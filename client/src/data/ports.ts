@@ -5,6 +5,7 @@ import type { AppCache } from './app-cache.ts';
 import type { FileViewers } from './file-viewers.ts';
 import type { Files } from './files.ts';
 import type { Notifications } from './notifications.ts';
+import type { QrScanner } from './qr-scanner.ts';
 import type { Tabs } from './tabs.ts';
 import type { TextSharing } from './text-sharing.ts';
 import type { Transport } from './transport.ts';
@@ -57,6 +58,7 @@ export interface Ports {
   preferences: Preferences;
   files: Files;
   fileViewers: FileViewers;
+  qrScanner: QrScanner;
   /** Null in browsers, which cannot read one. */
   addressBook: AddressBook | null;
   tabs: Tabs;

@@ -2,7 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { IconButton } from './button.tsx';
-import { TextInput, type TextInputProps } from './text-input.tsx';
+import { KEEP_FOCUS_ON_SUBMIT, TextInput, type TextInputProps } from './text-input.tsx';
 import { useAppTheme } from './theme.ts';
 
 interface SearchFieldProps extends Pick<TextInputProps, 'ref' | 'autoFocus' | 'onKeyPress'> {
@@ -10,6 +10,7 @@ interface SearchFieldProps extends Pick<TextInputProps, 'ref' | 'autoFocus' | 'o
   value: string;
   onChange: (value: string) => void;
   onSubmit?: () => void;
+  keepsFocusOnSubmit?: boolean;
 }
 
 export function SearchField({
@@ -17,12 +18,14 @@ export function SearchField({
   value,
   onChange,
   onSubmit,
+  keepsFocusOnSubmit,
   ...inputProps
 }: SearchFieldProps): ReactNode {
   const { colors } = useAppTheme();
   return (
     <TextInput
       {...inputProps}
+      {...(keepsFocusOnSubmit && KEEP_FOCUS_ON_SUBMIT)}
       role="searchbox"
       aria-label={label}
       placeholder={label}

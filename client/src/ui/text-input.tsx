@@ -2,6 +2,9 @@ import { type ComponentProps, type ReactNode, useState } from 'react';
 import { TextInput as NativeTextInput, View } from 'react-native';
 import { createStyles, FONT_FAMILY, MIN_TARGET_SIZE, RADIUS, useAppTheme } from './theme.ts';
 
+/** Phones read `submitBehavior`; react-native-web reads only `blurOnSubmit`. */
+export const KEEP_FOCUS_ON_SUBMIT = { submitBehavior: 'submit', blurOnSubmit: false } as const;
+
 interface InputBoxProps {
   hasError?: boolean;
   isFocused?: boolean;

@@ -9,6 +9,7 @@ import { TestAddressBook } from './test-address-book.ts';
 import { testFileViewers } from './test-file-viewers.tsx';
 import { TestFiles } from './test-files.ts';
 import { TestNotifications } from './test-notifications.ts';
+import { createTestQrScanner } from './test-qr-scanner.tsx';
 
 /** Real HTTP to the real server, with switches for network failures. */
 export class TestTransport {
@@ -118,6 +119,7 @@ export function createTestPorts(serverUrl) {
     textSharing: { shareText: jest.fn(async () => {}), copyText: jest.fn(async () => {}) },
     files: new TestFiles(),
     fileViewers: testFileViewers,
+    qrScanner: createTestQrScanner(),
     addressBook: new TestAddressBook(),
     getRandomBytes: (byteCount) => new Uint8Array(randomBytes(byteCount)),
     notifications: new TestNotifications(),

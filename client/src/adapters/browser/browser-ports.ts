@@ -8,6 +8,7 @@ import { createBrowserFiles } from './files.ts';
 import { getFirstWeekday } from './first-weekday.ts';
 import { subscribeToNetworkChanges } from './network-changes.ts';
 import { BrowserNotifications } from './notifications.ts';
+import { browserQrScanner } from './qr-scanner.tsx';
 import { BrowserDatabase } from './sql-database.ts';
 import { trackTabRole } from './tab-role.ts';
 import { browserTextSharing } from './text-sharing.ts';
@@ -31,6 +32,7 @@ export function createBrowserPorts(): Ports {
     preferences: localStorage,
     files: createBrowserFiles(),
     fileViewers: browserFileViewers,
+    qrScanner: browserQrScanner,
     addressBook: null,
     textSharing: browserTextSharing,
     getRandomBytes: (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)),

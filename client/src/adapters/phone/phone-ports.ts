@@ -10,6 +10,7 @@ import { phoneFiles } from './files.ts';
 import { getFirstWeekday } from './first-weekday.ts';
 import { subscribeToNetworkChanges } from './network-changes.ts';
 import { phoneNotifications } from './notifications.ts';
+import { phoneQrScanner } from './qr-scanner.tsx';
 import { openPhoneDatabase } from './sql-database.ts';
 import { phonePreferences, phoneSecrets } from './storage.ts';
 import { phoneTextSharing } from './text-sharing.ts';
@@ -24,6 +25,7 @@ export function createPhonePorts(): Omit<Ports, 'transport'> {
     preferences: phonePreferences,
     files: phoneFiles,
     fileViewers: phoneFileViewers,
+    qrScanner: phoneQrScanner,
     addressBook: phoneAddressBook,
     textSharing: phoneTextSharing,
     getRandomBytes,

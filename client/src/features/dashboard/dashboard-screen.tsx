@@ -9,6 +9,7 @@ import { formatLongDate } from '../../ui/date-format.ts';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { Screen, ScrollBody } from '../../ui/screen/screen.tsx';
 import { UnsentFilesSection } from '../attachments/upload-list.tsx';
+import { TodaysDoorsSection } from '../check-in/todays-doors-section.tsx';
 import { NewEnquiriesSection } from '../enquiries/new-enquiries-section.tsx';
 import { CREATE_EVENT_ACTION } from '../events/events-screen.tsx';
 import { ADD_LEAD_ACTION } from '../leads/leads-screen.tsx';
@@ -53,6 +54,7 @@ export function DashboardScreen(): ReactNode {
         {isEmpty === false && (
           <>
             <DashboardTiles />
+            <TodaysDoorsSection />
             <PermissionBanner />
             <NewEnquiriesSection />
             <DashboardSections />

@@ -14,6 +14,7 @@ import { createAddAction, useDeleteAction } from '../../ui/record-actions.ts';
 import { Section } from '../../ui/section.tsx';
 import { Text } from '../../ui/text.tsx';
 import { openDayDialog } from './day-dialog.tsx';
+import { FunctionButtons } from './function-buttons.tsx';
 
 function FunctionRow({ eventFunction }: { eventFunction: RecordOf<'functions'> }): ReactNode {
   const { id, title, startTime, endTime, endsNextDay, venue, guestCount } = eventFunction;
@@ -32,7 +33,7 @@ function FunctionRow({ eventFunction }: { eventFunction: RecordOf<'functions'> }
           </Text>
         </View>
       }
-      hasChevron
+      trailingControl={<FunctionButtons id={id} title={title} />}
       onPress={() => openEditForm('functions', id)}
     />
   );

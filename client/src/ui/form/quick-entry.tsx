@@ -10,13 +10,10 @@ import { createRecordId } from '../../data/writes.ts';
 import { IconButton } from '../button.tsx';
 import { useGutter } from '../layout.ts';
 import { Column, Fill, Row } from '../stack.tsx';
-import { TextInput } from '../text-input.tsx';
+import { KEEP_FOCUS_ON_SUBMIT, TextInput } from '../text-input.tsx';
 import { Text } from '../text.tsx';
 import { useAppTheme } from '../theme.ts';
 import { type Entry, useEntryQueue } from './use-entry-queue.ts';
-
-/** Phones read `submitBehavior`; react-native-web reads only `blurOnSubmit`. */
-const KEEP_FOCUS_ON_SUBMIT = { submitBehavior: 'submit', blurOnSubmit: false } as const;
 
 interface QuickEntryProps {
   label: string;

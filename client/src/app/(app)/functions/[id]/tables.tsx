@@ -1,0 +1,1 @@
+export { SeatingScreen as default } from '../../../../features/seating/seating-screen.tsx';
