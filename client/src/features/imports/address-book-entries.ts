@@ -6,7 +6,8 @@ import type {
   AddressBookContact,
 } from '../../data/address-book.ts';
 
-const PAGE_SIZE = 1000;
+/** Android binds one SQL parameter per contact, and allows 999 in all before Android 12. */
+const PAGE_SIZE = 900;
 
 export interface AddressBookEntry extends AddressBookContact {
   title: string;
