@@ -2,6 +2,7 @@ import { toSafeFileName } from '@crm/domain/rules/safe-file-name';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import type { FileContent, FileDirectory, Files } from '../../data/files.ts';
 import { pickDocuments, pickPhotos, takePhoto } from './file-pickers.ts';
 
@@ -57,7 +58,11 @@ export const phoneFiles: Files = {
     isSharing = true;
     try {
       const file = await writeTemporaryFile(toSafeFileName(fileName), content);
-      await shareAsync(file.uri, { mimeType, dialogTitle: fileName });
+      await shareAsync(file.uri, {
+        // Given a type, iOS appends its preferred extension: "receipt.jpg.jpeg".
+        mimeType: Platform.OS === 'android' ? mimeType : undefined,
+        dialogTitle: fileName,
+      });
     } finally {
       isSharing = false;
     }
