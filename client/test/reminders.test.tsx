@@ -101,6 +101,17 @@ test("a teammate's assignment is scheduled while the app is closed", async () =>
   ]);
 });
 
+test('the background task syncs in a process whose screens were unmounted', async () => {
+  const client = await renderOnDevice(ports, '/more');
+  await screen.findByRole('heading', { name: 'More' });
+  await screen.unmount();
+  await createTask();
+  await runBackgroundSync(client);
+  await client.sync.stop();
+
+  expect(notifications.scheduled).toHaveLength(1);
+});
+
 test.each([
   ['scheduled', 0],
   ['showing', 5],

@@ -66,19 +66,25 @@ export class BrowserNotifications implements Notifications {
     };
   }
 
-  /** Every tab has the same schedule. Only the one that gets a notification's lock shows it. */
   #fireDueNotifications(): void {
     // A hidden tab leaves toasts to a visible one.
     if (document.hidden && readPermission() !== 'granted') return;
     for (const [id, notification] of this.#scheduledById) {
       if (notification.fireTimestamp > Date.now()) continue;
       this.#scheduledById.delete(id);
-      void navigator.locks.request(
-        `notification:${id}`,
-        { ifAvailable: true },
-        (lock) => lock && this.#showUntilRemoved(notification),
-      );
+      void this.#showInOneTab(notification);
     }
+  }
+
+  /** Every tab has the same schedule. Only the one that gets a notification's lock shows it. */
+  async #showInOneTab(notification: LocalNotification): Promise<void> {
+    // Web Locks do not exist over plain HTTP.
+    if (!isSecureContext) return this.#showUntilRemoved(notification);
+    await navigator.locks.request(
+      `notification:${notification.id}`,
+      { ifAvailable: true },
+      (lock) => lock && this.#showUntilRemoved(notification),
+    );
   }
 
   async #showUntilRemoved(notification: LocalNotification): Promise<void> {

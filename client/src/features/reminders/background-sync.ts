@@ -9,6 +9,8 @@ const SYNC_TIMEOUT_MS = 20_000;
 export async function runBackgroundSync(client: Client): Promise<boolean> {
   if (client.session.getState().status === 'loading') await restoreSession(client);
   const isSignedIn = client.session.getState().status === 'signed-in';
+  // Android can unmount the screens, which stops the loop, and keep the process for this task.
+  if (isSignedIn) client.sync.start();
   const isCurrent = !isSignedIn || (await client.sync.waitUntilCurrent(SYNC_TIMEOUT_MS));
   // Also offline: reminders that have fired make room for later ones.
   await getReminderScheduler(client).reconcileSchedule();
