@@ -3,6 +3,8 @@ import { TEST_PASSWORD } from '../../server/test/support/api-client.ts';
 import { createAttachment } from '../../server/test/support/attachments.ts';
 import { PDF_FILE } from '../../server/test/support/sample-files.ts';
 import { createValidRecord } from '../../server/test/support/valid-values.ts';
+import { sendAttachment } from '../src/data/attachments/send-attachment.ts';
+import { UploadQueue } from '../src/data/attachments/upload-queue.ts';
 import { createClient } from '../src/data/client.ts';
 import { downloadAndShare, toServerPath } from '../src/data/file-transfers.ts';
 import { endSession, restoreSession, signOut, startSession } from '../src/data/session.ts';
@@ -23,7 +25,10 @@ beforeEach(async () => {
   client = createClient(await createDevice(owner));
   await restoreSession(client);
 });
-afterEach(() => client.sync.stop());
+afterEach(async () => {
+  jest.restoreAllMocks();
+  await client.sync.stop();
+});
 
 /** Waits until no upload is in flight, and returns the failed ones. */
 async function waitForUploads() {
@@ -114,6 +119,100 @@ describe('uploads', () => {
     client.uploads.startUpload(client.uploads.listUploads()[0]);
     await waitForUploads();
     expect(await owner.listRecords('attachments')).toHaveLength(1);
+  });
+});
+
+describe('automatic retries', () => {
+  /** Returns the failed item. */
+  async function uploadWithTimeout() {
+    const interception = interceptRequests((request, sendRequest) =>
+      request.method === 'PUT' ? Promise.reject(new ConnectionError()) : sendRequest(request),
+    );
+    const [item] = await uploadPdf();
+    interception.mockRestore();
+    return item;
+  }
+
+  async function waitForNextSync() {
+    const { position } = client.sync.store.getState();
+    await createValidRecord(owner, 'leads');
+    await waitForState(client.sync.store, (state) => state.position > position, TIMEOUT_MS);
+  }
+
+  async function disconnectAndReconnect() {
+    for (const connection of ['offline', 'online']) {
+      client.ports.transport.setOffline(connection === 'offline');
+      await waitForState(client.sync.store, (state) => state.connection === connection, TIMEOUT_MS);
+    }
+  }
+
+  function countTransfers() {
+    return client.ports.transport.requestLog.filter((entry) => entry.startsWith('PUT')).length;
+  }
+
+  test('a timed-out upload is not retried before its delay has elapsed', async () => {
+    const { retryTimestamp } = await uploadWithTimeout();
+    jest.spyOn(Date, 'now').mockReturnValue(retryTimestamp - 1);
+    await waitForNextSync();
+    expect(await waitForUploads()).toHaveLength(1);
+  });
+
+  test('a timed-out upload is retried once its delay has elapsed', async () => {
+    const { retryTimestamp } = await uploadWithTimeout();
+    jest.spyOn(Date, 'now').mockReturnValue(retryTimestamp);
+    await waitForNextSync();
+    await waitForUploads();
+    expect(await owner.listRecords('attachments')).toHaveLength(1);
+  });
+
+  test('a timed-out upload is retried when the connection returns', async () => {
+    await uploadWithTimeout();
+    await disconnectAndReconnect();
+    await waitForUploads();
+    expect(await owner.listRecords('attachments')).toHaveLength(1);
+  });
+
+  test('a timed-out upload is retried after a restart', async () => {
+    await uploadWithTimeout();
+    await client.sync.stop();
+    client = createClient(client.ports);
+    await restoreSession(client);
+    await waitForNextSync();
+    await waitForUploads();
+    expect(await owner.listRecords('attachments')).toHaveLength(1);
+  });
+
+  test('a refused upload is not retried', async () => {
+    await uploadPdf(Buffer.from('<html></html>'));
+    await disconnectAndReconnect();
+    await waitForUploads();
+    expect(countTransfers()).toBe(1);
+  });
+
+  test("a tab sends a closed tab's upload", async () => {
+    const remainingTab = createClient({ ...client.ports, sql: (await createDevice(null)).sql });
+    await restoreSession(remainingTab);
+    await remainingTab.sync.stop();
+    await uploadWithTimeout();
+    await client.sync.stop();
+
+    client = remainingTab;
+    client.sync.start();
+    await waitForNextSync();
+    await waitForUploads();
+    expect(await owner.listRecords('attachments')).toHaveLength(1);
+  });
+
+  test('two tabs that retry one upload transfer it once', async () => {
+    const { upload } = await uploadWithTimeout();
+    const otherTabUploads = new UploadQueue(client.ports, (...args) =>
+      sendAttachment(client, ...args),
+    );
+    otherTabUploads.open(owner.member.id);
+    otherTabUploads.startUpload(upload);
+    client.uploads.startUpload(upload);
+    expect(await waitForUploads()).toEqual([]);
+    expect(countTransfers()).toBe(1);
   });
 });
 

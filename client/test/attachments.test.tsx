@@ -32,16 +32,33 @@ async function renderLead() {
   return { owner, client: await renderApp(owner, `/leads/${lead.id}`) };
 }
 
-/** Leaves a failed upload on the device, then starts the app again at `path`. */
-async function restartWithUnsentFile(path) {
+async function renderLeadWithUnsentFile() {
   const { owner, client } = await renderLead();
   client.ports.transport.dropsNextWriteResponse = true;
   await attachFile(client, 'Choose documents', PDF_FILE);
   await findButton('Retry plan.pdf');
+  return { owner, client };
+}
+
+async function restartApp(client, path) {
   await screen.unmount();
   await client.sync.stop();
   await renderOnDevice(client.ports, path);
-  return { owner, files: client.ports.files };
+}
+
+function waitForAttachments(owner, expected) {
+  return waitFor(async () =>
+    expect(await owner.listRecords('attachments')).toMatchObject(expected),
+  );
+}
+
+/** Leaves a file that the server refuses on the device, then starts the app again at `path`. */
+async function restartWithRefusedFile(path) {
+  const { client } = await renderLead();
+  await attachFile(client, 'Choose documents', { ...PDF_FILE, bytes: Buffer.from('<html>') });
+  await findButton('Retry plan.pdf');
+  await restartApp(client, path);
+  return client.ports;
 }
 
 test('acceptance check 7: a photographed receipt and a PDF preview inline, and Download opens the share sheet', async () => {
@@ -95,14 +112,19 @@ test('a denied camera is explained, with a link to Settings', async () => {
   expect(await findButton('Open Settings')).toBeOnTheScreen();
 });
 
-test('a failed upload can be retried from the dashboard after a restart', async () => {
-  const { owner } = await restartWithUnsentFile('/');
+test('Retry sends a failed upload', async () => {
+  const { owner } = await renderLeadWithUnsentFile();
   await pressButton('Retry plan.pdf');
-  await waitFor(async () => expect(await owner.listRecords('attachments')).toHaveLength(1));
+  await waitForAttachments(owner, [{ fileName: 'plan.pdf' }]);
+});
+
+test('the dashboard lists a refused file after a restart', async () => {
+  await restartWithRefusedFile('/');
+  expect(await screen.findByText(/^Not sent.*not what its name says/)).toBeOnTheScreen();
 });
 
 test('signing out asks before it erases an unsent file', async () => {
-  const { files } = await restartWithUnsentFile('/settings');
+  const { files } = await restartWithRefusedFile('/settings');
   await pressButton('Sign out');
   await screen.findByText('1 file has not been sent');
   expect(files.storedFiles.size).toBe(1);

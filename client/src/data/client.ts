@@ -39,6 +39,9 @@ export function createClient(ports: Ports): Client {
     session: createStore<SessionState>(() => ({ status: 'loading' })),
     pendingUpdates: createStore<PendingUpdates>(() => ({})),
   };
+  client.sync.store.subscribe((status, previousStatus) =>
+    client.uploads.retryAfterSync(status, previousStatus),
+  );
   if (ports.appCache) storeAppFilesAfterSync(client.sync, ports.appCache);
   return client;
 }

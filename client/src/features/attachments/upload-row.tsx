@@ -67,7 +67,7 @@ export function UploadRow({ item }: { item: QueuedUpload }): ReactNode {
         </Text>
         {progress === null ? (
           <Text variant="secondary" tone="danger" role="alert">
-            Not sent. {refusal ?? 'It is saved on this device.'}
+            Not sent. {refusal ?? 'It is saved here, and the app will keep trying.'}
           </Text>
         ) : (
           <Column gap={4}>
