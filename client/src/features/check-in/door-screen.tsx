@@ -16,6 +16,7 @@ import { SearchField } from '../../ui/search-field.tsx';
 import { Fill, Row } from '../../ui/stack.tsx';
 import { FunctionLoader, type FunctionProps } from '../schedule/function-loader.tsx';
 import { createFunctionAction } from '../schedule/function-screens.ts';
+import { createAttendanceExportAction } from '../seating/export-attendance.ts';
 import { createPrintAction } from '../seating/print-guest-list.ts';
 import { DoorList } from './door-list.tsx';
 import { type CurrentGuest, PartyView } from './party-view.tsx';
@@ -97,6 +98,7 @@ function DoorView({ event, eventFunction }: FunctionProps): ReactNode {
       menuActions={[
         createFunctionAction('tables', eventFunction.id),
         createPrintAction(client, event, eventFunction.id),
+        createAttendanceExportAction(client, { event, eventFunction }),
       ]}
     >
       <View style={{ flex: 1, maxWidth: CONTENT_MAX_WIDTH }}>

@@ -35,9 +35,12 @@ interface ListExport {
   listRows?: ListRows;
 }
 
-function createSpreadsheetAction(exportAs: (format: ExportFormat) => Promise<void>): IconAction {
+function createSpreadsheetAction(
+  label: string,
+  exportAs: (format: ExportFormat) => Promise<void>,
+): IconAction {
   return {
-    label: 'Export',
+    label,
     icon: Download,
     needsConnection: true,
     async onPress() {
@@ -66,9 +69,12 @@ export function createExportAction(
   client: Client,
   { entityName, event, listRows }: ListExport,
 ): IconAction {
-  return createSpreadsheetAction((format) => {
+  const { plural } = getEntity(entityName).label;
+  // An event's menu also holds actions on the event itself, so there the label names the list.
+  const label = event ? `Export ${plural}` : 'Export';
+  return createSpreadsheetAction(label, (format) => {
     const prefix = event?.name ?? getDeviceDate(new Date().toISOString());
-    const fileName = `${prefix} ${getEntity(entityName).label.plural}.${format}`;
+    const fileName = `${prefix} ${plural}.${format}`;
     return downloadExport(client, fileName, async () => ({
       path: `/v1/exports/${entityName}?format=${format}${event ? `&eventId=${event.id}` : ''}`,
       json: listRows && { ids: await listRowIds(client, listRows) },
@@ -88,7 +94,7 @@ export function useReportExportAction({
 }: Omit<ReportFilter, 'timeZone'>): IconAction {
   const client = useClient();
   const filters = `from=${from}&to=${to}${ownerId ? `&ownerId=${ownerId}` : ''}`;
-  return createSpreadsheetAction((format) =>
+  return createSpreadsheetAction('Export', (format) =>
     downloadExport(client, `Report ${from} to ${to}.${format}`, () => ({
       path: `/v1/exports/reports?format=${format}&${filters}`,
     })),

@@ -13,7 +13,7 @@ import { Card } from '../../ui/card.tsx';
 import { Draggable } from '../../ui/drag-and-drop';
 import { useIsWide } from '../../ui/layout.ts';
 import { openRecord } from '../../ui/navigation.ts';
-import { Row } from '../../ui/stack.tsx';
+import { Fill, Row } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useAppTheme } from '../../ui/theme.ts';
 import { runAction } from '../../ui/toast.tsx';
@@ -43,16 +43,20 @@ export function LeadCard({ lead }: { lead: LeadSummary }): ReactNode {
           <Text variant="strong" numberOfLines={2} style={styles.title}>
             {lead.title}
           </Text>
-          {subtitle !== '' && (
-            <Text variant="secondary" numberOfLines={1}>
-              {subtitle}
-            </Text>
-          )}
+          <Row>
+            <Fill>
+              {subtitle !== '' && (
+                <Text variant="secondary" numberOfLines={1}>
+                  {subtitle}
+                </Text>
+              )}
+            </Fill>
+            <NewEnquiryBadge lead={lead} />
+          </Row>
           <Row gap={6} style={styles.footer}>
             <Text variant="strong" isTabular style={styles.value}>
               {formatMoney(lead.value, lead.currency)}
             </Text>
-            <NewEnquiryBadge lead={lead} />
             {lead.followUpAt !== null && !isClosedStage(lead.stage) && (
               <FollowUpBadge followUpAt={lead.followUpAt} />
             )}

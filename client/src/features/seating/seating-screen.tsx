@@ -13,6 +13,7 @@ import { Screen, Toolbar } from '../../ui/screen/screen.tsx';
 import { FunctionLoader, type FunctionProps } from '../schedule/function-loader.tsx';
 import { createFunctionAction } from '../schedule/function-screens.ts';
 import { openAddTablesDialog } from './add-tables-dialog.tsx';
+import { createAttendanceExportAction } from './export-attendance.ts';
 import { createPrintAction } from './print-guest-list.ts';
 import { SeatingLists } from './seating-lists.tsx';
 
@@ -45,6 +46,7 @@ function SeatingView({ event, eventFunction }: FunctionProps): ReactNode {
       menuActions={[
         createFunctionAction('check-in', functionId),
         createPrintAction(client, event, functionId),
+        createAttendanceExportAction(client, { event, eventFunction }),
       ]}
     >
       {tables.length === 0 ? (

@@ -25,7 +25,7 @@ export function renderFormPage(request: LinkRequest, form: FormState, errorMessa
       <section class="card">
         <div>
           <h2>About you</h2>
-          <p class="muted">We need only your name and one way to reach you.</p>
+          <p class="muted">One way to reach you is enough.</p>
         </div>
         ${renderField(form, { name: 'name', label: 'Your name', autocomplete: 'name', isRequired: true })}
         ${renderField(form, { name: 'email', label: 'E-mail', type: 'email', autocomplete: 'email' })}
@@ -34,14 +34,14 @@ export function renderFormPage(request: LinkRequest, form: FormState, errorMessa
       <section class="card">
         <div>
           <h2>Your event</h2>
-          <p class="muted">Estimates are fine. Skip what you have not decided.</p>
+          <p class="muted">All optional. Estimates are fine.</p>
         </div>
         ${renderField(form, { name: 'occasion', label: 'What are you planning?' })}
+        ${renderField(form, { name: 'eventDate', label: 'Date', type: 'date' })}
         <div class="columns">
-          ${renderField(form, { name: 'eventDate', label: 'Date', type: 'date' })}
-          ${renderField(form, { name: 'guestCount', label: 'Number of guests', inputMode: 'numeric' })}
+          ${renderField(form, { name: 'guestCount', label: 'Guests', inputMode: 'numeric' })}
+          ${renderField(form, { name: 'budget', label: budgetLabel, inputMode: 'decimal' })}
         </div>
-        ${renderField(form, { name: 'budget', label: budgetLabel, inputMode: 'decimal' })}
         ${renderField(form, { name: 'message', label: 'Message', type: 'textarea' })}
       </section>
       <button class="primary">Send enquiry</button>

@@ -104,7 +104,7 @@ function listFieldColumns(
   ];
 }
 
-/** The name, the other fields in their declared order, the containers and the time of creation. */
+/** What identifies a row comes first: its name, or without one, the names of its containers. */
 export function listDeclaredColumns(
   scope: ExportScope,
   entityName: EntityName,
@@ -127,10 +127,10 @@ export function listDeclaredColumns(
       },
     ];
   });
-  return [
-    ...fieldColumns,
-    ...extraColumns,
-    ...listContainerColumns(scope, entityName),
-    ...listFieldColumns(scope, entityName, 'createdAt', instantField),
-  ];
+  const ownColumns = [...fieldColumns, ...extraColumns];
+  const containerColumns = listContainerColumns(scope, entityName);
+  const creationColumns = listFieldColumns(scope, entityName, 'createdAt', instantField);
+  return fields.some(([name]) => isNameField(name))
+    ? [...ownColumns, ...containerColumns, ...creationColumns]
+    : [...containerColumns, ...ownColumns, ...creationColumns];
 }

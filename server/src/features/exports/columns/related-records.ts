@@ -11,6 +11,8 @@ const NAME_FIELD_GROUPS = [
   ['displayName'],
   ['firstName', 'lastName'],
   ['description'],
+  ['text'],
+  ['fileName'],
   ['date'],
 ];
 
