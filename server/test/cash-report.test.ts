@@ -109,6 +109,14 @@ describe('what clients owe', () => {
     assert.deepEqual((await getReport()).receivables, []);
   });
 
+  test('an event is listed until its last cent is paid', async () => {
+    await owner.createRecord('event-services', { eventId, name: 'Pin', price: 10, taxRate: 5 });
+    await createPayment(120_010);
+    assert.equal((await getReport()).receivables[0].toCollect, 1);
+    await createPayment(1);
+    assert.deepEqual((await getReport()).receivables, []);
+  });
+
   test('what is not invoiced yet is still to collect, but not overdue', async () => {
     await issueInvoice(owner, eventId, { instalments: [{ percent: 30, dueOn: '2020-01-01' }] });
     assert.partialDeepStrictEqual((await getReport()).receivables, [

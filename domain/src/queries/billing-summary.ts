@@ -20,7 +20,7 @@ export async function findBillingSummary(
 ): Promise<BillingSummary | null> {
   const selection = db.selectFrom('events').where('events.id', '=', eventId);
   const [[balance], [event], payables, [retained]] = await Promise.all([
-    listClientBalances(db, selection),
+    listClientBalances(selection),
     // The zone affects only the event's `date`, which is not used here.
     listEventProfits(selection, 'UTC'),
     listPayables(db, { eventId }),

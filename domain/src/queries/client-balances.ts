@@ -47,14 +47,10 @@ export function selectReceivedTotal(eb: EventExpressionBuilder): SumQuery<'payme
 }
 
 /** By event id. An event without services has no entry. */
-export async function getServiceTotals(
-  db: Reader,
-  selection: EventSelection,
-): Promise<Map<string, Totals>> {
-  const rows = await db
-    .selectFrom('event-services')
+export async function getServiceTotals(selection: EventSelection): Promise<Map<string, Totals>> {
+  const rows = await selection
+    .innerJoin('event-services', 'eventId', 'events.id')
     .select((eb) => ['eventId', 'taxRate', sumColumn(eb.ref('total')).as('price')])
-    .where('eventId', 'in', selection.select('events.id'))
     .groupBy(['eventId', 'taxRate'])
     .execute();
   const entries = [...groupBy(rows, (row) => row.eventId)].map(
@@ -66,10 +62,7 @@ export async function getServiceTotals(
   return new Map(entries);
 }
 
-export async function listClientBalances(
-  db: Reader,
-  selection: EventSelection,
-): Promise<ClientBalance[]> {
+export async function listClientBalances(selection: EventSelection): Promise<ClientBalance[]> {
   const [events, serviceTotals] = await Promise.all([
     selection
       .select((eb) => [
@@ -80,7 +73,7 @@ export async function listClientBalances(
       ])
       .execute(),
     // The client of a cancelled event owes only what is invoiced.
-    getServiceTotals(db, selection.where('events.status', '!=', 'cancelled')),
+    getServiceTotals(selection.where('events.status', '!=', 'cancelled')),
   ]);
   return events.map((event) => {
     const invoiced = event.invoiced ?? 0;

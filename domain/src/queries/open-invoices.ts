@@ -21,23 +21,21 @@ export async function listOpenInvoices(
   const unpaidEvents = selection.where((eb) =>
     eb(selectInvoicedTotal(eb), '>', selectReceivedTotal(eb)),
   );
-  const [events, invoices] = await Promise.all([
-    unpaidEvents
-      .select((eb) => [
-        'events.id',
-        'events.name',
-        eb(selectInvoicedTotal(eb), '-', selectReceivedTotal(eb)).$castTo<number>().as('unpaid'),
-      ])
-      .execute(),
-    listInvoiceBalances(
-      db
-        .selectFrom('invoices')
-        .where('eventId', 'in', unpaidEvents.select('events.id'))
-        .orderBy('dueOn', 'desc')
-        .orderBy('id', 'desc'),
-      today,
-    ),
-  ]);
+  const events = await unpaidEvents
+    .select((eb) => [
+      'events.id',
+      'events.name',
+      eb(selectInvoicedTotal(eb), '-', selectReceivedTotal(eb)).$castTo<number>().as('unpaid'),
+    ])
+    .execute();
+  const invoices = await listInvoiceBalances(
+    db
+      .selectFrom('invoices')
+      .where('eventId', 'in', unpaidEvents.select('events.id'))
+      .orderBy('dueOn', 'desc')
+      .orderBy('id', 'desc'),
+    today,
+  );
 
   // The latest invoices take the unpaid amount first, so that credit settles the earliest ones.
   const eventById = new Map(events.map((event) => [event.id, event]));
@@ -63,13 +61,12 @@ export async function listEventInvoices(
   eventId: string,
   today: string,
 ): Promise<EventInvoice[]> {
-  const [invoices, openInvoices] = await Promise.all([
-    listInvoiceBalances(
-      db.selectFrom('invoices').where('eventId', '=', eventId).orderBy('dueOn').orderBy('id'),
-      today,
-    ),
-    listOpenInvoices(db, db.selectFrom('events').where('events.id', '=', eventId), today),
-  ]);
+  const invoices = await listInvoiceBalances(
+    db.selectFrom('invoices').where('eventId', '=', eventId).orderBy('dueOn').orderBy('id'),
+    today,
+  );
+  const selection = db.selectFrom('events').where('events.id', '=', eventId);
+  const openInvoices = await listOpenInvoices(db, selection, today);
   const openAmountById = new Map(openInvoices.map(({ id, openAmount }) => [id, openAmount]));
   return invoices.map((invoice) => ({
     ...invoice,

@@ -1,7 +1,9 @@
+import { type Expression, type ExpressionBuilder, sql } from 'kysely';
 import { groupBy, sumBy } from '../collections.ts';
 import { formatContactName } from '../entities/contact.ts';
 import { type Money, sumMoneyByCurrency } from '../rules/money.ts';
-import { queryInChunks, type Reader } from '../sql/reader.ts';
+import type { EntityTables } from '../schema/registry.ts';
+import { queryInChunks, type Reader, sumColumn } from '../sql/reader.ts';
 import {
   type ClientBalance,
   listClientBalances,
@@ -25,12 +27,40 @@ export interface ReceivableFilter {
   today: string;
 }
 
+/**
+ * At least the total of the event's services with tax. It lets SQL skip settled events, so that
+ * only the others need `computeTotals`. The 0.01 absorbs floating-point error.
+ */
+function selectServiceTotalBound(
+  eb: ExpressionBuilder<EntityTables, 'events'>,
+): Expression<number> {
+  const rates = eb
+    .selectFrom('event-services as line')
+    .select((line) => ['taxRate', sumColumn(line.ref('line.total')).as('subtotal')])
+    .whereRef('line.eventId', '=', 'events.id')
+    .groupBy('taxRate');
+  return eb
+    .selectFrom(rates.as('rates'))
+    .select(sumColumn(sql`subtotal + round(subtotal * "taxRate" / 100 + 0.01)`).as('sum'))
+    .$asScalar();
+}
+
 /** An event without an issued invoice or a payment is billed elsewhere or not yet, and is omitted. */
 async function listUnpaidBalances(db: Reader, ownerId: string | null): Promise<ClientBalance[]> {
-  const billedEvents = selectOwnedEvents(db, ownerId).where((eb) =>
-    eb.or([eb(selectInvoicedTotal(eb), '>', 0), eb(selectReceivedTotal(eb), '>', 0)]),
+  const candidates = await selectOwnedEvents(db, ownerId)
+    .select('events.id')
+    .where((eb) => {
+      const received = selectReceivedTotal(eb);
+      return eb.or([
+        eb(received, '<', selectInvoicedTotal(eb)),
+        eb(received, '>', 0).and(received, '<', selectServiceTotalBound(eb)),
+      ]);
+    })
+    .execute();
+  const balances = await queryInChunks(
+    candidates.map((event) => event.id),
+    (ids) => listClientBalances(db.selectFrom('events').where('events.id', 'in', ids)),
   );
-  const balances = await listClientBalances(db, billedEvents);
   return balances.filter((balance) => balance.toCollect > 0);
 }
 

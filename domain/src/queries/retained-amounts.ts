@@ -76,7 +76,7 @@ export async function listRetainedAmounts(
       .where('eventId', 'in', eventIds)
       .where('status', '!=', 'draft')
       .execute(),
-    getServiceTotals(db, cancelledEvents),
+    getServiceTotals(cancelledEvents),
   ]);
   const receiptsByEventId = groupBy(receipts, (receipt) => receipt.eventId);
   const invoicesByEventId = groupBy(invoices, (invoice) => invoice.eventId);

@@ -1,9 +1,8 @@
 import { formatMoney } from '@crm/domain/format/money';
 import { listPayables, type Payable, type PayableFilter } from '@crm/domain/queries/payables';
 import type { Reader } from '@crm/domain/sql/reader';
-import HandCoins from 'lucide-react-native/icons/hand-coins';
 import type { ReactNode } from 'react';
-import { Button, IconButton } from '../../ui/button.tsx';
+import { Button } from '../../ui/button.tsx';
 import { useIsWide } from '../../ui/layout.ts';
 import { ListRow } from '../../ui/list/list-row.tsx';
 import { ListSection } from '../../ui/list/list-section.tsx';
@@ -22,7 +21,7 @@ async function listPayableRows(
 
 function RecordPaymentButton({ payable }: { payable: Payable }): ReactNode {
   const { eventId, eventName, vendorId, vendorName, owed } = payable;
-  const label = `Record payment to ${vendorName} for ${eventName}`;
+  const isWide = useIsWide();
   const openExpenseForm = (): void =>
     openNewForm('expenses', {
       eventId,
@@ -30,16 +29,14 @@ function RecordPaymentButton({ payable }: { payable: Payable }): ReactNode {
       description: `Payment to ${vendorName}`,
       amount: String(owed),
     });
-  return useIsWide() ? (
+  return (
     <Button
-      label="Record payment"
-      accessibilityLabel={label}
+      label={isWide ? 'Record payment' : 'Record'}
+      accessibilityLabel={`Record payment to ${vendorName} for ${eventName}`}
       variant="text"
       needsConnection
       onPress={openExpenseForm}
     />
-  ) : (
-    <IconButton label={label} icon={HandCoins} needsConnection onPress={openExpenseForm} />
   );
 }
 
