@@ -42,6 +42,8 @@ export function TextInput({
       {leading && <View style={styles.leading}>{leading}</View>}
       <NativeTextInput
         {...props}
+        // iOS moves a multiline field clear of the keyboard only if the field itself cannot scroll.
+        scrollEnabled={!props.multiline}
         placeholderTextColor={colors.onSurfaceVariant}
         keyboardAppearance={dark ? 'dark' : 'light'}
         onFocus={() => setIsFocused(true)}
