@@ -1,8 +1,12 @@
+const { execFileSync } = require('node:child_process');
 const { getDefaultConfig } = require('expo/metro-config');
 const { assertServerSettings } = require('./scripts/server-settings.mts');
 
 // Otherwise Expo replaces the global `fetch` with its own, which certificate pinning does not cover.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+// Phone bundles import the generated PDF viewer, and Gradle and Xcode run no npm script first.
+execFileSync(process.execPath, [require.resolve('./scripts/build-pdf-viewer.mts')]);
 
 const config = getDefaultConfig(__dirname);
 

@@ -17,7 +17,7 @@ async function postFile(webView: WebView<object> | null, uri: string): Promise<v
   webView?.postMessage(END_MESSAGE);
 }
 
-/** Android's WebView cannot draw PDFs, so it runs the pdf.js page that `build:assets` generates. */
+/** Android's WebView cannot draw PDFs, so it runs the pdf.js page of build-pdf-viewer.mts. */
 export function AndroidPdfView({ content, label, onError }: PdfViewProps): ReactNode {
   const webViewRef = useRef<WebView<object>>(null);
   const [pageUri, setPageUri] = useState<string | null>(null);
