@@ -3,6 +3,7 @@ import { TEST_PASSWORD } from '../../server/test/support/api-client.ts';
 import { createAttachment } from '../../server/test/support/attachments.ts';
 import { PDF_FILE } from '../../server/test/support/sample-files.ts';
 import { createValidRecord } from '../../server/test/support/valid-values.ts';
+import { recoverPhotos, runRecoverablePicker } from '../src/data/attachments/photo-recovery.ts';
 import { sendAttachment } from '../src/data/attachments/send-attachment.ts';
 import { UploadQueue } from '../src/data/attachments/upload-queue.ts';
 import { createClient } from '../src/data/client.ts';
@@ -103,6 +104,19 @@ describe('uploads', () => {
     client.uploads.startUpload(item.upload);
     expect(await waitForUploads()).toEqual([]);
     expect(await owner.listRecords('attachments')).toHaveLength(1);
+  });
+
+  test('an interrupted sign-out leaves no unsent file', async () => {
+    await uploadPdf(Buffer.from('<html></html>'));
+    jest.spyOn(client.copy, 'erase').mockRejectedValue(new Error('The app was closed'));
+    await expect(signOut(client)).rejects.toThrow('closed');
+    expect(client.ports.files.storedFiles.size).toBe(0);
+  });
+
+  test('a picker that has returned leaves nothing to recover', async () => {
+    client.ports.files.nextPickedFiles = [PDF_FILE];
+    await runRecoverablePicker(client.ports, parent, async () => []);
+    expect(await recoverPhotos(client.ports)).toBeNull();
   });
 
   test('after a refused refresh, an unsent file waits for the same member', async () => {

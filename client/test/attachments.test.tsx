@@ -105,6 +105,16 @@ test('a receipt photographed while creating an expense is attached to it', async
   expect(await screen.findByLabelText('1 receipt')).toBeOnTheScreen();
 });
 
+test('a photo taken while the system ends the app is attached after the restart', async () => {
+  const { owner, client } = await renderLead();
+  const takePhoto = jest.spyOn(client.ports.files, 'takePhoto');
+  takePhoto.mockReturnValue(new Promise(() => {}));
+  await attachFile(client, 'Take a photo', PHOTO_FILE);
+  await waitFor(() => expect(takePhoto).toHaveBeenCalled());
+  await restartApp(client, '/');
+  await waitForAttachments(owner, [{ fileName: 'receipt.png', parentType: 'lead' }]);
+});
+
 test('a denied camera is explained, with a link to Settings', async () => {
   const { client } = await renderLead();
   client.ports.files.isCameraDenied = true;

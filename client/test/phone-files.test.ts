@@ -1,9 +1,19 @@
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { phoneFiles } from '../src/adapters/phone/files.ts';
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
-jest.mock('expo-image-manipulator', () => ({}));
+// Encoding returns the source file unchanged.
+jest.mock('expo-image-manipulator', () => ({
+  SaveFormat: {},
+  ImageManipulator: {
+    manipulate: (uri) => ({
+      renderAsync: async () => ({ saveAsync: async () => ({ uri }), release() {} }),
+      release() {},
+    }),
+  },
+}));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 test.each([
@@ -21,4 +31,17 @@ test.each([
     mimeType,
     dialogTitle: 'receipt.jpg',
   });
+});
+
+test("only the camera's recent, non-empty files are recovered", async () => {
+  const directory = new Directory(Paths.cache, 'ImagePicker');
+  directory.create({ intermediates: true });
+  const photo = new File(directory, 'taken.jpg');
+  await photo.write(new Uint8Array(1));
+  new File(directory, 'cancelled.jpg').create();
+
+  expect(await phoneFiles.findPhotosTakenSince(photo.lastModified)).toMatchObject([
+    { fileName: 'Photo.jpg', content: { uri: photo.uri } },
+  ]);
+  expect(await phoneFiles.findPhotosTakenSince(photo.lastModified + 1)).toEqual([]);
 });

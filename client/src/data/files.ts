@@ -49,6 +49,8 @@ export interface Files {
   /** Photos are scaled down and re-encoded as JPEG, which also drops their GPS tags. */
   pickPhotos(): Promise<LocalFile[]>;
   takePhoto(): Promise<LocalFile[] | 'denied'>;
+  /** Includes a photo whose `takePhoto` call never resolved, because the system ended the app. */
+  findPhotosTakenSince(timestamp: number): Promise<LocalFile[]>;
   DropTarget: ComponentType<FileDropTargetProps>;
   openDirectory(name: string): FileDirectory;
   /** Opens the share sheet on a phone, and downloads in a browser. */

@@ -103,9 +103,10 @@ export function endSession(client: Client, reason: SignOutReason): Promise<void>
     client.api.credentials = null;
     await client.ports.secrets.deleteSecret();
     await deactivateSession(client, reason);
-    await eraseCopy(client);
     // After a refused refresh, unsent files wait for the same member to sign in again.
     if (reason !== 'expired') await client.uploads.erase();
+    // Last, because the next start finishes only this step.
+    await eraseCopy(client);
   });
 }
 

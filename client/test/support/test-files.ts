@@ -32,6 +32,10 @@ export class TestFiles {
     return this.isCameraDenied ? 'denied' : this.pickDocuments();
   }
 
+  findPhotosTakenSince() {
+    return this.pickDocuments();
+  }
+
   openDirectory(directoryName) {
     const prefix = `${directoryName}/`;
     return {

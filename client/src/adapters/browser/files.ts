@@ -50,6 +50,8 @@ export function createBrowserFiles(): Files {
     hasPhotoPickers: matchMedia('(pointer: coarse)').matches,
     pickPhotos,
     takePhoto,
+    // A reloaded page has no access to what its file chooser returned.
+    findPhotosTakenSince: async () => [],
     DropTarget: FileDropTarget,
     openDirectory,
     async shareFile({ fileName, mimeType, content }) {

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import {
@@ -10,6 +10,11 @@ import {
   toJpegName,
   UNKNOWN_MIME_TYPE,
 } from '../../data/files.ts';
+
+/** Where expo-image-picker has the camera write, inside the cache directory. */
+export const IMAGE_PICKER_DIRECTORY_NAME = 'ImagePicker';
+
+type Photo = Pick<ImagePicker.ImagePickerAsset, 'uri' | 'fileName'>;
 
 /** The pickers do not always report a size, so the file itself is measured. */
 function toLocalFile(uri: string, fileName: string, mimeType: string): LocalFile {
@@ -27,7 +32,7 @@ export async function pickDocuments({
 }
 
 /** One at a time, because each decoded photo takes tens of megabytes. */
-async function encodePhotos({ assets }: ImagePicker.ImagePickerResult): Promise<LocalFile[]> {
+async function encodePhotos({ assets }: { assets: Photo[] | null }): Promise<LocalFile[]> {
   const photos: LocalFile[] = [];
   for (const asset of assets ?? []) {
     const context = ImageManipulator.manipulate(asset.uri, {
@@ -60,4 +65,18 @@ export async function takePhoto(): Promise<LocalFile[] | 'denied'> {
   const { granted } = await ImagePicker.requestCameraPermissionsAsync();
   if (!granted) return 'denied';
   return encodePhotos(await ImagePicker.launchCameraAsync({ mediaTypes: 'images' }));
+}
+
+/**
+ * `getPendingResultAsync` does not serve: Expo saves its state only in `onDestroy`, which a killed
+ * process never reaches. The camera's output file survives; it is empty if no photo was taken.
+ */
+export async function findPhotosTakenSince(timestamp: number): Promise<LocalFile[]> {
+  const directory = new Directory(Paths.cache, IMAGE_PICKER_DIRECTORY_NAME);
+  if (!directory.exists) return [];
+  const assets = directory
+    .list()
+    .filter((entry) => entry instanceof File)
+    .filter((file) => file.size > 0 && (file.lastModified ?? 0) >= timestamp);
+  return encodePhotos({ assets });
 }

@@ -4,11 +4,17 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import type { FileContent, FileDirectory, Files } from '../../data/files.ts';
-import { pickDocuments, pickPhotos, takePhoto } from './file-pickers.ts';
+import {
+  findPhotosTakenSince,
+  IMAGE_PICKER_DIRECTORY_NAME,
+  pickDocuments,
+  pickPhotos,
+  takePhoto,
+} from './file-pickers.ts';
 
 const TEMPORARY_DIRECTORY_NAME = 'temporary-files';
 /** Where Expo's modules put their results, inside the cache directory. */
-const PICKER_DIRECTORY_NAMES = ['DocumentPicker', 'ImagePicker', 'ImageManipulator'];
+const PICKER_DIRECTORY_NAMES = ['DocumentPicker', IMAGE_PICKER_DIRECTORY_NAME, 'ImageManipulator'];
 const CREATE_OPTIONS = { intermediates: true, idempotent: true };
 
 /** Android rejects a second share while one is open. */
@@ -51,6 +57,7 @@ export const phoneFiles: Files = {
   hasPhotoPickers: true,
   pickPhotos,
   takePhoto,
+  findPhotosTakenSince,
   DropTarget: ({ children }) => children,
   openDirectory,
   async shareFile({ fileName, mimeType, content }) {

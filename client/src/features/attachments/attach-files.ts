@@ -9,6 +9,7 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Images from 'lucide-react-native/icons/images';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import { Linking } from 'react-native';
+import { runRecoverablePicker } from '../../data/attachments/photo-recovery.ts';
 import type { Client } from '../../data/client.ts';
 import type { Files, LocalFile } from '../../data/files.ts';
 import { createRecordId } from '../../data/writes.ts';
@@ -48,6 +49,14 @@ export async function pickFiles(files: Files): Promise<LocalFile[]> {
   return files.pickDocuments({ mimeTypes: ATTACHMENT_MIME_TYPES, allowsMultiple: true });
 }
 
+/** If the system ends the app while the camera is open, the photo is attached to `recoveryParent`. */
+export function pickAttachments(
+  { ports }: Client,
+  recoveryParent: AttachmentParent,
+): Promise<LocalFile[]> {
+  return runRecoverablePicker(ports, recoveryParent, () => pickFiles(ports.files));
+}
+
 /** Returns the files that can be attached, and tells the user why each other one cannot. */
 export function filterAttachableFiles(pickedFiles: LocalFile[]): LocalFile[] {
   const attachableFiles: LocalFile[] = [];
@@ -83,6 +92,6 @@ export function createAttachAction(client: Client, parent: AttachmentParent): Ic
     label: 'Attach a file',
     icon: Paperclip,
     needsConnection: true,
-    onPress: async () => attachFiles(client, parent, await pickFiles(client.ports.files)),
+    onPress: async () => attachFiles(client, parent, await pickAttachments(client, parent)),
   };
 }

@@ -10,7 +10,7 @@ import { EmptyNote } from '../../ui/empty-state.tsx';
 import { FileDropZone } from '../../ui/file-drop-zone.tsx';
 import { ShowMoreButton } from '../../ui/list/list-section.tsx';
 import { Section } from '../../ui/section.tsx';
-import { attachFiles, pickFiles } from './attach-files.ts';
+import { attachFiles, pickAttachments } from './attach-files.ts';
 import { listAttachments } from './attachment-queries.ts';
 import { AttachmentRow } from './attachment-row.tsx';
 import { useUploads } from './upload-list.tsx';
@@ -28,13 +28,20 @@ export function useAttachmentHint(): string {
 
 interface FileSectionProps {
   title: string;
+  /** Receives a photo that was being taken when the system ended the app. */
+  recoveryParent: AttachmentParent;
   onAdd: (files: LocalFile[]) => unknown;
   /** The rows. */
   children: ReactNode;
 }
 
-export function FileSection({ title, onAdd, children }: FileSectionProps): ReactNode {
-  const { files } = useClient().ports;
+export function FileSection({
+  title,
+  recoveryParent,
+  onAdd,
+  children,
+}: FileSectionProps): ReactNode {
+  const client = useClient();
   const hint = useAttachmentHint();
   return (
     <FileDropZone label={DROP_LABEL} onDrop={onAdd}>
@@ -43,7 +50,7 @@ export function FileSection({ title, onAdd, children }: FileSectionProps): React
         action={{
           label: 'Attach a file',
           needsConnection: true,
-          onPress: () => pickFiles(files).then(onAdd),
+          onPress: () => pickAttachments(client, recoveryParent).then(onAdd),
         }}
       >
         {Children.toArray(children).length > 0 ? (
@@ -66,7 +73,11 @@ export function AttachmentsSection({
   const { rows, hasMore, loadMore } = usePagedQuery(listAttachments, parent, INITIAL_ROW_COUNT);
   if (!rows) return null;
   return (
-    <FileSection title={title} onAdd={(files) => attachFiles(client, parent, files)}>
+    <FileSection
+      title={title}
+      recoveryParent={parent}
+      onAdd={(files) => attachFiles(client, parent, files)}
+    >
       {uploads.map((item) => (
         <UploadRow key={item.upload.id} item={item} />
       ))}

@@ -24,15 +24,20 @@ export function useStagedFiles({ control }: { control: Control }): StagedFiles {
   return { files: field.value as LocalFile[], setFiles: field.onChange };
 }
 
-/** Pass `files` to `attachFiles` once the record is saved. */
+/**
+ * Pass `files` to `attachFiles` once the record is saved. A restart loses the unsaved record, so a
+ * recovered photo is attached to the event `eventId`.
+ */
 export function StagedFilesSection({
   title,
+  eventId,
   files,
   setFiles,
-}: StagedFiles & { title: string }): ReactNode {
+}: StagedFiles & { title: string; eventId: string }): ReactNode {
   return (
     <FileSection
       title={title}
+      recoveryParent={{ parentType: 'event', parentId: eventId }}
       onAdd={(addedFiles) => setFiles([...files, ...filterAttachableFiles(addedFiles)])}
     >
       {files.map((file) => (

@@ -77,7 +77,7 @@ function ExpenseForm({
       {expense ? (
         <AttachmentsSection title="Receipts" parentType="expense" parentId={expense.id} />
       ) : (
-        <StagedFilesSection title="Receipts" {...receipts} />
+        <StagedFilesSection title="Receipts" eventId={event.id} {...receipts} />
       )}
     </FormScreen>
   );

@@ -105,7 +105,7 @@ function PaymentForm(props: PaymentFormOptions): ReactNode {
       {payment ? (
         <AttachmentsSection title="Proof" parentType="payment" parentId={payment.id} />
       ) : (
-        <StagedFilesSection title="Proof" {...proof} />
+        <StagedFilesSection title="Proof" eventId={event.id} {...proof} />
       )}
     </FormScreen>
   );

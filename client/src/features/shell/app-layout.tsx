@@ -9,6 +9,7 @@ import { DialogHost } from '../../ui/dialogs/dialog-host.tsx';
 import { useIsWide } from '../../ui/layout.ts';
 import { openSearch } from '../../ui/navigation.ts';
 import { createStyles } from '../../ui/theme.ts';
+import { usePhotoRecovery } from '../attachments/use-photo-recovery.ts';
 import { ReminderTapHandler } from '../reminders/reminder-tap-handler.tsx';
 import { useSearchShortcut } from '../search/search-shortcut';
 import { RequestedLinkHandler } from './requested-link.tsx';
@@ -22,6 +23,7 @@ function Workspace({ memberId }: { memberId: string }): ReactNode {
   const { left, right } = useSafeAreaInsets();
   const viewer = useLiveQuery(findViewer, memberId);
   useSearchShortcut(openSearch);
+  usePhotoRecovery();
   if (!viewer) return <SyncStatusBar />;
 
   return (
