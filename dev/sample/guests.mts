@@ -1,10 +1,13 @@
 import type { Rsvp } from '@crm/domain/entities/guest';
+import type { ValuesOf } from '@crm/domain/schema/registry';
 import type { EventIds } from './events.mts';
+import { createInvitations, MEAL_CHOICES } from './invitations.mts';
 import { createRecords } from './records.mts';
 import type { Team } from './team.mts';
-import { getFictionalPhone } from './values.mts';
+import { getFictionalPhone, getRelativeDate } from './values.mts';
 
 const HOUSEHOLD_SIZE = 4;
+const WEDDING_GUEST_COUNT = 600;
 /** Contacts and vendors use the indexes below this one. */
 const FIRST_PHONE_INDEX = 100;
 
@@ -30,8 +33,12 @@ const NAMES_IN_OTHER_SCRIPTS = [
   'Дмитрий Орлов',
 ];
 
+function getFamilyName(index: number): string | undefined {
+  return FAMILY_NAMES[Math.floor(index / HOUSEHOLD_SIZE) % FAMILY_NAMES.length];
+}
+
 function getGuestName(index: number): string {
-  const familyName = FAMILY_NAMES[Math.floor(index / HOUSEHOLD_SIZE) % FAMILY_NAMES.length];
+  const familyName = getFamilyName(index);
   return (
     NAMES_IN_OTHER_SCRIPTS[index] ?? `${GIVEN_NAMES[index % GIVEN_NAMES.length]} ${familyName}`
   );
@@ -42,13 +49,36 @@ function getRsvp(index: number): Rsvp {
   return index % 7 === 3 ? 'pending' : 'yes';
 }
 
+function getWeddingDetails(index: number, partyIds: string[]): Partial<ValuesOf<'guests'>> {
+  const householdIndex = Math.floor(index / HOUSEHOLD_SIZE);
+  const travel = {
+    room: String(200 + householdIndex),
+    arrivalDate: getRelativeDate(7),
+    arrivalTime: '15:30',
+  };
+  return {
+    partyId: partyIds[householdIndex],
+    tags: [householdIndex % 2 === 0 ? "Bride's side" : "Groom's side"],
+    meal: getRsvp(index) === 'yes' ? MEAL_CHOICES[(index % 7) % MEAL_CHOICES.length] : null,
+    dietaryNeeds: index % 23 === 0 ? 'Nut allergy' : null,
+    notes: index % 41 === 0 ? 'Step-free access' : null,
+    ...(householdIndex % 9 === 0 && travel),
+  };
+}
+
 export async function createGuests({ owner }: Team, eventIds: EventIds): Promise<void> {
+  const parties = Array.from({ length: WEDDING_GUEST_COUNT / HOUSEHOLD_SIZE }, (_, index) => ({
+    eventId: eventIds.wedding,
+    name: `${getFamilyName(index * HOUSEHOLD_SIZE)} family`,
+  }));
+  const partyIds = await createRecords(owner, 'parties', parties);
   const guestLists = [
-    { eventId: eventIds.wedding, firstIndex: 0, guestCount: 600 },
+    { eventId: eventIds.wedding, firstIndex: 0, guestCount: WEDDING_GUEST_COUNT },
     { eventId: eventIds.summit, firstIndex: 600, guestCount: 240 },
     { eventId: eventIds.anniversary, firstIndex: 840, guestCount: 60 },
   ];
   for (const { eventId, firstIndex, guestCount } of guestLists) {
+    const isWedding = eventId === eventIds.wedding;
     const guests = Array.from({ length: guestCount }, (_, offset) => {
       const index = firstIndex + offset;
       const isFirstInHousehold = index % HOUSEHOLD_SIZE === 0;
@@ -60,8 +90,10 @@ export async function createGuests({ owner }: Team, eventIds: EventIds): Promise
           ? getFictionalPhone(FIRST_PHONE_INDEX + index / HOUSEHOLD_SIZE)
           : null,
         email: index % 2 === 0 ? `guest${index + 1}@example.com` : null,
+        ...(isWedding && getWeddingDetails(index, partyIds)),
       };
     });
-    await createRecords(owner, 'guests', guests);
+    const guestIds = await createRecords(owner, 'guests', guests);
+    if (isWedding) await createInvitations(owner, eventId, guestIds);
   }
 }

@@ -7,7 +7,11 @@ import { runAction } from './toast.tsx';
 import { Touchable } from './touchable.tsx';
 
 /** Wraps a `Badge` whose value can be changed. `label` is the accessible name. */
-export function BadgeButton({ children, ...action }: Action & { children: ReactNode }): ReactNode {
+export function BadgeButton({
+  children,
+  hasChevron = true,
+  ...action
+}: Action & { children: ReactNode; hasChevron?: boolean }): ReactNode {
   const { colors } = useAppTheme();
   const isDisabled = useIsActionDisabled(action);
   return (
@@ -18,10 +22,12 @@ export function BadgeButton({ children, ...action }: Action & { children: ReactN
       style={styles.button}
     >
       {children}
-      <ChevronDown
-        size={16}
-        color={isDisabled ? colors.onSurfaceDisabled : colors.onSurfaceVariant}
-      />
+      {hasChevron && (
+        <ChevronDown
+          size={16}
+          color={isDisabled ? colors.onSurfaceDisabled : colors.onSurfaceVariant}
+        />
+      )}
     </Touchable>
   );
 }
@@ -31,6 +37,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 2,
+    minWidth: MIN_TARGET_SIZE,
     minHeight: MIN_TARGET_SIZE,
     // The touch target is taller than the badge, but must not make its row taller.
     marginVertical: -10,

@@ -22,7 +22,10 @@ export const COPY_INDEXES: { [Name in EntityName]?: (keyof RecordOf<Name>)[][] }
   ],
   invoices: [['eventId', 'status', 'total']],
   payments: [['eventId', 'receivedOn', 'amount']],
-  invitations: [['guestId', 'functionId', 'rsvp']],
+  invitations: [
+    ['guestId', 'functionId', 'rsvp'],
+    ['functionId', 'rsvp', 'guestId'],
+  ],
   tasks: [
     ['status', 'dueAt', 'createdAt'],
     ['status', 'completedAt'],

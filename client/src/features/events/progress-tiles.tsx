@@ -1,4 +1,5 @@
 import { formatNumber, formatPercent } from '@crm/domain/format/count';
+import { countGuests } from '@crm/domain/queries/head-counts';
 import { type Reader, sumColumn } from '@crm/domain/sql/reader';
 import type { ReactNode } from 'react';
 import { useLiveQuery } from '../../data/use-live-query.ts';
@@ -6,7 +7,6 @@ import { Toolbar } from '../../ui/screen/screen.tsx';
 import { StatRow, StatTile } from '../../ui/stat-tile.tsx';
 import { countChecklistItems } from '../checklist/checklist-queries.ts';
 import { checklistTab } from '../checklist/checklist-tab.tsx';
-import { countGuests } from '../guests/guest-queries.ts';
 import { guestsTab } from '../guests/guests-tab.tsx';
 import { serviceLinesTab } from '../service-lines/service-lines-tab.tsx';
 import type { EventTabProps } from './event-tab.ts';

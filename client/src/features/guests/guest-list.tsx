@@ -1,78 +1,94 @@
+import { formatCount } from '@crm/domain/format/count';
+import { joinDetails } from '@crm/domain/format/labels';
 import { formatPhone } from '@crm/domain/rules/phone';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { usePagedQuery } from '../../data/use-live-query.ts';
 import { useViewer } from '../../data/viewer.ts';
+import { Checkbox } from '../../ui/checkbox.tsx';
 import { ListRow } from '../../ui/list/list-row.tsx';
 import { RecordList } from '../../ui/list/record-list.tsx';
-import type { TableColumn } from '../../ui/list/table.tsx';
 import { openRecord } from '../../ui/navigation.ts';
-import { Text } from '../../ui/text.tsx';
-import { MIN_TARGET_SIZE } from '../../ui/theme.ts';
-import { Touchable } from '../../ui/touchable.tsx';
-import { useAddressColumns } from '../contacts/address-row.tsx';
-import { type Guest, type GuestFilter, listGuests } from './guest-queries.ts';
+import { useGuestColumns } from './guest-columns.tsx';
+import type { GuestOverview } from './guest-overview.ts';
+import { type GuestFilter, type GuestRow, listGuests } from './guest-queries.ts';
+import { InvitationButton } from './invitation-button.tsx';
+import { RowControl } from './row-control.tsx';
 import { RsvpButton } from './rsvp-button.tsx';
-
-/** Other cells of the table hold buttons, so the name is pressable instead of the whole row. */
-function NameCell({ guest }: { guest: Guest }): ReactNode {
-  return (
-    <Touchable onPress={() => openRecord('guests', guest.id)} style={styles.nameCell}>
-      <Text variant="strong" numberOfLines={1}>
-        {guest.name}
-      </Text>
-    </Touchable>
-  );
-}
+import type { GuestSelection } from './use-guest-selection.ts';
 
 interface GuestListProps {
   filter: GuestFilter;
+  overview: GuestOverview;
+  selection: GuestSelection;
   header: ReactNode;
   emptyState: ReactElement;
 }
 
-export function GuestList({ filter, header, emptyState }: GuestListProps): ReactNode {
+function describeInvitations({ invitations }: GuestRow): string {
+  return invitations.length === 0 ? 'Not invited yet' : formatCount(invitations.length, 'function');
+}
+
+export function GuestList({
+  filter,
+  overview,
+  selection,
+  ...listProps
+}: GuestListProps): ReactNode {
   const { region } = useViewer().workspace;
   const guests = usePagedQuery(listGuests, filter);
-  const addressColumns = useAddressColumns();
-  const columns: TableColumn<Guest>[] = [
-    { title: 'Name', flex: 3, renderCell: (guest) => <NameCell guest={guest} /> },
-    { title: 'RSVP', flex: 1.5, renderCell: (guest) => <RsvpButton guest={guest} /> },
-    ...addressColumns,
-  ];
+  const columns = useGuestColumns(overview, filter);
+  const eventFunction = overview.functions.find(({ id }) => id === filter.functionId);
+  const isSelected = ({ id }: GuestRow): boolean => selection.ids?.has(id) ?? false;
+
+  function describeGuest(guest: GuestRow): string {
+    const address = guest.phone ? formatPhone(guest.phone, region) : guest.email;
+    return joinDetails(
+      guest.partyName,
+      overview.showsFunctions ? describeInvitations(guest) : address,
+    );
+  }
+
+  const renderCheckbox = (guest: GuestRow): ReactNode => (
+    <Checkbox
+      label={`Select ${guest.name}`}
+      isChecked={isSelected(guest)}
+      onChange={(isChecked) => selection.setSelected(guest.id, isChecked)}
+    />
+  );
+  const headerControl = (
+    <Checkbox
+      label="Select all"
+      isChecked={guests.rows?.every(isSelected) ?? false}
+      onChange={selection.setMatchingSelected}
+    />
+  );
 
   return (
     <RecordList
       {...guests}
-      header={header}
+      {...listProps}
       renderRow={(guest) => (
         <ListRow
           title={guest.name}
-          subtitle={guest.phone ? formatPhone(guest.phone, region) : guest.email}
+          subtitle={describeGuest(guest)}
           onPress={() => openRecord('guests', guest.id)}
+          leadingControl={selection.ids && renderCheckbox(guest)}
           trailingControl={
-            <View style={styles.rowControl}>
-              <RsvpButton guest={guest} />
-            </View>
+            <RowControl>
+              {eventFunction ? (
+                <InvitationButton
+                  guest={guest}
+                  eventFunction={eventFunction}
+                  invitations={guest.invitations}
+                />
+              ) : (
+                <RsvpButton guest={guest} />
+              )}
+            </RowControl>
           }
         />
       )}
-      table={{ columns }}
-      emptyState={emptyState}
+      table={{ columns, headerControl, renderLeadingControl: renderCheckbox }}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  // Negative margins extend the touch target over the row's padding.
-  nameCell: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    minHeight: 48,
-    marginVertical: -10,
-    marginLeft: -12,
-    paddingLeft: 12,
-  },
-  rowControl: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center', paddingRight: 4 },
-});

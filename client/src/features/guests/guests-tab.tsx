@@ -1,5 +1,8 @@
+import { router } from 'expo-router';
+import Send from 'lucide-react-native/icons/send';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 import { useClient } from '../../data/client-context.tsx';
 import { useLiveQuery } from '../../data/use-live-query.ts';
 import { createRecord } from '../../data/writes.ts';
@@ -10,26 +13,57 @@ import type { EventTab, EventTabProps } from '../events/event-tab.ts';
 import { createGuestImportActions } from '../imports/import-actions.ts';
 import { GuestFilters } from './guest-filters.tsx';
 import { GuestList } from './guest-list.tsx';
-import { countGuests, type GuestFilter } from './guest-queries.ts';
+import { loadGuestOverview } from './guest-overview.ts';
+import type { GuestFilter } from './guest-queries.ts';
+import { SelectionBar } from './selection-bar.tsx';
+import { useGuestSelection } from './use-guest-selection.ts';
 
 function Guests({ event }: EventTabProps): ReactNode {
   const client = useClient();
   const eventId = event.id;
-  const [filter, setFilter] = useState<GuestFilter>({ eventId, rsvp: 'all', searchText: '' });
-  const counts = useLiveQuery(countGuests, eventId);
-  if (!counts) return null;
-  const hasGuests = counts.all > 0;
+  const [chosenFilter, setFilter] = useState<GuestFilter>({
+    eventId,
+    functionId: null,
+    rsvp: 'all',
+    group: null,
+    searchText: '',
+  });
+  const overview = useLiveQuery(loadGuestOverview, eventId);
+  // A function that lost its tile, for example by being deleted, could not be deselected.
+  const hasTile =
+    overview?.showsFunctions && overview.functions.some(({ id }) => id === chosenFilter.functionId);
+  const filter = hasTile ? chosenFilter : { ...chosenFilter, functionId: null };
+  const selection = useGuestSelection(filter);
+  if (!overview) return null;
+  const hasGuests = overview.counts.all > 0;
 
   return (
     <>
-      <QuickEntry
-        label="Add a guest by name"
-        kind="name"
-        saveEntry={({ id, text }) => createRecord(client, 'guests', { id, eventId, name: text })}
-      />
+      {selection.ids && (
+        <SelectionBar selection={selection} overview={overview} functionId={filter.functionId} />
+      )}
+      {/* Hidden rather than unmounted, which would discard its unsaved entries. */}
+      <View style={selection.ids && { display: 'none' }}>
+        <QuickEntry
+          label="Add a guest by name"
+          kind="name"
+          saveEntry={({ id, text }) => createRecord(client, 'guests', { id, eventId, name: text })}
+        />
+      </View>
       <GuestList
+        overview={overview}
+        selection={selection}
         filter={filter}
-        header={hasGuests && <GuestFilters filter={filter} counts={counts} onChange={setFilter} />}
+        header={
+          hasGuests && (
+            <GuestFilters
+              filter={filter}
+              overview={overview}
+              onChange={setFilter}
+              onStartSelecting={selection.startSelecting}
+            />
+          )
+        }
         emptyState={
           hasGuests ? (
             <NoMatches />
@@ -53,6 +87,9 @@ export const guestsTab: EventTab = {
   Content: Guests,
   getActions: (event) => ({
     primaryAction: createAddAction('Add guest', 'guests', { eventId: event.id }),
-    actions: createGuestImportActions(event.id),
+    actions: [
+      { label: 'RSVP links', icon: Send, onPress: () => router.push(`/events/${event.id}/rsvp`) },
+      ...createGuestImportActions(event.id),
+    ],
   }),
 };

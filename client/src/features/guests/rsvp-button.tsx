@@ -9,10 +9,14 @@ import { toOptions } from '../../ui/options.ts';
 import type { Tone } from '../../ui/theme.ts';
 import type { Guest } from './guest-queries.ts';
 
-const RSVP_LABELS: Record<Rsvp, string> = { yes: 'Yes', pending: 'Pending', no: 'No' };
+export const RSVP_LABELS: Record<Rsvp, string> = { yes: 'Yes', pending: 'Pending', no: 'No' };
 const RSVP_TONES: Record<Rsvp, Tone> = { yes: 'success', pending: 'warning', no: 'neutral' };
 
 export const RSVP_OPTIONS = toOptions(RSVP_LABELS);
+
+export function RsvpBadge({ rsvp }: { rsvp: Rsvp }): ReactNode {
+  return <Badge label={RSVP_LABELS[rsvp]} tone={RSVP_TONES[rsvp]} />;
+}
 
 export function RsvpButton({ guest }: { guest: Guest }): ReactNode {
   const client = useClient();
@@ -27,7 +31,7 @@ export function RsvpButton({ guest }: { guest: Guest }): ReactNode {
 
   return (
     <BadgeButton label={`${title}: ${RSVP_LABELS[rsvp]}`} needsConnection onPress={chooseRsvp}>
-      <Badge label={RSVP_LABELS[rsvp]} tone={RSVP_TONES[rsvp]} />
+      <RsvpBadge rsvp={rsvp} />
     </BadgeButton>
   );
 }

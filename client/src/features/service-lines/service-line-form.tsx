@@ -16,6 +16,7 @@ import { Text } from '../../ui/text.tsx';
 import { EventChildLoader } from '../events/event-child-loader.tsx';
 import { ServiceField } from '../services/service-field.tsx';
 import { VendorField } from '../vendors/vendor-field.tsx';
+import { HeadCountField } from './head-count-field.tsx';
 
 function LineTotal({
   form,
@@ -79,6 +80,7 @@ function ServiceLineForm({
         <MoneyField form={form} name="price" label="Price per unit" currency={event.currency} />
       </FieldRow>
       <LineTotal form={form} currency={event.currency} />
+      <HeadCountField form={form} eventId={event.id} />
       <VendorField form={form} name="vendorId" label="Vendor" />
     </FormScreen>
   );

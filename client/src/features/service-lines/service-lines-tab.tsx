@@ -15,6 +15,7 @@ import { createAddAction } from '../../ui/record-actions.ts';
 import { Text } from '../../ui/text.tsx';
 import type { EventTab, EventTabProps } from '../events/event-tab.ts';
 import { ProfitTiles } from '../events/profit-tiles.tsx';
+import { HeadCountNote } from './head-count-note.tsx';
 
 type ServiceLine = RecordOf<'event-services'> & { vendorName: string | null };
 
@@ -72,6 +73,7 @@ function ServiceLines({ event }: EventTabProps): ReactNode {
           onPress={() => openLine(line)}
         />
       )}
+      renderRowFooter={(line) => line.headCountFunctionId && <HeadCountNote line={line} />}
       table={{ columns, onRowPress: openLine }}
       emptyState={
         <EmptyState

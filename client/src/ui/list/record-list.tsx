@@ -16,6 +16,8 @@ interface RecordListProps<Row> {
   renderRow: (row: Row) => ReactNode;
   /** Replaces `renderRow` on a wide screen. */
   table?: Table<Row>;
+  /** Shown below a row in both layouts, outside its pressable area. */
+  renderRowFooter?: (row: Row) => ReactNode;
   /** Scrolls with the list. */
   header?: ReactNode;
   emptyState: ReactElement;
@@ -29,6 +31,7 @@ export function RecordList<Row extends { id: string }>({
   loadMore,
   renderRow,
   table,
+  renderRowFooter,
   header,
   emptyState,
   activeIndex,
@@ -66,6 +69,7 @@ export function RecordList<Row extends { id: string }>({
           ) : (
             renderRow(item)
           )}
+          {renderRowFooter?.(item)}
         </View>
       )}
       ListHeaderComponent={

@@ -18,6 +18,8 @@ export interface Table<Row> {
   onRowPress?: (row: Row) => unknown;
   /** A control of `MIN_TARGET_SIZE` before the first column, such as a check circle. */
   renderLeadingControl?: (row: Row) => ReactNode;
+  /** Shown above the leading controls. */
+  headerControl?: ReactNode;
 }
 
 function getCellStyle<Row>({ flex = 1, isNumeric }: TableColumn<Row>): ViewStyle {
@@ -30,11 +32,19 @@ function getCellStyle<Row>({ flex = 1, isNumeric }: TableColumn<Row>): ViewStyle
   };
 }
 
-export function TableHeader<Row>({ columns, renderLeadingControl }: Table<Row>): ReactNode {
+export function TableHeader<Row>({
+  columns,
+  renderLeadingControl,
+  headerControl,
+}: Table<Row>): ReactNode {
   return (
-    <RowFrame leadingControl={renderLeadingControl && <View style={{ width: MIN_TARGET_SIZE }} />}>
-      {columns.map((column) => (
-        <View key={column.title} style={getCellStyle(column)}>
+    <RowFrame
+      leadingControl={
+        renderLeadingControl && <View style={{ width: MIN_TARGET_SIZE }}>{headerControl}</View>
+      }
+    >
+      {columns.map((column, index) => (
+        <View key={index} style={getCellStyle(column)}>
           <Text variant="label" tone="muted" numberOfLines={1}>
             {column.title}
           </Text>
@@ -62,7 +72,7 @@ export function TableRow<Row>({
       {columns.map((column, index) => {
         const content = column.renderCell(row);
         return (
-          <View key={column.title} style={getCellStyle(column)}>
+          <View key={index} style={getCellStyle(column)}>
             {typeof content === 'string' ? (
               <Text
                 variant={index === 0 ? 'strong' : 'body'}

@@ -7,7 +7,7 @@ import {
   inviteToCreatedFunctions,
 } from './invite-everyone.ts';
 import { assertGuestPhonesUnique } from './phone-guard.ts';
-import { addPlusOnesToParties } from './plus-ones.ts';
+import { addPlusOnesToParties, inviteCreatedPlusOnes } from './plus-ones.ts';
 import {
   assertGuestLinksValid,
   assertHeadCountFunctionsValid,
@@ -22,6 +22,7 @@ export const guestsFeature: Feature = {
       async afterSave(transaction, changes) {
         await addPlusOnesToParties(transaction, changes);
         await inviteCreatedGuests(transaction, changes);
+        await inviteCreatedPlusOnes(transaction, changes);
         await updateInvitationRsvps(transaction, changes);
       },
       async guard(transaction, changes) {

@@ -1,5 +1,7 @@
+import { listGuestInvitations } from '@crm/domain/queries/invitations';
 import { type Change, hasChanged } from '../../records/hooks.ts';
 import type { Transaction } from '../../records/transaction.ts';
+import { inviteGuests } from './invitations.ts';
 
 async function ensurePartyId(transaction: Transaction, guestId: string): Promise<string> {
   const { eventId, name, partyId } = await transaction.getRecord('guests', guestId);
@@ -19,5 +21,18 @@ export async function addPlusOnesToParties(
     if (!plusOneOfId || partyId || !hasChanged(change, 'plusOneOfId')) continue;
     const hostPartyId = await ensurePartyId(transaction, plusOneOfId);
     await transaction.updateRecord('guests', { id, partyId: hostPartyId });
+  }
+}
+
+/** A new plus-one is invited to the functions of the host. */
+export async function inviteCreatedPlusOnes(
+  transaction: Transaction,
+  changes: Change<'guests'>[],
+): Promise<void> {
+  for (const { previous, current } of changes) {
+    if (previous || current.plusOneOfId === null) continue;
+    const hostInvitations = await listGuestInvitations(transaction.db, [current.plusOneOfId]);
+    const functionIds = hostInvitations.map(({ functionId }) => functionId);
+    await inviteGuests(transaction, [current], functionIds);
   }
 }

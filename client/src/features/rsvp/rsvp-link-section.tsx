@@ -1,0 +1,53 @@
+import type { SharedLink } from '@crm/domain/api/links';
+import { listPartyMembers } from '@crm/domain/queries/parties';
+import type { RecordOf } from '@crm/domain/schema/registry';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import type { ReactNode } from 'react';
+import { useClient } from '../../data/client-context.tsx';
+import { useRecord } from '../../data/record-queries.ts';
+import { useLiveQuery } from '../../data/use-live-query.ts';
+import { useServerQuery } from '../../data/use-server-query.ts';
+import { Section } from '../../ui/section.tsx';
+import { Column } from '../../ui/stack.tsx';
+import { LinkCard } from '../links/link-card.tsx';
+import { sendLinkByWhatsApp } from './send-links.ts';
+
+/** A link from before the guest joined the party still works, so it must stay withdrawable. */
+function EarlierLinkCard({ guestId }: { guestId: string }): ReactNode {
+  const { data } = useServerQuery<{ items: SharedLink[] }>(
+    `/v1/links?kind=rsvp&targetId=${guestId}`,
+  );
+  if (!data || data.items.length === 0) return null;
+  return (
+    <LinkCard
+      subject={{ kind: 'rsvp', targetId: guestId }}
+      description="This guest's earlier link opens the same page."
+    />
+  );
+}
+
+export function RsvpLinkSection({ guest }: { guest: RecordOf<'guests'> }): ReactNode {
+  const client = useClient();
+  const { id, partyId, eventId } = guest;
+  const event = useRecord('events', eventId);
+  const subject = useLiveQuery(listPartyMembers, { id, partyId })?.[0];
+  if (!event || !subject) return null;
+
+  return (
+    <Section title="RSVP link">
+      <Column>
+        <LinkCard
+          subject={{ kind: 'rsvp', targetId: subject.id }}
+          description={`Whoever has this link can answer for ${partyId ? 'the whole party' : 'this guest'}, and gets the pass for the door.`}
+          createMainAction={() => ({
+            label: 'WhatsApp',
+            icon: MessageCircle,
+            needsConnection: true,
+            onPress: () => sendLinkByWhatsApp(client, event.name, subject),
+          })}
+        />
+        {subject.id !== id && <EarlierLinkCard guestId={id} />}
+      </Column>
+    </Section>
+  );
+}

@@ -1,0 +1,65 @@
+import { hasInvitations } from '@crm/domain/queries/invitations';
+import type { Reader } from '@crm/domain/sql/reader';
+import { sql, type SqlBool } from 'kysely';
+import { getSortKey, matchesSearch } from '../../data/copy/search.ts';
+import { selectOwnInvitations } from '../guests/guest-queries.ts';
+
+export interface PartyFilter {
+  eventId: string;
+  status: 'unanswered' | 'unsent' | 'all';
+  searchText: string;
+}
+
+/** A party, or a guest without one. */
+export interface InvitedParty {
+  /** The id of the first member, who is the subject of the party's link. */
+  id: string;
+  partyId: string | null;
+  name: string;
+  guestCount: number;
+  /** How many members have not answered for every function. */
+  pendingCount: number;
+  emailCount: number;
+  rsvpSentAt: string | null;
+}
+
+/** SQLite's value for no limit. */
+const NO_LIMIT = -1;
+
+/** Leaves out the parties in which nobody is invited to anything. */
+export async function listInvitedParties(
+  db: Reader,
+  { eventId, status, searchText }: PartyFilter,
+  limit: number = NO_LIMIT,
+): Promise<InvitedParty[]> {
+  const usesInvitations = await hasInvitations(db, eventId);
+  const invitations = selectOwnInvitations(db);
+  const isPending = usesInvitations
+    ? sql`exists ${invitations.where('invitations.rsvp', '=', 'pending')}`
+    : sql`guests.rsvp = 'pending'`;
+  const conditionByStatus = {
+    unanswered: sql<SqlBool>`pendingCount > 0`,
+    unsent: sql<SqlBool>`max(guests.rsvpSentAt) is null`,
+    all: sql<SqlBool>`true`,
+  };
+  return db
+    .selectFrom('guests')
+    .leftJoin('parties', 'parties.id', 'guests.partyId')
+    .select(({ fn }) => [
+      fn.min<string>('guests.id').as('id'),
+      'guests.partyId',
+      fn.coalesce('parties.name', 'guests.name').as('name'),
+      fn.countAll<number>().as('guestCount'),
+      sql<number>`sum(${isPending})`.as('pendingCount'),
+      fn.count<number>('guests.email').as('emailCount'),
+      fn.max('guests.rsvpSentAt').as('rsvpSentAt'),
+    ])
+    .where('guests.eventId', '=', eventId)
+    .groupBy(({ fn }) => fn.coalesce('guests.partyId', 'guests.id'))
+    .having(conditionByStatus[status])
+    .having(sql<SqlBool>`max(${matchesSearch(searchText, 'guests', 'parties')})`)
+    .$if(usesInvitations, (query) => query.having(sql<SqlBool>`max(exists ${invitations})`))
+    .orderBy(sql`coalesce(${getSortKey('parties')}, ${getSortKey('guests')})`)
+    .limit(limit)
+    .execute();
+}

@@ -1,0 +1,71 @@
+import type { RsvpMailResult } from '@crm/domain/api/rsvp';
+import { formatCount } from '@crm/domain/format/count';
+import { listPartyMembers } from '@crm/domain/queries/parties';
+import type { RecordOf } from '@crm/domain/schema/registry';
+import type { Client } from '../../data/client.ts';
+import { updateOptimistically } from '../../data/optimistic-updates.ts';
+import { sendWrite } from '../../data/writes.ts';
+import { chooseOption } from '../../ui/dialogs/choose-option.tsx';
+import { confirmAction } from '../../ui/dialogs/confirm-action.tsx';
+import { openExternalUrl } from '../contacts/contact-buttons.tsx';
+import { ensureLink } from '../links/link-card.tsx';
+
+function formatPartyCount(count: number): string {
+  return formatCount(count, 'party', 'parties');
+}
+
+function describeResult({
+  sentCount,
+  recentlySentCount,
+  withoutEmailCount,
+}: RsvpMailResult): string {
+  const sentences = [
+    sentCount > 0 ? `Sending to ${formatPartyCount(sentCount)}.` : 'Nothing was sent.',
+    recentlySentCount > 0 && `${formatPartyCount(recentlySentCount)} got it a few minutes ago.`,
+    withoutEmailCount > 0 && `No e-mail address for ${formatPartyCount(withoutEmailCount)}.`,
+  ];
+  return sentences.filter(Boolean).join(' ');
+}
+
+/** `guestIds` holds one guest of each party. Resolves to a confirmation, or null when cancelled. */
+export async function mailRsvpLinks(
+  client: Client,
+  eventId: string,
+  guestIds: string[],
+): Promise<string | null> {
+  const isConfirmed = await confirmAction({
+    title: `E-mail ${formatPartyCount(guestIds.length)}?`,
+    message:
+      'Each party with an e-mail address gets one message with its own RSVP link. Replies come to you.',
+    confirmLabel: 'Send',
+  });
+  if (!isConfirmed) return null;
+  const path = `/v1/events/${eventId}/send-rsvp-links`;
+  const response = await sendWrite<RsvpMailResult>(client, {
+    method: 'POST',
+    path,
+    body: { guestIds },
+  });
+  return describeResult(response.body);
+}
+
+/** `subject` is the party's first member. Without a phone number, WhatsApp asks for the recipient. */
+export async function sendLinkByWhatsApp(
+  client: Client,
+  eventName: string,
+  subject: Pick<RecordOf<'guests'>, 'id' | 'partyId'>,
+): Promise<void> {
+  const members = await listPartyMembers(client.copy.db, subject);
+  const options = members.flatMap(({ name, phone }) =>
+    phone ? [{ value: phone, label: name }] : [],
+  );
+  const recipient =
+    options.length > 1 ? await chooseOption({ title: 'Send to', options }) : options[0];
+  if (recipient === null) return;
+
+  const { url } = await ensureLink(client, { kind: 'rsvp', targetId: subject.id });
+  const text = `You are invited to ${eventName}. Please tell us whether you can come: ${url}`;
+  const digits = recipient?.value.slice(1) ?? '';
+  await openExternalUrl(`https://wa.me/${digits}?text=${encodeURIComponent(text)}`);
+  await updateOptimistically(client, 'guests', subject, { rsvpSentAt: new Date().toISOString() });
+}

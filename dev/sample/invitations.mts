@@ -1,0 +1,37 @@
+import type { RecordOf } from '@crm/domain/schema/registry';
+import type { ApiClient } from '../../server/test/support/api-client.ts';
+import { getRelativeDate } from './values.mts';
+
+export const MEAL_CHOICES = ['Vegetarian', 'Fish', 'Chicken', 'Vegan'];
+
+/** Invites as many of `guestIds` to each function as it plans for, and ties the dinner's order. */
+export async function createInvitations(
+  owner: ApiClient,
+  eventId: string,
+  guestIds: string[],
+): Promise<void> {
+  await owner.updateRecord('events', eventId, {
+    rsvpDeadline: getRelativeDate(3),
+    mealChoices: MEAL_CHOICES,
+  });
+  const days: RecordOf<'event-days'>[] = await owner.listRecords('event-days', { eventId });
+  const allFunctions: RecordOf<'functions'>[] = await owner.listRecords('functions');
+  const functions = allFunctions.filter(({ eventDayId }) =>
+    days.some(({ id }) => id === eventDayId),
+  );
+  for (const { id, guestCount } of functions) {
+    await owner.call('POST', `/v1/events/${eventId}/invite`, {
+      guestIds: guestIds.slice(0, guestCount),
+      functionIds: [id],
+      uninviteOthers: true,
+    });
+  }
+
+  const dinner = functions.find(({ title }) => title === 'Dinner');
+  const lines: RecordOf<'event-services'>[] = await owner.listRecords('event-services', {
+    eventId,
+  });
+  for (const { id } of lines.filter(({ qty }) => qty === dinner?.guestCount)) {
+    await owner.updateRecord('event-services', id, { headCountFunctionId: dinner?.id });
+  }
+}
