@@ -5,6 +5,7 @@ import { type Action, IconButton } from './button.tsx';
 import { chooseOption } from './dialogs/choose-option.tsx';
 
 export interface MenuAction extends Action {
+  description?: string;
   isDestructive?: boolean;
   /** True once a deletion is confirmed. A form with this action stops guarding its changes. */
   isDeleting?: boolean;

@@ -1,13 +1,18 @@
 import { groupBy } from '@crm/domain/collections';
 import { formatCount } from '@crm/domain/format/count';
-import { listContainedRecords, type ReferencingRecord } from '@crm/domain/queries/contents';
-import { assertContentsDeletable, canDelete } from '@crm/domain/rules/permissions';
+import {
+  listContainedRecords,
+  listRestrictedContents,
+  type ReferencingRecord,
+} from '@crm/domain/queries/contents';
+import { canDelete, findContentsError } from '@crm/domain/rules/permissions';
 import { type EntityName, getEntity } from '@crm/domain/schema/registry';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useClient } from '../data/client-context.tsx';
+import { useLiveQuery } from '../data/use-live-query.ts';
 import { useViewer } from '../data/viewer.ts';
 import { deleteRecord } from '../data/writes.ts';
 import { confirmAction } from './dialogs/confirm-action.tsx';
@@ -61,12 +66,20 @@ export function useDeleteAction({
   const client = useClient();
   const { member } = useViewer();
   const [isDeleting, setIsDeleting] = useState(false);
-  if (!record || !canDelete(member, entityName, record)) return false;
+  const restrictedContents = useLiveQuery(
+    listRestrictedContents,
+    entityName,
+    record ? [record.id] : [],
+  );
+  const refusal = findContentsError(member, entityName, restrictedContents ?? []);
+  if (!record || !canDelete(member, entityName, record) || refusal?.code === 'forbidden')
+    return false;
   const { singular } = getEntity(entityName).label;
 
   async function confirmAndDelete(id: string): Promise<void> {
     const contents = await listContainedRecords(client.copy.db, entityName, [id]);
-    assertContentsDeletable(member, entityName, contents);
+    const contentsError = findContentsError(member, entityName, contents);
+    if (contentsError) throw contentsError;
     const isConfirmed = await confirmAction({
       title: `Delete this ${singular}?`,
       message: describeDeletion(contents),
@@ -85,7 +98,9 @@ export function useDeleteAction({
 
   return {
     label: `Delete ${singular}`,
+    description: refusal?.message,
     icon: Trash,
+    isDisabled: refusal !== null,
     isDestructive: true,
     needsConnection: true,
     isDeleting,

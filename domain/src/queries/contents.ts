@@ -48,3 +48,15 @@ export async function listContainedRecords(
   }
   return [...recordByKey.values()];
 }
+
+/** The direct contents whose entity declares `restrictDeletion`. They are few, unlike all contents. */
+export async function listRestrictedContents(
+  db: Reader,
+  entityName: EntityName,
+  ids: readonly string[],
+): Promise<ReferencingRecord[]> {
+  const queries = listRelationsTo(entityName, 'container')
+    .filter((relation) => 'restrictDeletion' in getEntity(relation.source))
+    .map((relation) => listReferencingRecords(db, relation, ids));
+  return (await Promise.all(queries)).flat();
+}

@@ -8,7 +8,6 @@ import {
 } from '../format/document-lines.ts';
 import { composeDocumentMessages, type DocumentMessages } from '../format/document-messages.ts';
 import { formatDocumentTitle } from '../format/documents.ts';
-import { joinDetails } from '../format/labels.ts';
 import { formatExactMoney } from '../format/money.ts';
 import { type DocumentState, getInvoiceState, getQuoteState } from '../rules/document-states.ts';
 import { getEntity, type RecordOf } from '../schema/registry.ts';
@@ -74,6 +73,7 @@ interface Specifics {
 function getQuoteSpecifics(quote: RecordOf<'quotes'>, options: ViewOptions): Specifics {
   const { validUntil, version, status, answeredAt, answeredBy } = quote;
   const deadline = validUntil && options.formatDate(validUntil);
+  const answer = status === 'declined' ? 'Declined' : 'Accepted';
   return {
     entityName: 'quotes',
     state: getQuoteState(quote, options.today),
@@ -81,8 +81,8 @@ function getQuoteSpecifics(quote: RecordOf<'quotes'>, options: ViewOptions): Spe
     facts: {
       'Valid until': deadline,
       Version: version > 1 ? String(version) : null,
-      [status === 'declined' ? 'Declined' : 'Accepted by']:
-        answeredAt && joinDetails(answeredBy, options.formatInstant(answeredAt)),
+      [`${answer} by`]: answeredBy,
+      [answer]: answeredAt && options.formatInstant(answeredAt),
     },
     paidAmount: 0,
     paymentInstructions: null,

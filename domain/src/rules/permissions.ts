@@ -54,12 +54,12 @@ export function isBlockingDeletion(actor: Actor, contained: { createdBy: string 
   return actor.role !== 'owner' && contained.createdBy !== null && contained.createdBy !== actor.id;
 }
 
-/** Throws when one of `contents` stops `actor` from deleting their container, an `entityName`. */
-export function assertContentsDeletable(
+/** Returns null unless one of `contents` stops `actor` from deleting their container. */
+export function findContentsError(
   actor: Actor,
   entityName: EntityName,
   contents: readonly (DeletedRecord & { entityName: EntityName })[],
-): void {
+): ApiError | null {
   const { singular } = getEntity(entityName).label;
   const isOwner = actor.role === 'owner';
   for (const record of contents) {
@@ -67,18 +67,19 @@ export function assertContentsDeletable(
     if (restriction) {
       const { plural } = getEntity(record.entityName).label;
       const advice = isOwner ? restriction.message : 'Ask the Owner to delete it.';
-      throw new ApiError(
+      return new ApiError(
         isOwner ? 'conflict' : 'forbidden',
         `This ${singular} holds ${plural}. ${advice}`,
       );
     }
     if (isBlockingDeletion(actor, record)) {
-      throw new ApiError(
+      return new ApiError(
         'forbidden',
         `This ${singular} holds records that someone else added. Ask the Owner to delete it.`,
       );
     }
   }
+  return null;
 }
 
 /** Returns the member whose leads and events a report covers, or null for the whole workspace. */

@@ -180,6 +180,14 @@ tbody tr {
   border-top: 1px solid var(--border);
 }
 
+tfoot {
+  border-top: 1px solid var(--outline);
+}
+
+tfoot td {
+  padding-bottom: 0;
+}
+
 .number {
   padding-left: 0.75rem;
   font-variant-numeric: tabular-nums;

@@ -1,6 +1,7 @@
 // Node does not run JSX, so elements are created by function calls.
-import { Text, View } from '@react-pdf/renderer';
+import { Link, Text, View } from '@react-pdf/renderer';
 import { createElement, type ReactElement } from 'react';
+import { linkWebAddresses } from '../web-addresses.ts';
 import type { PdfBlock, PdfLine, PdfTable } from './pdf-document.ts';
 import { styles } from './pdf-styles.ts';
 
@@ -8,7 +9,10 @@ import { styles } from './pdf-styles.ts';
 const MIN_TABLE_START_HEIGHT = 70;
 
 function renderLine({ text, style }: PdfLine): ReactElement {
-  return createElement(Text, { style: style && styles[style] }, text);
+  const parts = linkWebAddresses(text, (url) =>
+    createElement(Link, { src: url, style: styles.link }, url),
+  );
+  return createElement(Text, { style: style && styles[style] }, ...parts);
 }
 
 function renderCells({ columns }: PdfTable, texts: string[]): ReactElement[] {

@@ -17,10 +17,13 @@ const MAX_UNBROKEN_WORD_LENGTH = 24;
 const graphemeSegmenter = new Intl.Segmenter();
 
 /** Ordinary words never break. Long ones, such as URLs and Chinese sentences, break anywhere. */
-function splitWord(word: string): string[] {
+function splitWord(word: string): (string | { string: string; hyphen: null })[] {
   if (word.length <= MAX_UNBROKEN_WORD_LENGTH && !/\p{Script=Han}/u.test(word)) return [word];
-  // An empty part after each grapheme allows a break without a hyphen.
-  return [...graphemeSegmenter.segment(word)].flatMap(({ segment }) => [segment, '']);
+  // An inserted hyphen would corrupt a URL or an account number.
+  return [...graphemeSegmenter.segment(word)].map(({ segment }) => ({
+    string: segment,
+    hyphen: null,
+  }));
 }
 
 Font.registerHyphenationCallback(splitWord);
@@ -61,6 +64,7 @@ export const styles = StyleSheet.create({
   fill: { flex: 1 },
   title: { fontSize: 20, fontWeight: 600 },
   heading: { fontSize: 12, fontWeight: 600 },
+  link: { color: '#0F6657' },
   strong: { fontWeight: 600 },
   muted: { fontSize: 9, color: MUTED_COLOR },
   row: { flexDirection: 'row', gap: 10, paddingVertical: 4, borderBottom: '0.5pt solid #CFCDC5' },

@@ -3,8 +3,8 @@ import { ApiError, createFieldError } from '@crm/domain/api/errors';
 import { listContainedRecords } from '@crm/domain/queries/contents';
 import {
   type Actor,
-  assertContentsDeletable,
   canWrite,
+  findContentsError,
   findDeletionError,
 } from '@crm/domain/rules/permissions';
 import type { AnyRecord } from '@crm/domain/schema/entity';
@@ -105,6 +105,7 @@ export async function deleteFromClient(
 
   const existingIds = [...recordById.keys()];
   const contained = await listContainedRecords(transaction.db, entityName, existingIds);
-  assertContentsDeletable(actor, entityName, contained);
+  const contentsError = findContentsError(actor, entityName, contained);
+  if (contentsError) throw contentsError;
   await transaction.deleteRecords(entityName, existingIds);
 }

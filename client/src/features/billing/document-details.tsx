@@ -6,7 +6,6 @@ import { useToday } from '../../ui/clock.ts';
 import { formatInstant } from '../../ui/date-format.ts';
 import { DetailRow } from '../../ui/list/list-row.tsx';
 import { Section } from '../../ui/section.tsx';
-import { EmailRow } from '../contacts/address-row.tsx';
 import type { ScreenView } from './use-document-view.ts';
 
 export function DocumentDetails({
@@ -28,7 +27,6 @@ export function DocumentDetails({
         {view.addresses.map(({ label, name, details }) => (
           <DetailRow key={label} label={label} value={`${name}\n${details}`.trim()} />
         ))}
-        {view.clientEmail !== null && <EmailRow name="the client" email={view.clientEmail} />}
         {[...view.facts, ...view.sections].map((text) => (
           <DetailRow key={text.label} {...text} />
         ))}

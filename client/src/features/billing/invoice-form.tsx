@@ -15,7 +15,7 @@ export function InvoiceFormScreen(): ReactNode {
         <DocumentForm
           entityName="invoices"
           record={invoice}
-          initialValues={{ eventId: event.id, title: event.name, dueOn }}
+          initialValues={{ eventId: event.id, title: event.name, lines: [], dueOn }}
           currency={event.currency}
           backPath={invoice ? `/invoices/${invoice.id}` : `/events/${event.id}?tab=billing`}
           renderDateField={(form) => <DateField form={form} name="dueOn" label="Due date" />}

@@ -30,7 +30,7 @@ function NewQuoteForm({ parentValues, ...formProps }: NewQuoteFormProps): ReactN
       {...formProps}
       entityName="quotes"
       record={null}
-      initialValues={{ ...parentValues, terms, validUntil }}
+      initialValues={{ ...parentValues, lines: [], terms, validUntil }}
       renderDateField={renderValidityField}
     />
   );

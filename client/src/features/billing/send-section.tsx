@@ -17,6 +17,7 @@ import { toOptions } from '../../ui/options.ts';
 import { Section } from '../../ui/section.tsx';
 import { SegmentedControl } from '../../ui/segmented-control.tsx';
 import { Column } from '../../ui/stack.tsx';
+import { Text } from '../../ui/text.tsx';
 import { showToast } from '../../ui/toast.tsx';
 import { useTextSharing } from '../../ui/use-text-sharing.ts';
 import { LinkCard } from '../links/link-card.tsx';
@@ -91,6 +92,9 @@ export function SendSection({
             needsConnection
             onPress={mailClient}
           />
+        )}
+        {message !== null && clientEmail !== null && (
+          <Text variant="secondary">It goes to {clientEmail}.</Text>
         )}
         <LinkCard
           // Mailing creates a link when there is none, so the card loads again.

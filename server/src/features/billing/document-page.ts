@@ -5,9 +5,7 @@ import type { DocumentState } from '@crm/domain/rules/document-states';
 import { html } from 'hono/html';
 import { type FormState, renderField } from '../../pages/form.ts';
 import type { Html } from '../../pages/page.ts';
-
-/** The group makes `split` keep the addresses. Final punctuation belongs to the sentence. */
-const WEB_ADDRESS_PATTERN = /(https?:\/\/\S*[^\s.,;:!?)])/;
+import { linkWebAddresses } from '../../web-addresses.ts';
 
 const NOTICES: Partial<Record<DocumentState, string>> = {
   accepted: 'Thank you. This quote is accepted, and we will be in touch.',
@@ -22,7 +20,7 @@ function renderAddress({ label, name, details }: AddressBlock): Html {
   return html`<div>
     <p class="muted">${label}</p>
     <strong>${name}</strong>
-    <p class="multiline">${details}</p>
+    <p class="muted multiline">${details}</p>
   </div>`;
 }
 
@@ -51,16 +49,14 @@ function renderLine({ description, details, amount }: LineRow): Html {
 function renderTotal({ label, value, isStrong }: TotalRow): Html {
   return isStrong
     ? renderRow(html`<strong>${label}</strong>`, html`<strong>${value}</strong>`)
-    : renderRow(label, value);
+    : renderRow(html`<span class="muted">${label}</span>`, value);
 }
 
-/** Web addresses become links, so that a payment link can be tapped. */
 function renderSection({ label, value }: LabelledText): Html {
-  const parts = value
-    .split(WEB_ADDRESS_PATTERN)
-    .map((part, index) =>
-      index % 2 === 0 ? part : html`<a href="${part}" rel="noreferrer">${part}</a>`,
-    );
+  const parts = linkWebAddresses(
+    value,
+    (url) => html`<a href="${url}" rel="noreferrer">${url}</a>`,
+  );
   return html`<section class="card">
     <h2>${label}</h2>
     <p class="multiline">${parts}</p>
@@ -104,8 +100,11 @@ export function renderDocumentPage(view: DocumentView, linkPath: string, form: F
           </tr>
         </thead>
         <tbody>
-          ${view.lines.map(renderLine)} ${view.totals.map(renderTotal)}
+          ${view.lines.map(renderLine)}
         </tbody>
+        <tfoot>
+          ${view.totals.map(renderTotal)}
+        </tfoot>
       </table>
     </section>
     ${view.sections.map(renderSection)} ${state === 'issued' && renderAnswerForm(linkPath, form)}
