@@ -47,6 +47,27 @@ test('Back returns from one record to another of the same entity', async () => {
   expect(await screen.findByRole('heading', { name: 'Gala' })).toBeOnTheScreen();
 });
 
+test('converting a lead that a teammate just converted says so', async () => {
+  const lead = await owner.createRecord('leads', { title: 'Gala', stage: 'won' });
+  await renderApp(owner, `/leads/${lead.id}/convert`);
+  await fillFields({ 'Event name': 'Winter gala' });
+  await owner.call('POST', `/v1/leads/${lead.id}/convert`);
+  await pressButton('Create event');
+
+  expect(await screen.findByText(/already has an event/)).toBeOnTheScreen();
+});
+
+test('deleting during the initial sync warns about contents that have not synced', async () => {
+  const event = await owner.createRecord('events', { name: 'Gala' });
+  const { sync } = await renderApp(owner, `/events/${event.id}`);
+  await pressButton('More actions');
+  await sync.stop();
+  sync.store.setState({ progress: 0.5 });
+  await pressButton('Delete event');
+
+  expect(await screen.findByText(/what has not synced to this device/)).toBeOnTheScreen();
+});
+
 describe('a changed form whose record is deleted', () => {
   let client;
   let expense;

@@ -21,6 +21,9 @@ import { openEditForm, openNewForm } from './navigation.ts';
 import type { IconAction } from './screen/screen-header.tsx';
 import { showToast } from './toast.tsx';
 
+const UNCOUNTED_DELETION_MESSAGE =
+  'This also deletes all that it holds, including what has not synced to this device yet. This cannot be undone.';
+
 export function createAddAction(
   label: string,
   entityName: EntityName,
@@ -77,12 +80,14 @@ export function useDeleteAction({
   const { singular } = getEntity(entityName).label;
 
   async function confirmAndDelete(id: string): Promise<void> {
+    // A count from a partial copy would understate what is deleted.
+    const isCopyComplete = client.sync.store.getState().progress === null;
     const contents = await listContainedRecords(client.copy.db, entityName, [id]);
     const contentsError = findContentsError(member, entityName, contents);
     if (contentsError) throw contentsError;
     const isConfirmed = await confirmAction({
       title: `Delete this ${singular}?`,
-      message: describeDeletion(contents),
+      message: isCopyComplete ? describeDeletion(contents) : UNCOUNTED_DELETION_MESSAGE,
       confirmLabel: 'Delete',
       isDestructive: true,
     });

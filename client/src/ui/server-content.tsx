@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
 import type { ServerQuery } from '../data/use-server-query.ts';
 import { Notice } from './notice.tsx';
-import { useAppTheme } from './theme.ts';
+import { Spinner } from './spinner.tsx';
 import { describeError } from './toast.tsx';
 
 interface ServerContentProps<Body> {
@@ -12,7 +11,6 @@ interface ServerContentProps<Body> {
 
 /** Shows the loading and error states of `useServerQuery`. */
 export function ServerContent<Body>({ query, children }: ServerContentProps<Body>): ReactNode {
-  const { colors } = useAppTheme();
   if (query.data !== undefined) return children(query.data);
   if (query.error) {
     return (
@@ -23,5 +21,5 @@ export function ServerContent<Body>({ query, children }: ServerContentProps<Body
       />
     );
   }
-  return <ActivityIndicator aria-label="Loading" color={colors.primary} style={{ padding: 24 }} />;
+  return <Spinner aria-label="Loading" style={{ padding: 24 }} />;
 }

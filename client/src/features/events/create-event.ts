@@ -2,6 +2,7 @@ import { listDates } from '@crm/domain/rules/calendar-date';
 import type { RecordOf, ValuesOf } from '@crm/domain/schema/registry';
 import type { Client } from '../../data/client.ts';
 import { createRecord, sendWrite } from '../../data/writes.ts';
+import { showToast } from '../../ui/toast.tsx';
 import { moveEvent } from '../postponing/move-event.ts';
 
 /** With a `leadId`, that lead is converted. */
@@ -19,7 +20,10 @@ export async function createEvent(
 ): Promise<RecordOf<'events'>> {
   const event = await createRecord(client, 'events', values, getCreationPath(values));
   // A different id means that a teammate converted the lead first; their days must stay.
-  if (event.id !== values.id) return event;
+  if (event.id !== values.id) {
+    showToast('This lead already has an event, so your entries were not applied.');
+    return event;
+  }
 
   const { templateId, firstDay, lastDay } = values;
   if (templateId === null) {
