@@ -101,6 +101,16 @@ test('a payment received before its invoice can be applied to it', async () => {
   expect(await screen.findByText('Paid')).toBeOnTheScreen();
 });
 
+test("a service line takes its vendor's cost", async () => {
+  const { id: vendorId } = await createValidRecord(owner, 'vendors');
+  await renderApp(owner, `/events/${eventId}?tab=services`);
+  await pressButton(/^Planning/);
+  await pickOption('Vendor', /^Olive Kitchen/);
+  await fillFields({ 'Agreed cost': '650' });
+  await pressButton('Save');
+  await expectRecords('event-services', [{ vendorId, vendorCost: 65_000, taxRate: 20 }]);
+});
+
 test("Record payment on a vendor's screen prefills an expense with what is owed", async () => {
   const vendorId = await createVendorCosts();
   await renderApp(owner, `/vendors/${vendorId}`);

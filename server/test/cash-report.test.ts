@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { beforeEach, describe, test } from 'node:test';
 import { assertError } from './support/api-client.ts';
+import { getDocumentUrl } from './support/documents.ts';
 import { createBillableEvent, issueInvoice } from './support/payments.ts';
 import { startTestServer } from './support/test-server.ts';
 
@@ -81,10 +82,12 @@ describe('what is owed to vendors', () => {
     assert.deepEqual((await getReport()).payables, []);
   });
 
-  test("an invoice holds nothing of its services' vendors", async () => {
-    await createCost(7_654_321);
-    const invoice = await owner.getRecord('invoices', await issueInvoice(owner, eventId));
-    assert.doesNotMatch(JSON.stringify(invoice.lines), /vendor|7654321/);
+  test("the client's invoice page shows neither vendor nor cost", async () => {
+    await createCost(65_432);
+    const url = await getDocumentUrl(owner, 'invoice', { id: await issueInvoice(owner, eventId) });
+    const page = await server.anonymous.call('GET', url);
+    assert.match(page, /Dinner/);
+    assert.doesNotMatch(page, /Olive Kitchen|654\.32/);
   });
 });
 

@@ -50,8 +50,11 @@ export function listPayables(
 
   let query = db
     .selectFrom(balances.as('balance'))
-    .innerJoin('events', 'events.id', 'balance.eventId')
-    .innerJoin('vendors', 'vendors.id', 'balance.vendorId')
+    // Cross joins fix the join order. With inner joins, SQLite pairs every event with every vendor.
+    .crossJoin('events')
+    .crossJoin('vendors')
+    .whereRef('events.id', '=', 'balance.eventId')
+    .whereRef('vendors.id', '=', 'balance.vendorId')
     .select(['events.id as eventId', 'events.name as eventName', 'events.currency'])
     .select(['vendors.id as vendorId', 'vendors.name as vendorName', 'cost', 'paid'])
     .select((eb) => [

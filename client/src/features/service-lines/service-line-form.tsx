@@ -15,6 +15,7 @@ import { useDeleteAction } from '../../ui/record-actions.ts';
 import { Text } from '../../ui/text.tsx';
 import { EventChildLoader } from '../events/event-child-loader.tsx';
 import { ServiceField } from '../services/service-field.tsx';
+import { VendorCostFields } from '../vendors/vendor-cost-fields.tsx';
 import { VendorField } from '../vendors/vendor-field.tsx';
 import { HeadCountField } from './head-count-field.tsx';
 
@@ -44,7 +45,10 @@ function ServiceLineForm({
 }): ReactNode {
   const { workspace } = useViewer();
   const backPath = `/events/${event.id}?tab=services`;
-  const form = useRecordForm('event-services', line, { eventId: event.id });
+  const form = useRecordForm('event-services', line, {
+    eventId: event.id,
+    taxRate: line?.taxRate ?? workspace.defaultTaxRate ?? 0,
+  });
   const deleteAction = useDeleteAction({
     entityName: 'event-services',
     record: line,
@@ -81,7 +85,9 @@ function ServiceLineForm({
       </FieldRow>
       <LineTotal form={form} currency={event.currency} />
       <HeadCountField form={form} eventId={event.id} />
+      <QuantityField form={form} name="taxRate" label="Tax rate (%)" blankValue={0} />
       <VendorField form={form} name="vendorId" label="Vendor" />
+      <VendorCostFields form={form} currency={event.currency} />
     </FormScreen>
   );
 }

@@ -32,13 +32,18 @@ function listServiceLines(db: Reader, eventId: string, limit: number): Promise<S
     .execute();
 }
 
+function formatVendor({ vendorName, vendorCost }: ServiceLine, currency: string): string | null {
+  if (vendorName === null || vendorCost === null) return vendorName;
+  return `${vendorName}, costs ${formatMoney(vendorCost, currency)}`;
+}
+
 function ServiceLines({ event }: EventTabProps): ReactNode {
   const { id: eventId, currency } = event;
   const lines = usePagedQuery(listServiceLines, eventId);
   const openLine = (line: ServiceLine): void => openEditForm('event-services', line.id);
   const columns: TableColumn<ServiceLine>[] = [
     { title: 'Service', flex: 3, renderCell: (line) => line.name },
-    { title: 'Vendor', flex: 2, renderCell: (line) => line.vendorName },
+    { title: 'Vendor', flex: 3, renderCell: (line) => formatVendor(line, currency) },
     { title: 'Quantity', isNumeric: true, renderCell: (line) => formatNumber(line.qty) },
     {
       title: 'Price',
@@ -63,7 +68,7 @@ function ServiceLines({ event }: EventTabProps): ReactNode {
           title={line.name}
           subtitle={joinDetails(
             `${formatNumber(line.qty)} × ${formatMoney(line.price, currency)}`,
-            line.vendorName,
+            formatVendor(line, currency),
           )}
           trailing={
             <Text variant="strong" isTabular>
