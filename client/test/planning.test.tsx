@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ConnectionError } from '../src/data/transport.ts';
 import { fillFields, findButton, pressButton, renderApp } from './support/render-app.tsx';
 import { createOwner } from './support/test-server.ts';
@@ -98,5 +98,68 @@ describe('postponing', () => {
     await findEventScreen();
 
     expect(await owner.listRecords('events')).toMatchObject([{ firstDay: '2091-05-08' }]);
+  });
+});
+
+describe('the run sheet', () => {
+  async function openRunSheet() {
+    return renderApp(owner, `/events/${(await createParty()).id}/run-sheet`);
+  }
+
+  async function openDelayDialog() {
+    const client = await openRunSheet();
+    await pressButton('Actions for Last orders');
+    await pressButton('Running late from here');
+    await fillFields({ Minutes: '40' });
+    return client;
+  }
+
+  /** The starts of the party's last three cues. */
+  async function listLastStarts() {
+    const cues = (await owner.listRecords('cues')).slice(-3);
+    return cues.map(({ startTime, startsNextDay }) => startTime + (startsNextDay ? ' +1' : ''));
+  }
+
+  test('a cue at 01:30 is saved for the next day', async () => {
+    await openRunSheet();
+    await pressButton('Add: Party');
+    await fillFields({ Cue: 'Van leaves', Time: '23:00' });
+    await fillFields({ Time: '01:30' });
+    await pressButton('Save');
+
+    expect(await findButton(/next day\s*Van leaves/)).toBeOnTheScreen();
+  });
+
+  test('a delay shifts what follows once, also when retried after a lost response', async () => {
+    await pressAndLoseResponse(await openDelayDialog(), 'Shift 2 cues');
+    await pressButton('Shift 2 cues');
+    await screen.findByText('2 cues moved 40 minutes later.');
+
+    expect(await listLastStarts()).toEqual(['21:30', '00:10 +1', '00:40 +1']);
+  });
+
+  test('a delay can be undone', async () => {
+    await openDelayDialog();
+    await pressButton('Shift 2 cues');
+    await pressButton('Undo');
+
+    await waitFor(async () =>
+      expect(await listLastStarts()).toEqual(['21:30', '23:30', '00:00 +1']),
+    );
+  });
+
+  test("a delay can include the day's later functions, but not the next day's", async () => {
+    const { id } = await owner.call('POST', '/v1/events/from-template', {
+      name: 'Summit',
+      templateId: 'conference',
+      firstDay: '2091-05-01',
+    });
+    await renderApp(owner, `/events/${id}/run-sheet`);
+    await pressButton('Actions for Afternoon talks and panel');
+    await pressButton('Running late from here');
+    await findButton('Shift 1 cue');
+    await fireEvent(screen.getByLabelText('Also shift the rest of the day'), 'valueChange', true);
+
+    expect(await findButton('Shift 4 cues')).toBeOnTheScreen();
   });
 });

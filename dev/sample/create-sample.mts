@@ -3,6 +3,7 @@ import { createAppointments } from './appointments.mts';
 import { type Catalog, createCatalog } from './catalog.mts';
 import { createChecklists } from './checklists.mts';
 import { createContacts } from './contacts.mts';
+import { createCues, createTemplate } from './cues.mts';
 import { createEnquiry } from './enquiries.mts';
 import { createEvents, type EventIds } from './events.mts';
 import { createFinances } from './finances.mts';
@@ -36,5 +37,7 @@ export async function createSample(serverUrl: string): Promise<Sample> {
   await createTasks(team, eventIds, leadIds);
   await createAppointments(team, eventIds, leadIds, contactLinks);
   await createInvoicesAndPayments(team, eventIds);
+  await createCues(team, catalog);
+  await createTemplate(team, eventIds);
   return { ...team, ...catalog, leadIds, eventIds };
 }

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { beforeEach, describe, test } from 'node:test';
 import { assertError } from './support/api-client.ts';
+import { createDraftInvoice, createIssuedInvoice } from './support/documents.ts';
 import { startTestServer } from './support/test-server.ts';
 
 const server = await startTestServer();
@@ -28,12 +29,6 @@ const createTask = (values) =>
     parentId: eventId,
     dueAt: '2031-03-20T09:00:00Z',
     ...values,
-  });
-const createInvoice = () =>
-  owner.createRecord('invoices', {
-    eventId,
-    lines: [{ description: 'Balance', price: 100 }],
-    dueOn: '2031-03-07',
   });
 
 /** Moves the event by 14 days, past the start of British Summer Time, and reads `record` again. */
@@ -67,7 +62,13 @@ test('a task without a due date stays', async () => {
 });
 
 test('a draft invoice shifts', async () => {
-  assert.equal((await getAfterMove('invoices', await createInvoice())).dueOn, '2031-03-21');
+  const invoice = await createDraftInvoice(owner, { eventId, dueOn: '2031-03-07' });
+  assert.equal((await getAfterMove('invoices', invoice)).dueOn, '2031-03-21');
+});
+
+test('an issued invoice stays', async () => {
+  const invoice = await createIssuedInvoice(owner, { eventId });
+  assert.deepEqual(await getAfterMove('invoices', invoice), invoice);
 });
 
 test("a vendor's due date shifts", async () => {

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, test } from 'node:test';
 import { STARTERS } from '@crm/domain/starters/index';
 import { assertError } from './support/api-client.ts';
+import { createIssuedQuote, submitAnswer } from './support/documents.ts';
 import { startTestServer } from './support/test-server.ts';
 
 const PATH = '/v1/events/from-template';
@@ -189,6 +190,17 @@ describe('an event saved as a template', () => {
     assert.partialDeepStrictEqual(await owner.listRecords('event-services'), [
       { vendorCost: 500_000, vendorDueOn: '2031-12-02' },
     ]);
+  });
+
+  test("an accepted quote's lines replace its services", async () => {
+    const quote = await createIssuedQuote(owner);
+    await submitAnswer(owner, quote);
+    await replaceWithCopy({ leadId: quote.leadId });
+    const lines = await owner.listRecords('event-services');
+    assert.deepEqual(
+      lines.map((line) => line.name),
+      ['Planning', 'Dinner'],
+    );
   });
 
   test('a price is not copied into another currency', async () => {

@@ -7,6 +7,7 @@ export const SUBJECT_ENTITY_BY_LINK_KIND = {
   quote: 'quotes',
   invoice: 'invoices',
   rsvp: 'guests',
+  'run-sheet': 'events',
   enquiry: null,
 } satisfies Record<string, EntityName | null>;
 

@@ -289,6 +289,25 @@ button,
   border-radius: 10px;
 }
 
+.timeline {
+  padding: 0;
+  list-style: none;
+}
+
+.timeline li {
+  display: grid;
+  grid-template-columns: 4.5rem minmax(0, 1fr) auto;
+  align-items: start;
+  gap: 0.5rem;
+  padding: 0.5rem 0;
+  border-top: 1px solid var(--border);
+}
+
+.timeline time {
+  font-variant-numeric: tabular-nums;
+  font-weight: 600;
+}
+
 @media print {
   body {
     background: none;

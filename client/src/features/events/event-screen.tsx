@@ -17,6 +17,7 @@ import { createEditAction, useDeleteAction } from '../../ui/record-actions.ts';
 import { RecordLoader } from '../../ui/screen/record-loader.tsx';
 import { Screen } from '../../ui/screen/screen.tsx';
 import { TabStrip } from '../../ui/tab-strip.tsx';
+import { createRunSheetAction } from '../run-sheet/run-sheet-actions.ts';
 import { saveAsTemplate } from '../templates/template-dialogs.tsx';
 import { chooseEventStatus } from './change-status.ts';
 import { EventStatusBadge } from './event-row.tsx';
@@ -95,7 +96,12 @@ function EventView({ storedEvent }: { storedEvent: RecordOf<'events'> }): ReactN
   const eventMenuActions = useEventMenuActions(event);
   const params = useLocalSearchParams<{ tab?: string }>();
   const tab = EVENT_TABS.find(({ key }) => key === params.tab) ?? EVENT_TABS[0];
-  const { primaryAction = false, actions = [], menuActions = [] } = tab.getActions(event, client);
+  const {
+    primaryAction = false,
+    actions: tabActions = [],
+    menuActions = [],
+  } = tab.getActions(event, client);
+  const actions = [createRunSheetAction(event.id), ...tabActions];
   // Measured rather than read from the window, because an open keyboard reduces it too.
   const [height, setHeight] = useState(Infinity);
   const showsDetails = height >= MIN_HEIGHT_FOR_DETAILS;

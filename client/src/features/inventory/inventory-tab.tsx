@@ -11,6 +11,7 @@ import { Notice } from '../../ui/notice.tsx';
 import { createAddAction, createEditAction } from '../../ui/record-actions.ts';
 import type { EventTab, EventTabProps } from '../events/event-tab.ts';
 import { createExportAction } from '../exports/export-actions.ts';
+import { createPackingListAction } from '../run-sheet/run-sheet-actions.ts';
 import { listEventAllocations } from './inventory-queries.ts';
 import { Quantity } from './quantity.tsx';
 
@@ -63,6 +64,7 @@ export const inventoryTab: EventTab = {
   Content: AllocatedInventory,
   getActions: (event, client) => ({
     primaryAction: createAddAction('Allocate item', 'inventory-allocations', { eventId: event.id }),
+    actions: [createPackingListAction(client, event)],
     menuActions: [createExportAction(client, { entityName: 'inventory-allocations', event })],
   }),
 };

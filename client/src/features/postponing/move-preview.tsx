@@ -6,11 +6,11 @@ import { isCalendarDate } from '@crm/domain/rules/calendar-date';
 import type { EntityName, RecordOf } from '@crm/domain/schema/registry';
 import { type ReactNode, useState } from 'react';
 import { useLiveQuery } from '../../data/use-live-query.ts';
-import { Button } from '../../ui/button.tsx';
 import { CardList } from '../../ui/card.tsx';
 import { formatDate, formatFullDate, formatTime } from '../../ui/date-format.ts';
 import { getDeviceDate, getDeviceTime } from '../../ui/device-time.ts';
 import { ListRow } from '../../ui/list/list-row.tsx';
+import { ShowMoreButton } from '../../ui/list/list-section.tsx';
 import { openRecord } from '../../ui/navigation.ts';
 import { Notice } from '../../ui/notice.tsx';
 import { Section } from '../../ui/section.tsx';
@@ -35,9 +35,11 @@ function formatDateOrInstant(value: string): string {
 
 function ShiftSection({ title, shifts }: { title: string; shifts: DateShift[] }): ReactNode {
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
-  const hiddenCount = shifts.length - rowCount;
   return (
-    <Section title={title}>
+    <Section
+      title={title}
+      accessory={<Text variant="secondary">{formatNumber(shifts.length)}</Text>}
+    >
       <CardList>
         {shifts.slice(0, rowCount).map(({ id, label, from, to }) => (
           <ListRow
@@ -46,12 +48,8 @@ function ShiftSection({ title, shifts }: { title: string; shifts: DateShift[] })
             subtitle={`${formatDateOrInstant(from)} → ${formatDateOrInstant(to)}`}
           />
         ))}
-        {hiddenCount > 0 && (
-          <Button
-            label={`Show more (${formatNumber(hiddenCount)})`}
-            variant="text"
-            onPress={() => setRowCount(rowCount + PAGE_SIZE)}
-          />
+        {shifts.length > rowCount && (
+          <ShowMoreButton title={title} onPress={() => setRowCount(rowCount + PAGE_SIZE)} />
         )}
       </CardList>
     </Section>

@@ -61,10 +61,14 @@ export function SegmentedField<V>({
 }
 
 /** Hidden when there is nobody else to choose. */
-export function MemberField<V>(props: FieldProps<V>): ReactNode {
+export function MemberField<V>({
+  isOptional,
+  ...props
+}: FieldProps<V> & { isOptional?: boolean }): ReactNode {
   const selectedId = useFormValue(props.form, props.name);
-  const options = useViewer()
+  const memberOptions = useViewer()
     .members.filter((member) => member.removedAt === null || member.id === selectedId)
     .map((member) => ({ value: member.id, label: member.displayName }));
+  const options = isOptional ? [{ value: null, label: 'Nobody' }, ...memberOptions] : memberOptions;
   return options.length > 1 && <ChoiceField {...props} options={options} />;
 }

@@ -12,6 +12,7 @@ const DEFAULT_TIME = '09:00';
 
 interface DateTimeFieldProps<V> extends FieldProps<V> {
   isClearable?: boolean;
+  onChange?: (value: string | null) => void;
 }
 
 function PlatformPickerField<V>({
@@ -21,8 +22,15 @@ function PlatformPickerField<V>({
   hint,
   isClearable,
   mode,
+  onChange,
 }: DateTimeFieldProps<V> & { mode: 'date' | 'time' }): ReactNode {
   const { value, setValue, error } = useField<string>(form, name);
+
+  function changeValue(nextValue: string | null): void {
+    setValue(nextValue);
+    onChange?.(nextValue);
+  }
+
   return (
     <FieldFrame label={label} hint={hint} error={error}>
       <InputBox hasError={error !== undefined}>
@@ -32,10 +40,10 @@ function PlatformPickerField<V>({
           mode={mode}
           label={label}
           value={value}
-          onChange={setValue}
+          onChange={changeValue}
         />
         {isClearable && value !== null && (
-          <ClearButton label={label} onPress={() => setValue(null)} />
+          <ClearButton label={label} onPress={() => changeValue(null)} />
         )}
       </InputBox>
     </FieldFrame>
@@ -72,7 +80,7 @@ export function InstantField<V>({
   hint,
   isClearable,
   onChange,
-}: DateTimeFieldProps<V> & { onChange?: (instant: string | null) => void }): ReactNode {
+}: DateTimeFieldProps<V>): ReactNode {
   const today = useToday();
   const { value, setValue, error } = useField<string>(form, name);
   // The parts are kept separately, so that retyping one does not erase the other.

@@ -47,6 +47,17 @@ async function reassignOpenWork(transaction: Transaction, memberId: string): Pro
     .where('endAt', '>', now)
     .execute();
   await transaction.updateRecords('appointments', appointments.map(toAssigned));
+
+  const cues = await db
+    .selectFrom('cues')
+    .innerJoin('functions', 'functions.id', 'cues.functionId')
+    .innerJoin('event-days as day', 'day.id', 'functions.eventDayId')
+    .innerJoin('events', 'events.id', 'day.eventId')
+    .select('cues.id')
+    .where('cues.assigneeId', '=', memberId)
+    .where('events.status', 'in', ACTIVE_EVENT_STATUSES)
+    .execute();
+  await transaction.updateRecords('cues', cues.map(toAssigned));
 }
 
 /** Deletes the member's account and sessions. Their record stays, without its e-mail address. */

@@ -1,4 +1,9 @@
 import type { Feature } from '../feature.ts';
 import { fillStartsNextDay } from './cue-defaults.ts';
+import { packingListRoute } from './packing-list.ts';
+import { runSheetRoutes } from './routes.ts';
 
-export const runSheetFeature: Feature = { hooks: { cues: { fillDefaults: fillStartsNextDay } } };
+export const runSheetFeature: Feature = {
+  routes: [...runSheetRoutes, packingListRoute],
+  hooks: { cues: { fillDefaults: fillStartsNextDay } },
+};

@@ -1,0 +1,1 @@
+export { EditCueScreen as default } from '../../../../features/run-sheet/cue-form.tsx';

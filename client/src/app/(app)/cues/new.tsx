@@ -1,0 +1,1 @@
+export { NewCueScreen as default } from '../../../features/run-sheet/cue-form.tsx';

@@ -1,0 +1,1 @@
+export { ShareRunSheetScreen as default } from '../../../../../features/run-sheet/share-screen.tsx';
