@@ -42,6 +42,14 @@ describe('door', () => {
     expect(await findButton(/Zoë\s*Table 4\s*Fish\s*Nut allergy/)).toBeOnTheScreen();
   });
 
+  test('a pass that is typed after a leftover search is still read', async () => {
+    await renderDinner('check-in');
+    await typeSearch(`xyz${formatGuestPass(list.owen.id)}`);
+    await findButton('Show everyone');
+
+    expect(await findButton('Check in Owen Ellis')).toBeOnTheScreen();
+  });
+
   test("a party's check-in leaves out the member who said no", async () => {
     await list.createGuest('Kavya Rao', { partyId: list.party.id, rsvp: 'no' });
     await renderDinner('check-in');

@@ -12,6 +12,7 @@ import { createLeads, type LeadIds } from './leads.mts';
 import { createInvoicesAndPayments } from './payments.mts';
 import { createQuotes } from './quotes.mts';
 import { createSchedules } from './schedules.mts';
+import { createSeating } from './seating.mts';
 import { createTasks } from './tasks.mts';
 import { createTeam, type Team } from './team.mts';
 
@@ -30,6 +31,7 @@ export async function createSample(serverUrl: string): Promise<Sample> {
   await createEnquiry(team);
   await createSchedules(team, eventIds);
   await createGuests(team, eventIds);
+  await createSeating(team, eventIds);
   await createChecklists(team, eventIds);
   await createQuotes(team, leadIds, eventIds, catalog);
   await createFinances(team, eventIds, catalog);

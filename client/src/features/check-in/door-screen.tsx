@@ -1,6 +1,6 @@
 import { formatNumber } from '@crm/domain/format/count';
 import { type Attendee, countAttendance, type FunctionKey } from '@crm/domain/queries/attendance';
-import { parseGuestPass } from '@crm/domain/rules/guest-pass';
+import { parseDoorInput } from '@crm/domain/rules/guest-pass';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -42,16 +42,15 @@ function DoorView({ event, eventFunction }: FunctionProps): ReactNode {
   const [inputText, setInputText] = useState('');
   const [currentGuest, setCurrentGuest] = useState<CurrentGuest | null>(null);
   const [isScanning, setIsScanning] = useState(false);
-  const searchText = inputText.trim();
+  const { searchText } = parseDoorInput(inputText);
 
   function showGuest(guest: CurrentGuest): void {
     setInputText('');
     setCurrentGuest(guest);
   }
 
-  /** A hardware scanner types the pass into the field. */
   function handleInput(text: string): void {
-    const guestId = parseGuestPass(text.trim());
+    const { guestId } = parseDoorInput(text);
     setInputText(guestId ? '' : text);
     setCurrentGuest(guestId ? { id: guestId, source: 'pass' } : null);
   }

@@ -11,6 +11,8 @@ import { QuickEntry } from '../../ui/form/quick-entry.tsx';
 import { createAddAction } from '../../ui/record-actions.ts';
 import type { EventTab, EventTabProps } from '../events/event-tab.ts';
 import { createGuestImportActions } from '../imports/import-actions.ts';
+import { createChooseFunctionAction } from '../schedule/function-screens.ts';
+import { createPrintAction } from '../seating/print-guest-list.ts';
 import { GuestFilters } from './guest-filters.tsx';
 import { GuestList } from './guest-list.tsx';
 import { loadGuestOverview } from './guest-overview.ts';
@@ -85,11 +87,16 @@ export const guestsTab: EventTab = {
   key: 'guests',
   label: 'Guests',
   Content: Guests,
-  getActions: (event) => ({
+  getActions: (event, client) => ({
     primaryAction: createAddAction('Add guest', 'guests', { eventId: event.id }),
     actions: [
+      createChooseFunctionAction('check-in', client, event),
       { label: 'RSVP links', icon: Send, onPress: () => router.push(`/events/${event.id}/rsvp`) },
       ...createGuestImportActions(event.id),
+    ],
+    menuActions: [
+      createChooseFunctionAction('tables', client, event),
+      createPrintAction(client, event),
     ],
   }),
 };

@@ -1,4 +1,5 @@
 import type { Rsvp } from '@crm/domain/entities/guest';
+import { RSVP_LABELS } from '@crm/domain/format/labels';
 import type { RecordOf } from '@crm/domain/schema/registry';
 import type { ReactNode } from 'react';
 import { useClient } from '../../data/client-context.tsx';
@@ -9,7 +10,7 @@ import type { Option } from '../../ui/options.ts';
 import { Text } from '../../ui/text.tsx';
 import type { Guest } from './guest-queries.ts';
 import { changeInvitations, inviteWithRsvp } from './invitation-writes.ts';
-import { RSVP_LABELS, RSVP_OPTIONS, RsvpBadge } from './rsvp-button.tsx';
+import { RSVP_OPTIONS, RsvpBadge } from './rsvp-button.tsx';
 
 const NOT_INVITED_LABEL = 'Not invited';
 const OPTIONS: Option<Rsvp | null>[] = [...RSVP_OPTIONS, { value: null, label: NOT_INVITED_LABEL }];

@@ -1,4 +1,5 @@
 import type { Rsvp } from '@crm/domain/entities/guest';
+import { RSVP_LABELS } from '@crm/domain/format/labels';
 import type { ReactNode } from 'react';
 import { useClient } from '../../data/client-context.tsx';
 import { updateOptimistically, useOptimisticRow } from '../../data/optimistic-updates.ts';
@@ -9,7 +10,6 @@ import { toOptions } from '../../ui/options.ts';
 import type { Tone } from '../../ui/theme.ts';
 import type { Guest } from './guest-queries.ts';
 
-export const RSVP_LABELS: Record<Rsvp, string> = { yes: 'Yes', pending: 'Pending', no: 'No' };
 const RSVP_TONES: Record<Rsvp, Tone> = { yes: 'success', pending: 'warning', no: 'neutral' };
 
 export const RSVP_OPTIONS = toOptions(RSVP_LABELS);
