@@ -8,6 +8,7 @@ import { createEnquiry } from './enquiries.mts';
 import { createEvents, type EventIds } from './events.mts';
 import { createFinances } from './finances.mts';
 import { createGuests } from './guests.mts';
+import { tieDinnerToHeadCount } from './invitations.mts';
 import { createLeads, type LeadIds } from './leads.mts';
 import { createInvoicesAndPayments } from './payments.mts';
 import { createQuotes } from './quotes.mts';
@@ -35,6 +36,7 @@ export async function createSample(serverUrl: string): Promise<Sample> {
   await createChecklists(team, eventIds);
   await createQuotes(team, leadIds, eventIds, catalog);
   await createFinances(team, eventIds, catalog);
+  await tieDinnerToHeadCount(team.owner, eventIds.wedding);
   await createAllocations(team, eventIds, catalog);
   await createTasks(team, eventIds, leadIds);
   await createAppointments(team, eventIds, leadIds, contactLinks);

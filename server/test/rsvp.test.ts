@@ -149,8 +149,23 @@ describe('mail', () => {
   });
 
   test('goes once to each party that has an address', async () => {
-    const expected = { sentCount: 1, recentlySentCount: 0, withoutEmailCount: 1 };
+    const expected = {
+      sentCount: 1,
+      recentlySentCount: 0,
+      withoutEmailCount: 1,
+      uninvitedCount: 0,
+    };
     assert.deepEqual(await sendLinks(), expected);
+  });
+
+  test('is not sent to a party that is invited to nothing', async () => {
+    await list.uninvite([list.anil, list.sunita], [list.mehndi, list.dinner]);
+    assert.partialDeepStrictEqual(await sendLinks(), { sentCount: 0, uninvitedCount: 1 });
+  });
+
+  test('is refused after the deadline', async () => {
+    await updateEvent({ rsvpDeadline: '2031-03-31' });
+    await assert.rejects(sendLinks(), /returned 409/);
   });
 
   test('is not sent again by a retried request', async () => {

@@ -6,6 +6,8 @@ export const rsvpMailResultSchema = v.object({
   /** Skipped because the same address was sent the link in the last few minutes. */
   recentlySentCount: v.number(),
   withoutEmailCount: v.number(),
+  /** Skipped because no member is invited to any function. */
+  uninvitedCount: v.number(),
 });
 
 export type RsvpMailResult = v.InferOutput<typeof rsvpMailResultSchema>;

@@ -22,6 +22,20 @@ export const COPY_INDEXES: { [Name in EntityName]?: (keyof RecordOf<Name>)[][] }
   ],
   invoices: [['eventId', 'status', 'total']],
   payments: [['eventId', 'receivedOn', 'amount']],
+  // Covers the guest list's counts and facets.
+  guests: [
+    [
+      'eventId',
+      'rsvp',
+      'meal',
+      'tags',
+      'partyId',
+      'dietaryNeeds',
+      'room',
+      'arrivalDate',
+      'arrivalTime',
+    ],
+  ],
   invitations: [
     ['guestId', 'functionId', 'rsvp'],
     ['functionId', 'rsvp', 'guestId'],

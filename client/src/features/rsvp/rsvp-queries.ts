@@ -16,9 +16,9 @@ export interface InvitedParty {
   id: string;
   partyId: string | null;
   name: string;
-  guestCount: number;
-  /** How many members have not answered for every function. */
-  pendingCount: number;
+  guestNames: string;
+  /** The members who have not answered for every function; null when there are none. */
+  pendingNames: string | null;
   emailCount: number;
   rsvpSentAt: string | null;
 }
@@ -38,7 +38,7 @@ export async function listInvitedParties(
     ? sql`exists ${invitations.where('invitations.rsvp', '=', 'pending')}`
     : sql`guests.rsvp = 'pending'`;
   const conditionByStatus = {
-    unanswered: sql<SqlBool>`pendingCount > 0`,
+    unanswered: sql<SqlBool>`pendingNames is not null`,
     unsent: sql<SqlBool>`max(guests.rsvpSentAt) is null`,
     all: sql<SqlBool>`true`,
   };
@@ -49,8 +49,10 @@ export async function listInvitedParties(
       fn.min<string>('guests.id').as('id'),
       'guests.partyId',
       fn.coalesce('parties.name', 'guests.name').as('name'),
-      fn.countAll<number>().as('guestCount'),
-      sql<number>`sum(${isPending})`.as('pendingCount'),
+      sql<string>`group_concat(guests.name, ', ')`.as('guestNames'),
+      sql<string | null>`group_concat(guests.name, ', ') filter (where ${isPending})`.as(
+        'pendingNames',
+      ),
       fn.count<number>('guests.email').as('emailCount'),
       fn.max('guests.rsvpSentAt').as('rsvpSentAt'),
     ])

@@ -1,4 +1,3 @@
-import { formatCount } from '@crm/domain/format/count';
 import { joinDetails } from '@crm/domain/format/labels';
 import type { RecordOf } from '@crm/domain/schema/registry';
 import Mail from 'lucide-react-native/icons/mail';
@@ -36,12 +35,11 @@ const EMPTY_MESSAGES: Record<PartyFilter['status'], string> = {
   all: 'Add guests to this event first.',
 };
 
-function describeParty({ guestCount, pendingCount, emailCount, rsvpSentAt }: InvitedParty): string {
+function describeParty({ guestNames, pendingNames, emailCount, rsvpSentAt }: InvitedParty): string {
   return joinDetails(
-    pendingCount === 0 ? 'Answered' : `Waiting for ${formatCount(pendingCount, 'guest')}`,
-    guestCount > Math.max(1, pendingCount) && `Party of ${guestCount}`,
     rsvpSentAt ? `Sent ${formatDate(getDeviceDate(rsvpSentAt))}` : 'Not sent',
     emailCount === 0 && 'No e-mail',
+    pendingNames ? `Waiting for ${pendingNames}` : `Answered: ${guestNames}`,
   );
 }
 

@@ -18,11 +18,13 @@ function describeResult({
   sentCount,
   recentlySentCount,
   withoutEmailCount,
+  uninvitedCount,
 }: RsvpMailResult): string {
   const sentences = [
     sentCount > 0 ? `Sending to ${formatPartyCount(sentCount)}.` : 'Nothing was sent.',
     recentlySentCount > 0 && `${formatPartyCount(recentlySentCount)} got it a few minutes ago.`,
     withoutEmailCount > 0 && `No e-mail address for ${formatPartyCount(withoutEmailCount)}.`,
+    uninvitedCount > 0 && `Left out ${formatPartyCount(uninvitedCount)} not invited to anything.`,
   ];
   return sentences.filter(Boolean).join(' ');
 }

@@ -1,6 +1,8 @@
+import { ApiError } from '@crm/domain/api/errors';
 import { guestIdsSchema } from '@crm/domain/api/invitations';
 import { type RsvpMailResult, rsvpMailResultSchema } from '@crm/domain/api/rsvp';
 import { groupBy } from '@crm/domain/collections';
+import { selectEventInvitations } from '@crm/domain/queries/invitations';
 import { MILLISECONDS_PER_MINUTE } from '@crm/domain/rules/durations';
 import type { RecordOf } from '@crm/domain/schema/registry';
 import * as v from 'valibot';
@@ -13,6 +15,7 @@ import { ensureLinks } from '../links/links.ts';
 import { queueMails } from '../mail/queue-mails.ts';
 import type { Mail } from '../mail/render-mail.ts';
 import { tryConsumeThrottle } from '../throttles/throttle.ts';
+import { getClosedMessage } from './party-view.ts';
 
 /** Makes a retried request, or a second planner's, send no second mail. */
 const RESEND_INTERVAL_MS = 10 * MILLISECONDS_PER_MINUTE;
@@ -41,6 +44,17 @@ async function listSelectedParties(
     .execute();
   const parties = [...groupBy(guests, (guest) => guest.partyId ?? guest.id).values()];
   return parties.filter((members) => members.some(({ id }) => selectedById.has(id)));
+}
+
+async function listInvitedParties(
+  { db }: Transaction,
+  eventId: string,
+  parties: Member[][],
+): Promise<Member[][]> {
+  const rows = await selectEventInvitations(db, eventId).select('guestId').distinct().execute();
+  if (rows.length === 0) return parties;
+  const invitedIds = new Set(rows.map(({ guestId }) => guestId));
+  return parties.filter((members) => members.some(({ id }) => invitedIds.has(id)));
 }
 
 function findRecipient(members: Member[]): Recipient | null {
@@ -104,14 +118,23 @@ export const mailRsvpLinksRoute: Route = defineRoute({
   handle: ({ write, id, body, http }) =>
     write(async (transaction) => {
       const event = await transaction.getRecord('events', id);
+      if (getClosedMessage(event, transaction.now)) {
+        const message =
+          "The links no longer take answers. Check the deadline and the event's status.";
+        throw new ApiError('conflict', message);
+      }
       const parties = await listSelectedParties(transaction, id, body.guestIds);
-      const recipients = parties.map(findRecipient).filter((recipient) => recipient !== null);
+      const invitedParties = await listInvitedParties(transaction, id, parties);
+      const recipients = invitedParties
+        .map(findRecipient)
+        .filter((recipient) => recipient !== null);
       const dueRecipients = await listDueRecipients(transaction, recipients);
       await mailLinks(transaction, event, dueRecipients);
       return http.json({
         sentCount: dueRecipients.length,
         recentlySentCount: recipients.length - dueRecipients.length,
-        withoutEmailCount: parties.length - recipients.length,
+        withoutEmailCount: invitedParties.length - recipients.length,
+        uninvitedCount: parties.length - invitedParties.length,
       } satisfies RsvpMailResult);
     }),
 });

@@ -30,7 +30,7 @@ export interface PartyView {
   closedMessage: string | null;
 }
 
-function getClosedMessage(event: RecordOf<'events'>, now: string): string | null {
+export function getClosedMessage(event: RecordOf<'events'>, now: string): string | null {
   if (event.status === 'cancelled') return 'This event has been cancelled.';
   if (event.status === 'completed') return 'This event is over.';
   return isPastRsvpDeadline(event, now)

@@ -65,6 +65,10 @@ function renderNotice(view: PartyView, { form, isSaved }: PageOptions): Html | n
   return html`<p>Please answer by ${formatLongDate(event.rsvpDeadline)}.</p>`;
 }
 
+function hasPendingAnswer({ answers }: PartyMember): boolean {
+  return answers.some(({ rsvp }) => rsvp === 'pending');
+}
+
 function renderSections(view: PartyView, { linkPath, form }: PageOptions): Html {
   const formState = {
     values: { ...buildSavedValues(view), ...form?.values },
@@ -73,7 +77,13 @@ function renderSections(view: PartyView, { linkPath, form }: PageOptions): Html 
   const answers = view.closedMessage
     ? view.members.map(renderSavedAnswers)
     : renderAnswerForm(formState, view, linkPath);
-  return html`${renderPasses(view)} ${renderSchedule(view, linkPath)} ${answers}`;
+  const passes = renderPasses(view);
+  const schedule = renderSchedule(view, linkPath);
+  const needsAnswers =
+    form !== undefined || (!view.closedMessage && view.members.some(hasPendingAnswer));
+  return needsAnswers
+    ? html`${schedule} ${answers} ${passes}`
+    : html`${passes} ${schedule} ${answers}`;
 }
 
 export function renderRsvpPage(view: PartyView, options: PageOptions): Page {

@@ -1,0 +1,25 @@
+import { createGuestList } from '../server/test/support/guest-list.ts';
+import { expect, test } from './support/fixtures.ts';
+
+test("a family's answers appear in the open guest list @desktop", async ({
+  app,
+  owner,
+  browser,
+}) => {
+  const { eventId, anil } = await createGuestList(owner);
+  const { url } = await owner.call('POST', '/v1/links', { kind: 'rsvp', targetId: anil.id });
+  await app.openSignedIn(owner, `/events/${eventId}?tab=guests`);
+
+  const guestPage = await browser.newPage({ javaScriptEnabled: false });
+  await guestPage.goto(url);
+  await guestPage
+    .getByRole('region', { name: 'Sunita Rao' })
+    .getByRole('group', { name: 'Dinner' })
+    .getByRole('radio', { name: 'Coming', exact: true })
+    .check();
+  await guestPage.getByRole('button', { name: 'Send answers' }).click();
+
+  await expect(guestPage.getByRole('img', { name: 'QR pass of Sunita Rao' })).toBeVisible();
+  await expect(app.getButton('Sunita Rao at Dinner: Yes')).toBeVisible();
+  await guestPage.close();
+});
