@@ -10,6 +10,7 @@ import { chooseOption } from '../../ui/dialogs/choose-option.tsx';
 import { FilterButton } from '../../ui/filter-button.tsx';
 import { useIsWide } from '../../ui/layout.ts';
 import { toOptions } from '../../ui/options.ts';
+import type { IconAction } from '../../ui/screen/screen-header.tsx';
 import { SearchField } from '../../ui/search-field.tsx';
 import { Column, Fill, Row } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
@@ -96,6 +97,8 @@ interface GuestFiltersProps {
   overview: GuestOverview;
   onChange: (filter: GuestFilter) => void;
   onStartSelecting: () => void;
+  /** Offered while `filter` narrows the list. */
+  exportAction: IconAction;
 }
 
 export function GuestFilters({
@@ -103,10 +106,13 @@ export function GuestFilters({
   overview,
   onChange,
   onStartSelecting,
+  exportAction,
 }: GuestFiltersProps): ReactNode {
   const isWide = useIsWide();
   const ToolButton = isWide ? Button : IconButton;
   const groups = listGroups(overview);
+  const isFiltered =
+    filter.rsvp !== 'all' || [filter.functionId, filter.group, filter.searchText].some(Boolean);
 
   async function chooseGroup(): Promise<void> {
     const options = groups.map((group) => ({ value: group, label: formatGroup(group) }));
@@ -153,6 +159,7 @@ export function GuestFilters({
         <Fill>
           <GuestSummary overview={overview} functionId={filter.functionId} />
         </Fill>
+        {isFiltered && <ToolButton {...exportAction} label="Export these guests" />}
         {!isWide && (
           <IconButton label="Select guests" icon={ListChecks} onPress={onStartSelecting} />
         )}

@@ -10,13 +10,14 @@ import { EmptyState, NoMatches } from '../../ui/empty-state.tsx';
 import { QuickEntry } from '../../ui/form/quick-entry.tsx';
 import { createAddAction } from '../../ui/record-actions.ts';
 import type { EventTab, EventTabProps } from '../events/event-tab.ts';
+import { createExportAction } from '../exports/export-actions.ts';
 import { createGuestImportActions } from '../imports/import-actions.ts';
 import { createChooseFunctionAction } from '../schedule/function-screens.ts';
 import { createPrintAction } from '../seating/print-guest-list.ts';
 import { GuestFilters } from './guest-filters.tsx';
 import { GuestList } from './guest-list.tsx';
 import { loadGuestOverview } from './guest-overview.ts';
-import type { GuestFilter } from './guest-queries.ts';
+import { type GuestFilter, listGuests } from './guest-queries.ts';
 import { SelectionBar } from './selection-bar.tsx';
 import { useGuestSelection } from './use-guest-selection.ts';
 
@@ -37,6 +38,11 @@ function Guests({ event }: EventTabProps): ReactNode {
   const filter = hasTile ? chosenFilter : { ...chosenFilter, functionId: null };
   const selection = useGuestSelection(filter);
   if (!overview) return null;
+  const exportAction = createExportAction(client, {
+    entityName: 'guests',
+    event,
+    listRows: (db, limit) => listGuests(db, filter, limit),
+  });
   const hasGuests = overview.counts.all > 0;
 
   return (
@@ -63,6 +69,7 @@ function Guests({ event }: EventTabProps): ReactNode {
               overview={overview}
               onChange={setFilter}
               onStartSelecting={selection.startSelecting}
+              exportAction={exportAction}
             />
           )
         }
@@ -97,6 +104,10 @@ export const guestsTab: EventTab = {
     menuActions: [
       createChooseFunctionAction('tables', client, event),
       createPrintAction(client, event),
+      {
+        ...createExportAction(client, { entityName: 'guests', event }),
+        label: 'Export all guests',
+      },
     ],
   }),
 };

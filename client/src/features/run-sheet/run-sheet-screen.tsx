@@ -25,6 +25,7 @@ import { RecordLoader } from '../../ui/screen/record-loader.tsx';
 import { Screen, Toolbar } from '../../ui/screen/screen.tsx';
 import { Column, Row } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
+import { createExportAction } from '../exports/export-actions.ts';
 import { listResponsibleOptions } from './responsible-options.ts';
 import { createAddCueAction } from './run-sheet-actions.ts';
 import { FunctionSection, NowAndNextSection } from './run-sheet-sections.tsx';
@@ -106,10 +107,16 @@ function CueList({
 }
 
 function RunSheet({ event }: { event: RecordOf<'events'> }): ReactNode {
+  const client = useClient();
   const functions = useLiveQuery(listRunSheet, event.id, event.timeZone);
   if (!functions) return null;
   const eventPath = `/events/${event.id}`;
   const hasFunctions = functions.length > 0;
+  const exportAction = createExportAction(client, {
+    entityName: 'cues',
+    event,
+    listRows: async () => functions.flatMap(({ cues }) => cues),
+  });
   return (
     <Screen
       title="Run sheet"
@@ -123,6 +130,7 @@ function RunSheet({ event }: { event: RecordOf<'events'> }): ReactNode {
           onPress: () => router.push(`${eventPath}/run-sheet/share`),
         },
       ]}
+      menuActions={[{ ...exportAction, label: 'Export all cues' }]}
     >
       {hasFunctions ? (
         <CueList functions={functions} timeZone={event.timeZone} />

@@ -15,6 +15,7 @@ import { createAddAction } from '../../ui/record-actions.ts';
 import { Text } from '../../ui/text.tsx';
 import type { EventTab, EventTabProps } from '../events/event-tab.ts';
 import { ProfitTiles } from '../events/profit-tiles.tsx';
+import { createExportAction } from '../exports/export-actions.ts';
 import { HeadCountNote } from './head-count-note.tsx';
 
 type ServiceLine = RecordOf<'event-services'> & { vendorName: string | null };
@@ -96,7 +97,14 @@ export const serviceLinesTab: EventTab = {
   key: 'services',
   label: 'Vendors & Services',
   Content: ServiceLines,
-  getActions: (event) => ({
+  getActions: (event, client) => ({
     primaryAction: createAddAction('Add service', 'event-services', { eventId: event.id }),
+    menuActions: [
+      createExportAction(client, {
+        entityName: 'event-services',
+        event,
+        listRows: (db, limit) => listServiceLines(db, event.id, limit),
+      }),
+    ],
   }),
 };
