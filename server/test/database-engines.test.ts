@@ -2,6 +2,9 @@ import assert from 'node:assert/strict';
 import { join } from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
 import { test } from 'node:test';
+import { setTimeout } from 'node:timers/promises';
+import { ChangeWriter } from '../src/database/change-writer.ts';
+import { LOCK_TIMEOUT_MS } from '../src/database/postgres/connection.ts';
 import { createTemporaryEnvironment, openTemporaryDatabase } from './support/processes.ts';
 import { startDatabaseProxy } from './support/tcp-proxy.ts';
 import { connectToPostgres, POSTGRES_ONLY, SQLITE_ONLY } from './support/test-environment.ts';
@@ -37,6 +40,27 @@ test("a workspace's blocked reads leave connections for others", POSTGRES_ONLY, 
     .finally(() => lockHolder.end());
   await assert.doesNotReject(Promise.all(blockedReads));
 });
+
+test(
+  "a write waits for its workspace's long transaction in another process",
+  POSTGRES_ONLY,
+  async () => {
+    const environment = await createTemporaryEnvironment();
+    const first = await openTemporaryDatabase(environment);
+    const second = await openTemporaryDatabase(environment);
+    await first.runTransaction((connection) => ChangeWriter.createCounter(connection, 'juniper'));
+    const lockWorkspace = (connection) => ChangeWriter.lockWorkspace(connection, 'juniper');
+
+    const locked = Promise.withResolvers();
+    const longTransaction = first.runTransaction(async (connection) => {
+      locked.resolve(await lockWorkspace(connection));
+      await setTimeout(LOCK_TIMEOUT_MS * 1.5);
+    }, 'juniper');
+    await locked.promise;
+    await assert.doesNotReject(second.runTransaction(lockWorkspace, 'juniper'));
+    await longTransaction;
+  },
+);
 
 test("a change reaches another connection's subscribers", NOTIFICATION_TEST, async () => {
   const environment = await createTemporaryEnvironment();

@@ -9,7 +9,7 @@ import { createIntrospector } from './introspector.ts';
 export const SHORT_TIMEOUT_MS = 4000;
 export const STATEMENT_TIMEOUT_MS = 60_000;
 export const NO_TIMEOUT = 0;
-const LOCK_TIMEOUT_MS = 2000;
+export const LOCK_TIMEOUT_MS = 2000;
 
 // SQLSTATE: connection, read-only, idle timeout, authorisation, missing database, deadlock,
 // resources, lock, shutdown and I/O errors.

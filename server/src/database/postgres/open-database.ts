@@ -14,6 +14,7 @@ import {
 } from './connection.ts';
 import { countSharedRequest, createRequestWindowsTable } from './request-counter.ts';
 import { createWorkspaceLimiter } from './workspace-limiter.ts';
+import { acquireWorkspaceLock } from './workspace-lock.ts';
 
 const READ_CONNECTION_COUNT = 6;
 const WRITE_CONNECTION_COUNT = 4;
@@ -55,7 +56,10 @@ export async function openPostgresDatabase(databaseUrl: string): Promise<Databas
     getWorkspaceReader: (workspaceId) => workspaceReaders.memo(workspaceId),
     runTransaction: (work, workspaceId = NO_WORKSPACE) =>
       limitTransactions(workspaceId, () =>
-        runPoolTransaction(writePool, STATEMENT_TIMEOUT_MS, work),
+        runPoolTransaction(writePool, STATEMENT_TIMEOUT_MS, async (connection) => {
+          if (workspaceId !== NO_WORKSPACE) await acquireWorkspaceLock(connection, workspaceId);
+          return work(connection);
+        }),
       ),
     countRequest: (member, nowMs) =>
       countSharedRequest(workspaceReaders.memo(member.workspaceId), member, nowMs),
