@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { afterEach, test } from 'node:test';
+import { afterEach, describe, test } from 'node:test';
 import {
   countStatuses,
   createAuthClient,
@@ -125,4 +125,76 @@ test('the code is not stored as plain text, even while its mail is queued', asyn
 
   smtpReply.resolve(null);
   assert.ok(!storedText.includes(parseResetCode(await server.smtp.waitForMail(email))));
+});
+
+describe('the mailed link', () => {
+  const submitLink = (client, mail) =>
+    client.post('reset-password', {
+      email: mail.to,
+      code: /[?&]code=(\w+)/.exec(mail.text)[1],
+      password: NEW_PASSWORD,
+    });
+
+  async function requestNewestMail(client, email) {
+    await client.post('forgot-password', { email });
+    await server.waitUntilQueueEmpty();
+    return server.smtp.listMails(email).at(-1);
+  }
+
+  async function exhaustThrottles(client, email) {
+    for (let index = 0; index < 5; index++) await requestNewestMail(client, email);
+    const guess = { email, code: 'WRONG', password: NEW_PASSWORD };
+    await countStatuses(10, () => client.post('reset-password', guess));
+    await countStatuses(10, () => client.signIn(email, 'guess'));
+  }
+
+  async function createThrottledAccount() {
+    const { email } = (await server.signUpOwner()).member;
+    const strangers = [createAuthClient(server), createAuthClient(server)];
+    for (const stranger of strangers) await exhaustThrottles(stranger, email);
+    return { email, stranger: strangers[0] };
+  }
+
+  async function assertAccessIsRecovered(client, email) {
+    assert.equal((await submitLink(client, await requestNewestMail(client, email))).status, 204);
+    assert.equal((await client.signIn(email, NEW_PASSWORD)).status, 200);
+  }
+
+  test('recovers access from a new address after strangers exhaust every throttle', async () => {
+    const { email } = await createThrottledAccount();
+    await assertAccessIsRecovered(createAuthClient(server), email);
+  });
+
+  test("recovers access from a stranger's own address", async () => {
+    const { email, stranger } = await createThrottledAccount();
+    await assertAccessIsRecovered(stranger, email);
+  });
+
+  test('is sent despite the throttle once the earlier ones have expired', async () => {
+    const { email } = await createThrottledAccount();
+    server.clock.advanceBy(30 * 60_000);
+    await assertAccessIsRecovered(createAuthClient(server), email);
+  });
+
+  test('is not sent again by throttled requests', async () => {
+    const { email } = (await server.signUpOwner()).member;
+    await countStatuses(20, () => createAuthClient(server).post('forgot-password', { email }));
+    await server.waitUntilQueueEmpty();
+    const mailCount = server.smtp.listMails(email).length;
+    await requestNewestMail(createAuthClient(server), email);
+    assert.equal(server.smtp.listMails(email).length, mailCount);
+  });
+
+  test('works once', async () => {
+    const { email, client } = await startReset();
+    const mail = await requestNewestMail(client, email);
+    assert.deepEqual(await countStatuses(3, () => submitLink(client, mail)), { 204: 1, 400: 2 });
+  });
+
+  test('expires after 30 minutes', async () => {
+    const { email, client } = await startReset();
+    const mail = await requestNewestMail(client, email);
+    server.clock.advanceBy(30 * 60_000);
+    assertError(await submitLink(client, mail), 400, 'invalid');
+  });
 });

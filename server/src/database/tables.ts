@@ -31,6 +31,8 @@ interface InternalTables {
     addressHash: string;
     workspaceId: string;
     codeHash: string;
+    /** Of the longer code in the mail's link. */
+    linkCodeHash: string;
     failureCount: number;
     expiresAt: string;
   };

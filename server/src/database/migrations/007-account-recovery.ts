@@ -10,6 +10,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       addressHash: 'text',
       workspaceId: 'text',
       codeHash: 'text',
+      linkCodeHash: 'text',
       failureCount: 'bigint',
       expiresAt: 'text',
     },

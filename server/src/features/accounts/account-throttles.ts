@@ -13,16 +13,21 @@ const KNOWN_ADDRESS_LIFETIME_MS = 180 * MILLISECONDS_PER_DAY;
 
 export const GUESS_LIMIT = { limit: 10, windowMs: 15 * MILLISECONDS_PER_MINUTE };
 
+const SIGN_IN_MESSAGE = 'There have been too many tries, but you can still reset your password.';
+const RESET_MESSAGE =
+  'There have been too many tries, but you can still use the link in our newest e-mail.';
+
 // `limit` is for one account from one address. `accountLimit` is twice that, so a single
 // address can never exhaust it.
 const LIMITS_BY_ACTION = {
-  'sign-in': { ...GUESS_LIMIT, accountLimit: 20, addressLimit: 30 },
-  'reset-password': { ...GUESS_LIMIT, accountLimit: 20, addressLimit: 30 },
+  'sign-in': { ...GUESS_LIMIT, accountLimit: 20, addressLimit: 30, message: SIGN_IN_MESSAGE },
+  'reset-password': { ...GUESS_LIMIT, accountLimit: 20, addressLimit: 30, message: RESET_MESSAGE },
   'forgot-password': {
     limit: 5,
     windowMs: MILLISECONDS_PER_HOUR,
     accountLimit: 10,
     addressLimit: 30,
+    message: RESET_MESSAGE,
   },
 };
 
@@ -64,8 +69,8 @@ async function isKnownAddress(
 
 /** Counts the attempts on one account from one address. */
 export function getAccountAddressThrottle({ action, email, client }: AccountAttempt): Throttle {
-  const { limit, windowMs } = LIMITS_BY_ACTION[action];
-  return { key: [action, email.toLowerCase(), client.addressHash], limit, windowMs };
+  const { limit, windowMs, message } = LIMITS_BY_ACTION[action];
+  return { key: [action, email.toLowerCase(), client.addressHash], limit, windowMs, message };
 }
 
 /**
@@ -80,10 +85,10 @@ export async function listAccountThrottles(
   if (await isKnownAddress(services, attempt)) return [accountAddressThrottle];
 
   const { action, email, client } = attempt;
-  const { accountLimit, addressLimit, windowMs } = LIMITS_BY_ACTION[action];
+  const { accountLimit, addressLimit, windowMs, message } = LIMITS_BY_ACTION[action];
   return [
     accountAddressThrottle,
-    { key: [action, email.toLowerCase()], limit: accountLimit, windowMs },
-    { key: [action, client.addressHash], limit: addressLimit, windowMs },
+    { key: [action, email.toLowerCase()], limit: accountLimit, windowMs, message },
+    { key: [action, client.addressHash], limit: addressLimit, windowMs, message },
   ];
 }

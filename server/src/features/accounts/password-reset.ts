@@ -1,8 +1,11 @@
 import { emailFields, resetPasswordFields } from '@crm/domain/api/accounts';
 import { type ApiError, createFieldError } from '@crm/domain/api/errors';
+import type { Connection } from '../../database/database.ts';
+import { RateLimitError } from '../../http/rate-limit-error.ts';
 import { toObjectSchema } from '../../http/request-schemas.ts';
 import { definePublicRoute, type Route } from '../../http/route.ts';
 import { writeWorkspace } from '../../records/write-workspace.ts';
+import type { Services } from '../../services.ts';
 import { assertMailConfigured } from '../mail/queue-mails.ts';
 import { consumeThrottle, resetThrottle } from '../throttles/throttle.ts';
 import { verifyGuess } from '../throttles/verify-guess.ts';
@@ -11,11 +14,17 @@ import {
   listAccountThrottles,
   rememberAddress,
 } from './account-throttles.ts';
-import { getClientInfo } from './client-info.ts';
+import { type ClientInfo, getClientInfo } from './client-info.ts';
 import { findAccount, setPassword } from './credentials.ts';
 import { hashPassword } from './password.ts';
-import { consumeResetCode, mailResetCode, verifyResetCode } from './reset-codes.ts';
-import { interruptHeldSyncs } from './sessions.ts';
+import {
+  consumeResetCode,
+  hasRecentResetCode,
+  isValidLinkCode,
+  mailResetCode,
+  verifyResetCode,
+} from './reset-codes.ts';
+import { type Account, interruptHeldSyncs } from './sessions.ts';
 
 function createWrongCodeError(): ApiError {
   return createFieldError(
@@ -23,6 +32,32 @@ function createWrongCodeError(): ApiError {
     'code',
     'This code is wrong or has expired. Ask for a new one.',
   );
+}
+
+/**
+ * A throttled request sends a mail only when the account has no recent one. The mailbox therefore
+ * holds a working link after any request, even if strangers have exhausted the throttles.
+ */
+async function sendResetMail(
+  services: Services,
+  { email, client, isThrottled }: { email: string; client: ClientInfo; isThrottled: boolean },
+): Promise<void> {
+  async function findRecipient(connection: Connection): Promise<Account | undefined> {
+    const account = await findAccount(connection, email);
+    if (!account || !isThrottled) return account;
+    const now = services.clock.now().toISOString();
+    return (await hasRecentResetCode(connection, account, now)) ? undefined : account;
+  }
+
+  const account = await findRecipient(services.database.reader);
+  if (!account) return;
+  const author = { workspaceId: account.workspaceId, member: null };
+  await writeWorkspace(services, author, async (transaction) => {
+    // The account may have been removed, changed its address or been mailed since it was read.
+    const currentAccount = await findRecipient(transaction.connection);
+    if (currentAccount?.authUid === account.authUid)
+      await mailResetCode(transaction, account, client);
+  });
 }
 
 export const forgotPasswordRoute: Route = definePublicRoute({
@@ -41,19 +76,16 @@ export const forgotPasswordRoute: Route = definePublicRoute({
       email,
       client,
     });
-    await services.database.runTransaction(async (connection) => {
-      for (const throttle of throttles) await consumeThrottle({ services, connection }, throttle);
-    });
-
-    const account = await findAccount(services.database.reader, email);
-    if (!account) return http.body(null, 204);
-    const author = { workspaceId: account.workspaceId, member: null };
-    await writeWorkspace(services, author, async (transaction) => {
-      // The account may have been removed, or changed its address, since it was read.
-      const currentAccount = await findAccount(transaction.connection, email);
-      if (currentAccount?.authUid === account.authUid)
-        await mailResetCode(transaction, account, client);
-    });
+    try {
+      await services.database.runTransaction(async (connection) => {
+        for (const throttle of throttles) await consumeThrottle({ services, connection }, throttle);
+      });
+    } catch (error) {
+      if (error instanceof RateLimitError)
+        await sendResetMail(services, { email, client, isThrottled: true });
+      throw error;
+    }
+    await sendResetMail(services, { email, client, isThrottled: false });
     return http.body(null, 204);
   },
 });
@@ -69,11 +101,14 @@ export const resetPasswordRoute: Route = definePublicRoute({
     const { email, code, password } = request.body;
     const client = getClientInfo(request);
     const account = await findAccount(services.database.reader, email);
-    const isCorrect = await verifyGuess(
-      services,
-      await listAccountThrottles(services, { action: 'reset-password', email, client }),
-      async () => account && verifyResetCode(services, account, code, client),
-    );
+    const isLinkCode = account && (await isValidLinkCode(services, account, code));
+    const isCorrect =
+      isLinkCode ||
+      (await verifyGuess(
+        services,
+        await listAccountThrottles(services, { action: 'reset-password', email, client }),
+        async () => account && verifyResetCode(services, account, code, client),
+      ));
     if (!account || !isCorrect) throw createWrongCodeError();
 
     const passwordHash = await hashPassword(password);

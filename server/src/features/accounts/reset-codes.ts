@@ -1,5 +1,6 @@
 import { RESET_CODE_LIFETIME_MINUTES } from '@crm/domain/api/accounts';
 import { addMilliseconds, MILLISECONDS_PER_MINUTE } from '@crm/domain/rules/durations';
+import type { Connection } from '../../database/database.ts';
 import { generateCode, normalizeCode } from '../../random-code.ts';
 import type { Transaction } from '../../records/transaction.ts';
 import type { Services } from '../../services.ts';
@@ -9,6 +10,9 @@ import type { ClientInfo } from './client-info.ts';
 import type { Account } from './sessions.ts';
 
 const MAX_FAILURE_COUNT = 5;
+const CODE_LIFETIME_MS = RESET_CODE_LIFETIME_MINUTES * MILLISECONDS_PER_MINUTE;
+/** 130 bits cannot be guessed, so a link's code needs no throttle that a stranger could exhaust. */
+const LINK_CODE_LENGTH = 26;
 
 function hashCode(
   { signingKey }: Pick<Services, 'signingKey'>,
@@ -26,10 +30,12 @@ export async function mailResetCode(
 ): Promise<void> {
   const { services, connection, workspaceId, now } = transaction;
   const code = generateCode();
+  const linkCode = generateCode(LINK_CODE_LENGTH);
   const reset = {
     codeHash: hashCode(services, account, code),
+    linkCodeHash: hashCode(services, account, linkCode),
     failureCount: 0,
-    expiresAt: addMilliseconds(now, RESET_CODE_LIFETIME_MINUTES * MILLISECONDS_PER_MINUTE),
+    expiresAt: addMilliseconds(now, CODE_LIFETIME_MS),
   };
   await connection.db
     .insertInto('password-resets')
@@ -37,7 +43,7 @@ export async function mailResetCode(
     .onConflict((conflict) => conflict.columns(['authUid', 'addressHash']).doUpdateSet(reset))
     .execute();
 
-  const query = new URLSearchParams({ email: account.email, code }).toString();
+  const query = new URLSearchParams({ email: account.email, code: linkCode }).toString();
   const mail = {
     to: account.email,
     subject: 'Reset your Event CRM password',
@@ -51,6 +57,36 @@ export async function mailResetCode(
     },
   };
   await queueRecoveryMail(transaction, mail, reset.expiresAt);
+}
+
+/** Whether the account has a code with more than half of its lifetime left. */
+export async function hasRecentResetCode(
+  { db }: Connection,
+  account: Account,
+  now: string,
+): Promise<boolean> {
+  const reset = await db
+    .selectFrom('password-resets')
+    .select('authUid')
+    .where('authUid', '=', account.authUid)
+    .where('expiresAt', '>', addMilliseconds(now, CODE_LIFETIME_MS / 2))
+    .executeTakeFirst();
+  return reset !== undefined;
+}
+
+export async function isValidLinkCode(
+  services: Services,
+  account: Account,
+  code: string,
+): Promise<boolean> {
+  const reset = await services.database.reader.db
+    .selectFrom('password-resets')
+    .select('authUid')
+    .where('authUid', '=', account.authUid)
+    .where('linkCodeHash', '=', hashCode(services, account, code))
+    .where('expiresAt', '>', services.clock.now().toISOString())
+    .executeTakeFirst();
+  return reset !== undefined;
 }
 
 /** A wrong code counts against the code that the same address requested, and no one else's. */
@@ -86,10 +122,11 @@ export async function consumeResetCode(
   account: Account,
   code: string,
 ): Promise<boolean> {
+  const hash = hashCode(services, account, code);
   const reset = await connection.db
     .deleteFrom('password-resets')
     .where('authUid', '=', account.authUid)
-    .where('codeHash', '=', hashCode(services, account, code))
+    .where((eb) => eb.or({ codeHash: hash, linkCodeHash: hash }))
     .returning('authUid')
     .executeTakeFirst();
   return reset !== undefined;
