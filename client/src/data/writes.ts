@@ -5,7 +5,7 @@ import {
   type RecordOf,
   type ValuesOf,
 } from '@crm/domain/schema/registry';
-import { pickChangedValues, pickWritableValues } from '@crm/domain/schema/validate';
+import { pickUpdateValues } from '@crm/domain/schema/update-values';
 import { v7 as createUuid } from 'uuid';
 import { type ApiRequest, type ApiResponse, isApiError } from './api.ts';
 import type { Client } from './client.ts';
@@ -47,7 +47,7 @@ export async function updateRecord<Name extends EntityName>(
   previous: RecordOf<Name>,
   values: Partial<ValuesOf<Name>>,
 ): Promise<RecordOf<Name>> {
-  const body = pickChangedValues(previous, pickWritableValues(getEntity(entityName), values));
+  const body = pickUpdateValues(getEntity(entityName), previous, values);
   if (Object.keys(body).length === 0) return previous;
   const path = `/v1/${entityName}/${previous.id}`;
   return (await sendWrite<RecordOf<Name>>(client, { method: 'PATCH', path, body })).body;
