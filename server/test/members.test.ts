@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { assertError } from './support/api-client.ts';
 import { startTestServer } from './support/test-server.ts';
+import { buildValidValues } from './support/valid-values.ts';
 
 const server = await startTestServer();
 let owner;
@@ -31,6 +32,35 @@ test('removal gives open leads to the Owner and keeps the name on closed ones', 
   await removeTeammate();
   assert.equal((await owner.getRecord('leads', openLead.id)).ownerId, owner.member.id);
   assert.equal((await owner.getRecord('leads', wonLead.id)).ownerId, teammate.member.id);
+});
+
+const REOPENING_CASES = [
+  ['leads', 'ownerId', { stage: 'won' }, { stage: 'proposal' }],
+  ['events', 'ownerId', { status: 'cancelled' }, { status: 'planned' }],
+  ['tasks', 'assigneeId', { status: 'done' }, { status: 'open' }],
+  [
+    'appointments',
+    'assigneeId',
+    { startAt: '2020-05-01T14:00:00Z', endAt: '2020-05-01T15:00:00Z' },
+    { startAt: '2091-05-01T14:00:00Z', endAt: '2091-05-01T15:00:00Z' },
+  ],
+] as const;
+
+for (const [entityName, fieldName, closedValues, openValues] of REOPENING_CASES) {
+  test(`a removed member's ${entityName} go to the Owner when they are reopened`, async () => {
+    const values = { ...(await buildValidValues(owner, entityName)), ...closedValues };
+    const { id } = await teammate.createRecord(entityName, values);
+    await removeTeammate();
+    const reopened = await owner.updateRecord(entityName, id, openValues);
+    assert.equal(reopened[fieldName], owner.member.id);
+    assert.deepEqual(await owner.getRecord(entityName, id), reopened);
+  });
+}
+
+test('a current member keeps a lead that is reopened', async () => {
+  const { id } = await teammate.createRecord('leads', { title: 'Gala', stage: 'won' });
+  const { ownerId } = await owner.updateRecord('leads', id, { stage: 'proposal' });
+  assert.equal(ownerId, teammate.member.id);
 });
 
 test('removal replaces the invite code', async () => {

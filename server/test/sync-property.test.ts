@@ -6,7 +6,7 @@ import { startTestServer } from './support/test-server.ts';
 
 const server = await startTestServer();
 
-// A small pool makes operations collide: updates of deleted records, re-created ids, and so on.
+// A small pool makes operations collide: updates of deleted records, reused ids, and so on.
 const idArbitrary = fc.nat(2).map((index) => `00000000-0000-4000-8000-00000000000${index}`);
 const textArbitrary = fc.constantFrom('A', 'B', 'C');
 const VALUES_BY_ENTITY = {

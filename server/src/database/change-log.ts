@@ -55,6 +55,15 @@ const selectTombstones = defineStatement<WorkspaceRange, Tombstone>((db, bind) =
     .where('changeNumber', '<=', bind('upTo')),
 );
 
+const selectTombstone = defineStatement<Tombstone & { workspaceId: string }>((db, bind) =>
+  db
+    .selectFrom('tombstones')
+    .select('id')
+    .where('workspaceId', '=', bind('workspaceId'))
+    .where('id', '=', bind('id'))
+    .where('entity', '=', bind('entity')),
+);
+
 export async function findLatestCommit({ connection, workspaceId }: Store): Promise<Commit | null> {
   const [commit] = await selectLatestCommit(connection, { workspaceId });
   return commit ?? null;
@@ -99,13 +108,25 @@ export function listTombstones(
 
 export async function hasTombstone(
   { connection, workspaceId }: Store,
-  { entity, id }: Tombstone,
+  tombstone: Tombstone,
 ): Promise<boolean> {
-  const tombstone = await connection.db
+  return (await selectTombstone(connection, { ...tombstone, workspaceId })).length > 0;
+}
+
+/** `ids` must fit in one statement. */
+export async function hasAnyTombstone(
+  store: Store,
+  entity: EntityName,
+  ids: readonly string[],
+): Promise<boolean> {
+  const [firstId] = ids;
+  if (firstId === undefined) return false;
+  if (ids.length === 1) return hasTombstone(store, { entity, id: firstId });
+  const tombstone = await store.connection.db
     .selectFrom('tombstones')
     .select('id')
-    .where('workspaceId', '=', workspaceId)
-    .where('id', '=', id)
+    .where('workspaceId', '=', store.workspaceId)
+    .where('id', 'in', ids)
     .where('entity', '=', entity)
     .executeTakeFirst();
   return tombstone !== undefined;

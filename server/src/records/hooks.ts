@@ -11,6 +11,8 @@ export interface Change<Name extends EntityName> {
 export interface EntityHooks<Name extends EntityName> {
   /** Sets, on unvalidated create inputs, the defaults that depend on other records. */
   fillDefaults?(transaction: Transaction, inputs: Record<string, unknown>[]): Promise<void>;
+  /** May set fields on each `current` record, which is already validated and not yet saved. */
+  beforeUpdate?(transaction: Transaction, changes: Change<Name>[]): Promise<void>;
   afterSave?(transaction: Transaction, changes: Change<Name>[]): Promise<void>;
   /** Also runs for records that are deleted with their container. */
   beforeDelete?(transaction: Transaction, records: RecordOf<Name>[]): Promise<void>;

@@ -3,6 +3,7 @@ import { listContainedRecords, listReferencingRecords } from '@crm/domain/querie
 import type { WriteContext } from '@crm/domain/schema/field';
 import type { EntityName, RecordOf, ValuesOf } from '@crm/domain/schema/registry';
 import { listRelationsTo } from '@crm/domain/schema/relations';
+import { hasAnyTombstone } from '../database/change-log.ts';
 import type { ChangeWriter } from '../database/change-writer.ts';
 import type { Connection } from '../database/database.ts';
 import { createNotFoundError, Store } from '../database/store.ts';
@@ -63,6 +64,9 @@ export class Transaction extends Store implements WriteContext {
   ): Promise<RecordOf<Name>[]> {
     const changes: Change<Name>[] = [];
     await processInChunks(inputs, async (chunk) => {
+      // A deleted id is never reused, so a retried create cannot undo a deletion.
+      const ids = chunk.flatMap((input) => input.id ?? []);
+      if (await hasAnyTombstone(this, entityName, ids)) throw createNotFoundError(entityName);
       const filledInputs: Record<string, unknown>[] = chunk.map((input) => ({ ...input }));
       for (const hooks of this.#listHooks(entityName))
         await hooks.fillDefaults?.(this, filledInputs);
@@ -97,7 +101,9 @@ export class Transaction extends Store implements WriteContext {
           current: buildUpdatedRecord(entityName, input, previous, this) as RecordOf<Name>,
         };
       });
-      await this.#saveChanges(entityName, chunkResults.filter(isChanged));
+      const changes = chunkResults.filter(isChanged);
+      for (const hooks of this.#listHooks(entityName)) await hooks.beforeUpdate?.(this, changes);
+      await this.#saveChanges(entityName, changes);
       results.push(...chunkResults);
     });
     await this.#runAfterSave(entityName, results.filter(isChanged));
