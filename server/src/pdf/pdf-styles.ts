@@ -5,7 +5,8 @@ import { Font, StyleSheet } from '@react-pdf/renderer';
 const PACKAGE_BY_FAMILY = {
   NotoSans: '@expo-google-fonts/noto-sans',
   NotoSansDevanagari: '@expo-google-fonts/noto-sans-devanagari',
-  NotoSansArabic: '@expo-google-fonts/noto-sans-arabic',
+  // Noto Sans Arabic draws a letter's dots as separate marks, which the renderer misplaces.
+  IBMPlexSansArabic: '@expo-google-fonts/ibm-plex-sans-arabic',
   NotoSansSC: '@expo-google-fonts/noto-sans-sc',
 };
 const VARIANTS = [
