@@ -62,6 +62,14 @@ test('a schedule defaults to 30% and the rest 14 days before the event', async (
   await expectRecords('invoices', [{ total: 36_000 }, { total: 84_000, dueOn: '2091-05-01' }]);
 });
 
+test('the Billing tab says when the invoices exceed the services', async () => {
+  await issueInvoice(owner, eventId);
+  const [line] = await owner.listRecords('event-services');
+  await owner.updateRecord('event-services', line.id, { price: 90_000 });
+  await renderBillingTab();
+  expect(await screen.findByText(/\$120 more than the services/)).toBeOnTheScreen();
+});
+
 test('a payment recorded from an invoice starts with what is open, and keeps its proof', async () => {
   const invoiceId = await issueInvoice(owner, eventId);
   await owner.createRecord('payments', { eventId, invoiceId, amount: 20_000 });

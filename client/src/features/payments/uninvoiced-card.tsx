@@ -12,6 +12,7 @@ import { createRecordId } from '../../data/writes.ts';
 import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
 import { openRecord } from '../../ui/navigation.ts';
+import { Notice } from '../../ui/notice.tsx';
 import { Row } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
 import { DEFAULT_PAYMENT_DAYS } from '../billing/invoice-form.tsx';
@@ -34,9 +35,18 @@ export function UninvoicedCard({ event }: EventTabProps): ReactNode {
       }),
     onSuccess: (invoiceId) => openRecord('invoices', invoiceId),
   });
-  if (!billing || event.status === 'cancelled') return null;
+  if (!billing?.serviceLines.length || event.status === 'cancelled') return null;
   const { total } = computeTotals(listUninvoicedLines(billing));
-  if (total <= 0) return null;
+  if (total === 0) return null;
+  if (total < 0) {
+    const excess = formatMoney(-total, event.currency);
+    return (
+      <Notice
+        tone="info"
+        message={`The invoices, drafts included, come to ${excess} more than the services.`}
+      />
+    );
+  }
 
   return (
     <Card isPadded>

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { DateField } from '../../ui/form/date-time-field.tsx';
-import { FieldRow } from '../../ui/form/field-row.tsx';
 import { MoneyField } from '../../ui/form/number-field.tsx';
 import { useFormValue } from '../../ui/form/use-form.ts';
 import type { RecordForm } from '../../ui/form/use-record-form.ts';
@@ -14,7 +13,7 @@ export function VendorCostFields({
 }): ReactNode {
   if (useFormValue(form, 'vendorId') === null) return null;
   return (
-    <FieldRow>
+    <>
       <MoneyField
         form={form}
         name="vendorCost"
@@ -23,6 +22,6 @@ export function VendorCostFields({
         currency={currency}
       />
       <DateField form={form} name="vendorDueOn" label="Cost due on" isClearable />
-    </FieldRow>
+    </>
   );
 }
