@@ -22,6 +22,16 @@ function isOrigin(text: string): boolean {
   return url !== null && /^https?:$/.test(url.protocol) && url.href === `${url.origin}/`;
 }
 
+function hasDecodableCredentials(text: string): boolean {
+  try {
+    const { username, password } = new URL(text);
+    decodeURIComponent(`${username}:${password}`);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 /** Each environment variable by itself. `readSettings` checks how they combine. */
 export const environmentSchema = v.object({
   HOST: v.optional(v.string(), '127.0.0.1'),
@@ -48,7 +58,13 @@ export const environmentSchema = v.object({
     defineInteger(0, 10, 'TRUST_PROXY must be the number of proxies in front, usually 1.'),
   ),
   SMTP_URL: v.optional(
-    defineUrl(['smtp:', 'smtps:'], 'SMTP_URL must be a URL such as smtps://user:password@host.'),
+    v.pipe(
+      defineUrl(['smtp:', 'smtps:'], 'SMTP_URL must be a URL such as smtps://user:password@host.'),
+      v.check(
+        hasDecodableCredentials,
+        'SMTP_URL must have its user and password percent-encoded, such as %25 for %.',
+      ),
+    ),
   ),
   MAIL_FROM: v.optional(
     v.pipe(

@@ -23,6 +23,7 @@ const WRONG_SETTINGS = [
   [{ PUBLIC_URL: 'https://example.com/crm' }, /^PUBLIC_URL must be a URL with no path/],
   [{ TLS_CERT_FILE: 'cert.pem' }, /^TLS_CERT_FILE and TLS_KEY_FILE must/],
   [{ SMTP_URL: 'smtps://mail.example.com' }, /^SMTP_URL and MAIL_FROM must/],
+  [{ SMTP_URL: 'smtps://crm:100%@mail.example.com' }, /^SMTP_URL must have .* percent-encoded/],
   [{ DATABASE_URL: 'mysql://db.example.com' }, /^DATABASE_URL must/],
   [{ SIGN_UP: 'closed' }, /^SIGN_UP must/],
   [{ REQUESTS_PER_MINUTE: '0' }, /^REQUESTS_PER_MINUTE must/],

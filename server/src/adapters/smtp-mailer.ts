@@ -4,10 +4,17 @@ import { isLoopbackHost } from '../loopback.ts';
 import { type Mailer, MailRejectedError } from '../mailer.ts';
 import type { Settings } from '../settings.ts';
 
+// Enhanced status codes that concern the sender: an exhausted quota, or no permission to relay.
+const SENDER_FAULT_PATTERN = /^\d{3}[ -]5\.(?:4\.5|7\.\d+)\b/;
+
 // Lower codes, and failures of other commands, are outages or settings that the operator can fix.
 const rejectionSchema = v.object({
   command: v.picklist(['RCPT TO', 'DATA']),
   responseCode: v.pipe(v.number(), v.minValue(550)),
+  response: v.pipe(
+    v.string(),
+    v.check((text) => !SENDER_FAULT_PATTERN.test(text)),
+  ),
 });
 
 interface ConnectionOptions {
@@ -15,7 +22,7 @@ interface ConnectionOptions {
   port: number | undefined;
   secure: boolean;
   requireTLS: boolean;
-  ignoreTLS: boolean;
+  tls: { rejectUnauthorized: boolean };
   auth: { user: string; pass: string } | undefined;
 }
 
@@ -28,8 +35,8 @@ export function parseSmtpUrl(url: string): ConnectionOptions {
     port: port ? Number(port) : undefined,
     secure: protocol === 'smtps:',
     requireTLS: !isLoopback,
-    // A local relay usually offers STARTTLS with a self-signed certificate.
-    ignoreTLS: isLoopback,
+    // A local relay may require STARTTLS, and its certificate is rarely valid for a loopback host.
+    tls: { rejectUnauthorized: !isLoopback },
     auth: username
       ? { user: decodeURIComponent(username), pass: decodeURIComponent(password) }
       : undefined,

@@ -15,6 +15,11 @@ export class TestSmtpServer {
   #events = new EventEmitter().setMaxListeners(0);
   #port = 0;
   #server;
+  #serverOptions;
+
+  constructor(serverOptions = {}) {
+    this.#serverOptions = serverOptions;
+  }
 
   get environment() {
     return { SMTP_URL: `smtp://127.0.0.1:${this.#port}`, MAIL_FROM: 'crm@example.com' };
@@ -41,6 +46,7 @@ export class TestSmtpServer {
         reply();
         this.#events.emit('mail');
       },
+      ...this.#serverOptions,
     });
     // A server process that is killed resets its pooled connections.
     this.#server.on('error', () => {});
@@ -68,8 +74,8 @@ export class TestSmtpServer {
   }
 }
 
-export async function startSmtpServer() {
-  const server = new TestSmtpServer();
+export async function startSmtpServer(serverOptions = {}) {
+  const server = new TestSmtpServer(serverOptions);
   await server.start();
   return server;
 }
