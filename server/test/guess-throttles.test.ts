@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { afterEach, test } from 'node:test';
 import { countStatuses, createAuthClient, PROXY_ENVIRONMENT } from './support/accounts.ts';
-import { assertError, TEST_PASSWORD } from './support/api-client.ts';
+import { assertError, TEST_PASSWORD, WORKSPACE_VALUES } from './support/api-client.ts';
 import { startTestServer } from './support/test-server.ts';
 
 const server = await startTestServer(PROXY_ENVIRONMENT);
@@ -83,4 +83,12 @@ test('guesses of the current password are throttled', async () => {
     owner.send('POST', '/v1/workspace/delete', { currentPassword: 'guess' }),
   );
   assert.deepEqual(statuses, { 400: 10, 429: 1 });
+});
+
+test('one address creates at most 20 workspaces an hour', async () => {
+  const client = createAuthClient(server);
+  const statuses = await countStatuses(22, () =>
+    client.post('sign-up', { ...WORKSPACE_VALUES, email: createEmail(), password: TEST_PASSWORD }),
+  );
+  assert.deepEqual(statuses, { 201: 20, 429: 2 });
 });

@@ -4,16 +4,20 @@ import {
   type SignInResponse,
 } from '@crm/domain/api/accounts';
 import { ApiError } from '@crm/domain/api/errors';
+import { MILLISECONDS_PER_HOUR } from '@crm/domain/rules/durations';
 import type { Values } from '@crm/domain/schema/entity';
 import type { RecordOf } from '@crm/domain/schema/registry';
 import { v7 as createUuid } from 'uuid';
 import * as v from 'valibot';
+import { getClientAddress } from '../../http/client-address.ts';
 import { jsonObjectSchema, parseInput, toObjectSchema } from '../../http/request-schemas.ts';
-import { definePublicRoute, type Route } from '../../http/route.ts';
+import { definePublicRoute, type PublicRequest, type Route } from '../../http/route.ts';
+import { isLoopbackHost } from '../../loopback.ts';
 import type { Transaction } from '../../records/transaction.ts';
 import { writeNewWorkspace, writeWorkspace } from '../../records/write-workspace.ts';
 import type { Services } from '../../services.ts';
 import { createWrongInviteError, findInvitedWorkspaceId } from '../members/invites.ts';
+import { consumeThrottle } from '../throttles/throttle.ts';
 import { verifyGuess } from '../throttles/verify-guess.ts';
 import { claimFirstWorkspace } from '../workspace/first-workspace.ts';
 import { GUESS_LIMIT } from './account-throttles.ts';
@@ -21,6 +25,12 @@ import { type ClientInfo, getClientInfo } from './client-info.ts';
 import { insertAccount } from './credentials.ts';
 import { hashPassword } from './password.ts';
 import { signInAccount, signInResponseSchema } from './sign-in.ts';
+
+const NEW_WORKSPACE_LIMIT = {
+  limit: 20,
+  windowMs: MILLISECONDS_PER_HOUR,
+  message: 'There have been too many sign-ups from your network.',
+};
 
 const createWorkspaceSchema = toObjectSchema(createWorkspaceFields);
 const joinWorkspaceSchema = toObjectSchema(joinWorkspaceFields);
@@ -44,11 +54,23 @@ async function addMember(
   return signInAccount(transaction, account, client);
 }
 
+/** Each workspace adds its own share of storage, mail and writes. Loopback is the operator's own. */
+async function consumeSignUpThrottle(request: PublicRequest, client: ClientInfo): Promise<void> {
+  if (isLoopbackHost(getClientAddress(request))) return;
+  const { services } = request;
+  const throttle = { ...NEW_WORKSPACE_LIMIT, key: ['new-workspace', client.addressHash] };
+  await services.database.runTransaction((connection) =>
+    consumeThrottle({ services, connection }, throttle),
+  );
+}
+
 async function createWorkspace(
-  services: Services,
+  request: PublicRequest,
   input: Values<typeof createWorkspaceFields>,
   client: ClientInfo,
 ): Promise<SignInResponse> {
+  await consumeSignUpThrottle(request, client);
+  const { services } = request;
   const { workspaceName, currency, timeZone, region, displayName, email } = input;
   const owner: NewMember = {
     id: createUuid(),
@@ -114,7 +136,7 @@ export const signUpRoute: Route = definePublicRoute({
     const hasInviteCode = body.inviteCode !== undefined && body.inviteCode !== null;
     const response = hasInviteCode
       ? await joinWorkspace(services, parseInput(joinWorkspaceSchema, body), client)
-      : await createWorkspace(services, parseInput(createWorkspaceSchema, body), client);
+      : await createWorkspace(request, parseInput(createWorkspaceSchema, body), client);
     return http.json(response, 201);
   },
 });
