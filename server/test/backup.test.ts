@@ -5,12 +5,14 @@ import { test } from 'node:test';
 import { findRestoredAt } from '../src/database/restore-marker.ts';
 import { Store } from '../src/database/store.ts';
 import { assertError } from './support/api-client.ts';
+import { downloadAttachment } from './support/attachments.ts';
 import {
   connectThrough,
   createTemporaryDirectory,
   createTemporaryEnvironment,
   runEntryPoint,
 } from './support/processes.ts';
+import { PDF_FILE } from './support/sample-files.ts';
 import { POSTGRES_ONLY } from './support/test-environment.ts';
 import { startTestServer } from './support/test-server.ts';
 import { createValidRecord } from './support/valid-values.ts';
@@ -27,15 +29,15 @@ async function createBackup({ environment }) {
   return directory;
 }
 
-async function startRestoredServer(directory) {
-  const environment = await createTemporaryEnvironment();
+async function startRestoredServer(directory, overrides = {}) {
+  const environment = { ...(await createTemporaryEnvironment()), ...overrides };
   assert.deepEqual(await runCommand('restore', directory, environment), SUCCESS);
   return startTestServer(environment);
 }
 
 const original = await startTestServer();
 const owner = await original.signUpOwner();
-for (const entityName of ['checklist-items', 'event-services', 'attachments']) {
+for (const entityName of ['checklist-items', 'event-services', 'invoices', 'attachments']) {
   await createValidRecord(owner, entityName);
 }
 const pageAtBackup = await owner.call('GET', '/v1/sync');
@@ -45,6 +47,17 @@ const restoredOwner = connectThrough(restored, owner);
 
 test('a restored server has the same records and sessions', async () => {
   assert.deepEqual(await restoredOwner.call('GET', '/v1/sync'), pageAtBackup);
+});
+
+test('records and files move from PostgreSQL to SQLite and back', POSTGRES_ONLY, async () => {
+  const onSqlite = await startRestoredServer(backupDirectory, { DATABASE_URL: '' });
+  const onPostgres = await startRestoredServer(await createBackup(onSqlite));
+  for (const server of [onSqlite, onPostgres]) {
+    const movedOwner = connectThrough(server, owner);
+    assert.deepEqual(await movedOwner.call('GET', '/v1/sync'), pageAtBackup);
+    const { bytes } = await downloadAttachment(movedOwner, pageAtBackup.changes.attachments[0].id);
+    assert.deepEqual(bytes, PDF_FILE.bytes);
+  }
 });
 
 test('a device that synced after the backup is told to resync', async () => {
