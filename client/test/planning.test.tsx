@@ -36,7 +36,7 @@ describe('templates', () => {
     await pressButton(/^Multi-day wedding/);
     await screen.findByRole('button', { name: 'Template: Multi-day wedding' });
     await pressButton('Create event');
-    await findButton(/Sangeet/);
+    await findEventScreen();
 
     expect(await owner.listRecords('events')).toMatchObject([
       { leadId: lead.id, lastDay: '2091-05-03' },

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, test } from 'node:test';
 import { assertError } from './support/api-client.ts';
 import { readPdfText } from './support/pdf-text.ts';
@@ -129,6 +130,18 @@ describe('PDFs', () => {
     const text = await readPdfText((await server.anonymous.send('GET', `${url}/pdf`)).bytes);
     assert.match(text, /Sound check/);
     assert.doesNotMatch(text, /Doors open|Last song/);
+  });
+
+  test('a run sheet of more than 2,000 lines is refused', async () => {
+    const values = { functionId, startTime: '20:00', title: 'Toast' };
+    const operations = Array.from({ length: 2000 }, () => ({
+      action: 'create',
+      entity: 'cues',
+      id: randomUUID(),
+      values,
+    }));
+    await owner.call('POST', '/v1/batch', { operations });
+    assertError(await owner.send('GET', `/v1/events/${eventId}/run-sheet/pdf`), 413, 'too_large');
   });
 
   test("the packing list adds up an item's allocations", async () => {

@@ -25,7 +25,7 @@ export const CREATE_EVENT_ACTION = createAddAction('Create event', 'events');
 const TEMPLATES_ACTION = {
   label: 'Templates',
   icon: LayoutTemplate,
-  onPress: (): void => router.push('/templates'),
+  onPress: (): void => router.push('/events/templates'),
 };
 
 const STATUS_TABS = toOptions<EventFilter['status']>({

@@ -1,4 +1,3 @@
-import { formatCount } from '@crm/domain/format/count';
 import {
   listRunSheet,
   type RunSheetFunction,
@@ -20,7 +19,6 @@ import { EmptyState } from '../../ui/empty-state.tsx';
 import { FilterButton } from '../../ui/filter-button.tsx';
 import { FAB_CLEARANCE, useGutter } from '../../ui/layout.ts';
 import { NO_SCROLL_ANCHORING } from '../../ui/list/record-list.tsx';
-import { Notice } from '../../ui/notice.tsx';
 import { RecordLoader } from '../../ui/screen/record-loader.tsx';
 import { Screen, Toolbar } from '../../ui/screen/screen.tsx';
 import { Column, Row } from '../../ui/stack.tsx';
@@ -31,11 +29,7 @@ import { createAddCueAction } from './run-sheet-actions.ts';
 import { FunctionSection, NowAndNextSection } from './run-sheet-sections.tsx';
 import { type CueShift, undoCueShift } from './shift-cues.ts';
 import { openShiftDialog } from './shift-dialog.tsx';
-
-function describeShift({ cues, minutes }: CueShift): string {
-  const distance = `${formatCount(Math.abs(minutes), 'minute')} ${minutes > 0 ? 'later' : 'earlier'}`;
-  return `${formatCount(cues.length, 'cue')} moved ${distance}.`;
-}
+import { ShiftSummary } from './shift-summary.tsx';
 
 function CueList({
   functions,
@@ -81,10 +75,10 @@ function CueList({
           />
         </Row>
         {lastShift && (
-          <Notice
-            tone="info"
-            message={describeShift(lastShift)}
-            action={{ label: 'Undo', needsConnection: true, onPress: () => undoShift(lastShift) }}
+          <ShiftSummary
+            shift={lastShift}
+            onUndo={() => undoShift(lastShift)}
+            onDismiss={() => setLastShift(null)}
           />
         )}
       </Toolbar>

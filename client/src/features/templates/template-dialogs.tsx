@@ -60,7 +60,10 @@ export async function saveAsTemplate(event: RecordOf<'events'>): Promise<void> {
     <SaveTemplateDialog event={event} onClose={close} />
   ));
   if (!template) return;
-  showToast('The template was saved.', { label: 'View', onPress: () => router.push('/templates') });
+  showToast('The template was saved.', {
+    label: 'View',
+    onPress: () => router.push('/events/templates'),
+  });
 }
 
 export function renameTemplate(template: Template): Promise<Template | null> {

@@ -1,1 +1,0 @@
-export { TemplatesScreen as default } from '../../features/templates/templates-screen.tsx';
