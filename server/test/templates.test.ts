@@ -203,6 +203,18 @@ describe('an event saved as a template', () => {
     );
   });
 
+  test("a lead's quote that is accepted after the conversion replaces its services", async () => {
+    const quote = await createIssuedQuote(owner);
+    await owner.updateRecord('leads', quote.leadId, { stage: 'won' });
+    await replaceWithCopy({ leadId: quote.leadId });
+    await submitAnswer(owner, quote);
+    const lines = await owner.listRecords('event-services');
+    assert.deepEqual(
+      lines.map((line) => line.name),
+      ['Planning', 'Dinner'],
+    );
+  });
+
   test('a price is not copied into another currency', async () => {
     await replaceWithCopy({ currency: 'JPY' });
     assert.partialDeepStrictEqual(await owner.listRecords('event-services'), [

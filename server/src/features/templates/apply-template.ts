@@ -1,15 +1,11 @@
 import type { TemplatePlan } from '@crm/domain/entities/template';
 import { listEventDays } from '@crm/domain/queries/schedule';
 import { addDays } from '@crm/domain/rules/calendar-date';
-import { buildLineValues } from '@crm/domain/rules/catalog';
 import { getZonedDate, toInstant } from '@crm/domain/rules/time-zone';
 import type { RecordOf } from '@crm/domain/schema/registry';
-import type { Starter } from '@crm/domain/starters/starter';
 import type { Transaction } from '../../records/transaction.ts';
 import { setEventDays } from '../events/set-days.ts';
-
-type Template = RecordOf<'templates'> | Starter;
-type DatedEvent = RecordOf<'events'> & { firstDay: string };
+import { createServiceLines, type DatedEvent, type Template } from './template-services.ts';
 
 /** Returns the created functions, in the order of `plan.functions`. */
 async function createSchedule(
@@ -61,44 +57,6 @@ async function createCues(
   await transaction.createRecords('cues', inputs);
 }
 
-/** A price in another currency is replaced by the catalog's if that applies, or else by 0. */
-async function createServiceLines(
-  transaction: Transaction,
-  event: DatedEvent,
-  { plan: { services }, currency }: Template,
-  functions: RecordOf<'functions'>[],
-): Promise<void> {
-  const vendorById = await transaction.findRecords(
-    'vendors',
-    services.map((line) => line.vendorId),
-  );
-  const serviceById = await transaction.findRecords(
-    'services',
-    services.map((line) => line.serviceId),
-  );
-  const currencies = {
-    catalogCurrency: transaction.workspace.currency,
-    lineCurrency: event.currency,
-  };
-  const inputs = services.map(
-    ({ headCountFunctionIndex: functionIndex, vendorDueDayOffset, ...line }) => {
-      const service = serviceById.get(line.serviceId ?? '');
-      const catalogPrice = service && buildLineValues(service, currencies).price;
-      return {
-        ...line,
-        ...(currency !== event.currency && { price: catalogPrice ?? 0, vendorCost: null }),
-        eventId: event.id,
-        serviceId: service?.id,
-        vendorId: vendorById.get(line.vendorId ?? '')?.id,
-        vendorDueOn:
-          vendorDueDayOffset === null ? null : addDays(event.firstDay, vendorDueDayOffset),
-        headCountFunctionId: functionIndex === null ? null : functions[functionIndex]?.id,
-      };
-    },
-  );
-  await transaction.createRecords('event-services', inputs);
-}
-
 /** In an event booked at short notice, a task whose date has already passed is due today. */
 async function createTasks(
   transaction: Transaction,
@@ -122,7 +80,7 @@ async function createTasks(
   );
 }
 
-/** Fills a new event. If it already has lines, which come from an accepted quote, it keeps those. */
+/** Fills an event that this transaction has just created. */
 export async function applyTemplate(
   transaction: Transaction,
   event: DatedEvent,
@@ -135,11 +93,5 @@ export async function applyTemplate(
     'checklist-items',
     template.plan.checklist.map((text) => ({ eventId: event.id, text })),
   );
-  const existingLine = await transaction.db
-    .selectFrom('event-services')
-    .select('id')
-    .where('eventId', '=', event.id)
-    .limit(1)
-    .executeTakeFirst();
-  if (!existingLine) await createServiceLines(transaction, event, template, functions);
+  await createServiceLines(transaction, event, template, functions);
 }
