@@ -2,6 +2,7 @@ import { idField } from '@crm/domain/schema/field-types';
 import * as v from 'valibot';
 import { defineRoute, type Route } from '../../http/route.ts';
 import { defineLinkRoute, type LinkRequest } from '../links/link-route.ts';
+import { consumePdfThrottle } from '../links/pdf-throttle.ts';
 import { buildRunSheetPage } from './run-sheet-page.ts';
 import { sendRunSheetPdf } from './run-sheet-pdf.ts';
 import { loadRunSheetView, type RunSheetView } from './run-sheet-view.ts';
@@ -39,6 +40,9 @@ export const runSheetRoutes: Route[] = [
     subpath: '/pdf',
     summary: 'Download the run sheet that the link shows',
     responses: { 200: 'application/pdf' },
-    handle: async (request) => sendRunSheetPdf(request, await loadLinkedView(request)),
+    async handle(request) {
+      await consumePdfThrottle(request);
+      return sendRunSheetPdf(request, await loadLinkedView(request));
+    },
   }),
 ];
