@@ -4,6 +4,7 @@ import { IntegerField } from '../../ui/form/number-field.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { type RecordForm, useRecordForm } from '../../ui/form/use-record-form.ts';
 import { RecordLoader } from '../../ui/screen/record-loader.tsx';
+import { OwnerOnly } from '../members/owner-only.tsx';
 import type { InventoryItem } from './inventory-queries.ts';
 
 export function ItemFields({ form }: { form: RecordForm<'inventory-items'> }): ReactNode {
@@ -18,14 +19,16 @@ export function ItemFields({ form }: { form: RecordForm<'inventory-items'> }): R
 export function ItemForm({ item }: { item?: InventoryItem }): ReactNode {
   const form = useRecordForm('inventory-items', item);
   return (
-    <FormScreen
-      title={item ? 'Edit item' : 'New item'}
-      overline="Inventory"
-      form={form}
-      backPath={item ? `/inventory-items/${item.id}` : '/inventory-items'}
-    >
-      <ItemFields form={form} />
-    </FormScreen>
+    <OwnerOnly title="Inventory">
+      <FormScreen
+        title={item ? 'Edit item' : 'New item'}
+        overline="Inventory"
+        form={form}
+        backPath={item ? `/inventory-items/${item.id}` : '/inventory-items'}
+      >
+        <ItemFields form={form} />
+      </FormScreen>
+    </OwnerOnly>
   );
 }
 

@@ -2,7 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useMemberName, useViewer } from '../../data/viewer.ts';
 import { EmptyState } from '../../ui/empty-state.tsx';
-import { SecondaryScreen } from '../../ui/screen/screen.tsx';
+import { Screen } from '../../ui/screen/screen.tsx';
 
 /** Guards a screen that a Member can still reach, by its address or after a change of ownership. */
 export function OwnerOnly({ title, children }: { title: string; children: ReactNode }): ReactNode {
@@ -10,12 +10,12 @@ export function OwnerOnly({ title, children }: { title: string; children: ReactN
   const ownerName = useMemberName(workspace.ownerId);
   if (member.role === 'owner') return children;
   return (
-    <SecondaryScreen title={title}>
+    <Screen title={title} backPath="/">
       <EmptyState
         icon={Lock}
         title="Only the Owner can open this"
         message={`Ask ${ownerName} if something here needs to change.`}
       />
-    </SecondaryScreen>
+    </Screen>
   );
 }

@@ -9,6 +9,7 @@ import { type RecordForm, useRecordForm } from '../../ui/form/use-record-form.ts
 import { goBack } from '../../ui/navigation.ts';
 import { useDeleteAction } from '../../ui/record-actions.ts';
 import { RecordLoader } from '../../ui/screen/record-loader.tsx';
+import { OwnerOnly } from '../members/owner-only.tsx';
 
 const COMMON_UNITS = ['each', 'guest', 'hour', 'day'];
 
@@ -43,14 +44,16 @@ export function ServiceForm({ service }: { service?: RecordOf<'services'> }): Re
     onDeleted: () => goBack('/services'),
   });
   return (
-    <FormScreen
-      title={service ? 'Edit service' : 'New service'}
-      form={form}
-      backPath="/services"
-      menuActions={[deleteAction]}
-    >
-      <ServiceFields form={form} />
-    </FormScreen>
+    <OwnerOnly title="Services">
+      <FormScreen
+        title={service ? 'Edit service' : 'New service'}
+        form={form}
+        backPath="/services"
+        menuActions={[deleteAction]}
+      >
+        <ServiceFields form={form} />
+      </FormScreen>
+    </OwnerOnly>
   );
 }
 

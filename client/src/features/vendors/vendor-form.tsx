@@ -6,6 +6,7 @@ import { SuggestedTextField } from '../../ui/form/suggested-text-field.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { type RecordForm, useRecordForm } from '../../ui/form/use-record-form.ts';
 import { RecordLoader } from '../../ui/screen/record-loader.tsx';
+import { OwnerOnly } from '../members/owner-only.tsx';
 import { listVendorCategories } from './vendor-queries.ts';
 
 const COMMON_CATEGORIES = ['Catering', 'Venue', 'Flowers', 'Music', 'Photography', 'Lighting'];
@@ -30,13 +31,15 @@ export function VendorFields({ form }: { form: RecordForm<'vendors'> }): ReactNo
 export function VendorForm({ vendor }: { vendor?: RecordOf<'vendors'> }): ReactNode {
   const form = useRecordForm('vendors', vendor);
   return (
-    <FormScreen
-      title={vendor ? 'Edit vendor' : 'New vendor'}
-      form={form}
-      backPath={vendor ? `/vendors/${vendor.id}` : '/vendors'}
-    >
-      <VendorFields form={form} />
-    </FormScreen>
+    <OwnerOnly title="Vendors">
+      <FormScreen
+        title={vendor ? 'Edit vendor' : 'New vendor'}
+        form={form}
+        backPath={vendor ? `/vendors/${vendor.id}` : '/vendors'}
+      >
+        <VendorFields form={form} />
+      </FormScreen>
+    </OwnerOnly>
   );
 }
 
