@@ -18,6 +18,15 @@ export function useLiveQuery<Args extends unknown[], Result>(
   return useQuery(useClient().queries.getQueryOptions(runQuery, args)).data;
 }
 
+/** Like `useLiveQuery`, but returns the previous result while new `args` load. */
+export function useRetainedQuery<Args extends unknown[], Result>(
+  runQuery: CopyQuery<Args, Result>,
+  ...args: Args
+): Result | undefined {
+  const options = useClient().queries.getQueryOptions(runQuery, args);
+  return useQuery({ ...options, placeholderData: keepPreviousData }).data;
+}
+
 export interface PagedRows<Row> {
   rows: Row[] | undefined;
   hasMore: boolean;
@@ -34,8 +43,7 @@ export function usePagedQuery<Filter, Row>(
   const [page, setPage] = useState({ filterKey, limit: firstPageSize });
   const limit = page.filterKey === filterKey ? page.limit : firstPageSize;
   // The extra row shows whether there are more.
-  const options = useClient().queries.getQueryOptions(listRows, [filter, limit + 1]);
-  const { data } = useQuery({ ...options, placeholderData: keepPreviousData });
+  const data = useRetainedQuery(listRows, filter, limit + 1);
   const hasMore = data !== undefined && data.length > limit;
   return {
     rows: data?.slice(0, limit),

@@ -1,15 +1,18 @@
 import { formatContactName } from '@crm/domain/entities/contact';
 import { joinDetails } from '@crm/domain/format/labels';
-import { Link } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useRecord } from '../../data/record-queries.ts';
 import { useToday } from '../../ui/clock.ts';
 import { formatDaysFromToday } from '../../ui/date-format.ts';
+import { openRecord } from '../../ui/navigation.ts';
+import { Row } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
+import { MIN_TARGET_SIZE } from '../../ui/theme.ts';
+import { Touchable } from '../../ui/touchable.tsx';
 import { formatEventDates } from './event-row.tsx';
 import type { EventTabProps } from './event-tab.ts';
 
-/** Must be rendered inside a `Text`. */
 export function EventSubtitle({ event }: EventTabProps): ReactNode {
   const today = useToday();
   const contact = useRecord('contacts', event.clientContactId);
@@ -17,18 +20,40 @@ export function EventSubtitle({ event }: EventTabProps): ReactNode {
   const isUpcoming = firstDay !== null && firstDay >= today && status !== 'cancelled';
 
   return (
-    <>
-      {joinDetails(formatEventDates(event), isUpcoming && formatDaysFromToday(firstDay, today))}
+    <Row gap={4} style={styles.row}>
+      <Text variant="secondary">
+        {joinDetails(formatEventDates(event), isUpcoming && formatDaysFromToday(firstDay, today))}
+        {contact && ' ·'}
+      </Text>
       {contact && (
-        <>
-          {' · '}
-          <Link push href={`/contacts/${contact.id}`}>
-            <Text variant="secondary" tone="primary" style={{ textDecorationLine: 'underline' }}>
-              {formatContactName(contact)}
-            </Text>
-          </Link>
-        </>
+        <Touchable
+          role="link"
+          onPress={() => openRecord('contacts', contact.id)}
+          style={styles.link}
+        >
+          <Text variant="secondary" tone="primary" numberOfLines={1} style={styles.linkText}>
+            {formatContactName(contact)}
+          </Text>
+        </Touchable>
       )}
-    </>
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  // Negative margins keep the header compact around the link's touch target.
+  row: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    minHeight: MIN_TARGET_SIZE,
+    marginTop: -6,
+    marginBottom: -8,
+  },
+  link: {
+    justifyContent: 'center',
+    minWidth: MIN_TARGET_SIZE,
+    maxWidth: '100%',
+    minHeight: MIN_TARGET_SIZE,
+  },
+  linkText: { textDecorationLine: 'underline' },
+});

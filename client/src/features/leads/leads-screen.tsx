@@ -1,78 +1,51 @@
 import Funnel from 'lucide-react-native/icons/funnel';
+import FunnelX from 'lucide-react-native/icons/funnel-x';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { type ReactNode, useState } from 'react';
-import { useLiveQuery } from '../../data/use-live-query.ts';
+import { useLiveQuery, useRetainedQuery } from '../../data/use-live-query.ts';
 import { EmptyState } from '../../ui/empty-state.tsx';
-import { FilterButton, MemberFilter } from '../../ui/filter-button.tsx';
+import { useIsWide } from '../../ui/layout.ts';
 import { createAddAction } from '../../ui/record-actions.ts';
-import { Screen, Toolbar } from '../../ui/screen/screen.tsx';
-import { Row } from '../../ui/stack.tsx';
+import { Screen } from '../../ui/screen/screen.tsx';
 import { ENQUIRY_FORM_ACTION } from '../enquiries/enquiry-form-screen.tsx';
 import { useExportAction } from '../exports/export-actions.ts';
 import { createImportAction } from '../imports/import-actions.ts';
 import { PipelineBoard } from './pipeline-board.tsx';
+import { OwnerFilter, PipelineToolbar } from './pipeline-filters.tsx';
 import {
   listLeadIds,
   listStageTotals,
-  listUsedValues,
   NO_PIPELINE_FILTER,
   type PipelineFilter,
 } from './pipeline-queries.ts';
 
 export const ADD_LEAD_ACTION = createAddAction('Add lead', 'leads');
 
-function PipelineFilters({
-  filter,
-  onChange,
-}: {
-  filter: PipelineFilter;
-  onChange: (filter: PipelineFilter) => void;
-}): ReactNode {
-  const sources = useLiveQuery(listUsedValues, 'source') ?? [];
-  return (
-    <Toolbar>
-      <Row style={{ flexWrap: 'wrap' }}>
-        <MemberFilter
-          label="Owner"
-          value={filter.ownerId}
-          onChange={(ownerId) => onChange({ ...filter, ownerId })}
-        />
-        <FilterButton
-          label="Source"
-          options={[
-            { value: null, label: 'All sources' },
-            ...sources.map((source) => ({ value: source, label: source })),
-          ]}
-          value={filter.source}
-          onChange={(source) => onChange({ ...filter, source })}
-        />
-      </Row>
-    </Toolbar>
-  );
-}
-
 export function LeadsScreen(): ReactNode {
-  // Null hides the filters, so that a hidden filter can never be active.
-  const [filter, setFilter] = useState<PipelineFilter | null>(null);
-  const totals = useLiveQuery(listStageTotals, filter ?? NO_PIPELINE_FILTER);
-  const exportAction = useExportAction('leads', (db, limit) =>
-    listLeadIds(db, filter ?? NO_PIPELINE_FILTER, limit),
-  );
+  const isWide = useIsWide();
+  // On a phone, null hides the toolbar, so that a hidden filter can never be active.
+  const [activeFilter, setActiveFilter] = useState<PipelineFilter | null>(null);
+  const filter = activeFilter ?? NO_PIPELINE_FILTER;
+  const totals = useRetainedQuery(listStageTotals, filter);
+  const hasNoLeads = useLiveQuery(listStageTotals, NO_PIPELINE_FILTER)?.length === 0;
+  const exportAction = useExportAction('leads', (db, limit) => listLeadIds(db, filter, limit));
   const filterAction = {
-    label: filter ? 'Clear filters' : 'Filter',
-    icon: SlidersHorizontal,
-    onPress: (): void => setFilter(filter ? null : NO_PIPELINE_FILTER),
+    label: activeFilter ? 'Clear filters' : 'Filter',
+    icon: activeFilter ? FunnelX : SlidersHorizontal,
+    onPress: (): void => setActiveFilter(activeFilter ? null : NO_PIPELINE_FILTER),
   };
 
   return (
     <Screen
       title="Leads"
       primaryAction={ADD_LEAD_ACTION}
-      actions={[filterAction, createImportAction('leads')]}
+      leadingAccessory={
+        isWide && !hasNoLeads && <OwnerFilter filter={filter} onChange={setActiveFilter} />
+      }
+      actions={[!isWide && !hasNoLeads && filterAction, createImportAction('leads')]}
       menuActions={[ENQUIRY_FORM_ACTION, exportAction]}
     >
-      {filter && <PipelineFilters filter={filter} onChange={setFilter} />}
-      {totals?.length === 0 && !filter ? (
+      {hasNoLeads ? (
         <EmptyState
           icon={Funnel}
           title="No leads yet"
@@ -83,7 +56,12 @@ export function LeadsScreen(): ReactNode {
           ]}
         />
       ) : (
-        <PipelineBoard filter={filter ?? NO_PIPELINE_FILTER} totals={totals ?? []} />
+        <>
+          {(isWide || activeFilter) && (
+            <PipelineToolbar filter={filter} onChange={setActiveFilter} />
+          )}
+          {totals && <PipelineBoard filter={filter} totals={totals} />}
+        </>
       )}
     </Screen>
   );

@@ -3,14 +3,17 @@ import type { Money } from '@crm/domain/rules/money';
 import type { EntityTables, RecordOf } from '@crm/domain/schema/registry';
 import { type Reader, sumColumn } from '@crm/domain/sql/reader';
 import type { SelectQueryBuilder } from 'kysely';
+import { matchesSearch } from '../../data/copy/search.ts';
 
 /** Null matches every lead. */
 export interface PipelineFilter {
   ownerId: string | null;
   source: string | null;
+  /** Matches a lead's title, its contact or its company. */
+  searchText: string;
 }
 
-export const NO_PIPELINE_FILTER: PipelineFilter = { ownerId: null, source: null };
+export const NO_PIPELINE_FILTER: PipelineFilter = { ownerId: null, source: null, searchText: '' };
 
 /** A lead with the names of its client and the id of its event. */
 export interface LeadSummary extends RecordOf<'leads'> {
@@ -27,12 +30,28 @@ export interface StageTotal extends Money {
 
 function selectLeads(
   db: Reader,
-  { ownerId, source }: PipelineFilter,
+  { ownerId, source, searchText }: PipelineFilter,
 ): SelectQueryBuilder<EntityTables, 'leads', object> {
   let query = db.selectFrom('leads');
   if (ownerId !== null) query = query.where('leads.ownerId', '=', ownerId);
   if (source !== null) query = query.where('leads.source', '=', source);
-  return query;
+  if (searchText.trim() === '') return query;
+
+  const contactIds = db
+    .selectFrom('contacts')
+    .select('id')
+    .where(matchesSearch(searchText, 'contacts'));
+  const companyIds = db
+    .selectFrom('companies')
+    .select('id')
+    .where(matchesSearch(searchText, 'companies'));
+  return query.where((eb) =>
+    eb.or([
+      matchesSearch(searchText, 'leads'),
+      eb('leads.contactId', 'in', contactIds),
+      eb('leads.companyId', 'in', companyIds),
+    ]),
+  );
 }
 
 function listLeadSummaries(

@@ -16,6 +16,7 @@ export interface ScreenHeaderProps {
   title: string;
   /** Small text above the title. */
   overline?: string;
+  /** A string is shown as secondary text. */
   subtitle?: ReactNode;
   badge?: ReactNode;
   /** Shows a back button, which opens this path when there is no history. */
@@ -25,6 +26,8 @@ export interface ScreenHeaderProps {
   /** Icon buttons on a phone; labelled buttons on a wide screen. */
   actions?: (IconAction | false)[];
   menuActions?: (MenuAction | false)[];
+  /** Shown before the actions. */
+  leadingAccessory?: ReactNode;
   /** Shown after the actions. */
   accessory?: ReactNode;
 }
@@ -38,6 +41,7 @@ export function ScreenHeader({
   primaryAction,
   actions = [],
   menuActions = [],
+  leadingAccessory,
   accessory,
 }: ScreenHeaderProps): ReactNode {
   const isWide = useIsWide();
@@ -56,11 +60,13 @@ export function ScreenHeader({
         </Text>
         {badge}
       </Row>
-      {subtitle ? (
+      {typeof subtitle === 'string' ? (
         <Text variant="secondary" numberOfLines={2} style={styles.subtitle}>
           {subtitle}
         </Text>
-      ) : null}
+      ) : (
+        subtitle
+      )}
     </>
   );
 
@@ -77,6 +83,7 @@ export function ScreenHeader({
           {isPhoneTab && (
             <IconButton label="Search everything" icon={Search} onPress={openSearch} />
           )}
+          {leadingAccessory}
           {actions.map((action) => action && <ActionButton key={action.label} {...action} />)}
           {isWide && primaryAction && <Button {...primaryAction} variant="primary" />}
           <MenuButton title={title} actions={menuActions} />
