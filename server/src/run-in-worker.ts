@@ -1,7 +1,7 @@
 import { ApiError, type ErrorBody } from '@crm/domain/api/errors';
 import type { Piscina } from 'piscina';
 
-const MAX_THREAD_COUNT = 2;
+export const MAX_THREAD_COUNT = 2;
 const MAX_QUEUED_TASK_COUNT = 32;
 const MAX_HEAP_MB = 256;
 const IDLE_TIMEOUT_MS = 20_000;

@@ -15,6 +15,13 @@ import { parseInput } from './request-schemas.ts';
 
 const DEFAULT_MAX_BODY_BYTES = 1024 * 1024;
 
+declare module 'hono' {
+  interface ContextVariableMap {
+    /** Set once the request's token or shared link is verified. */
+    workspaceId: string;
+  }
+}
+
 export type HttpContext = Context<{ Bindings: HttpBindings }>;
 
 export interface RouteDeclaration<Query = unknown, Body = unknown> {
@@ -106,6 +113,7 @@ export function defineRoute<Query, Body>(
         throw new ApiError('forbidden', 'Only the Owner can do this.');
       }
       const { workspaceId } = member;
+      http.set('workspaceId', workspaceId);
       return declaration.handle({
         ...(await parseRequest(declaration, services, http)),
         session,

@@ -1,4 +1,4 @@
-import { ApiError, createFieldError } from '@crm/domain/api/errors';
+import { createFieldError } from '@crm/domain/api/errors';
 import {
   type ImportEntityName,
   type ImportOptions,
@@ -8,8 +8,8 @@ import {
   MAX_IMPORT_BYTES,
 } from '@crm/domain/api/imports';
 import { getEntity } from '@crm/domain/schema/registry';
-import pLimit from 'p-limit';
 import type { Store } from '../../database/store.ts';
+import { createFairQueue } from '../../fair-queue.ts';
 import { readBody } from '../../http/request-body.ts';
 import { defineRoute, type MemberRequest, type Route } from '../../http/route.ts';
 import { requireWriter } from '../../records/client-writes.ts';
@@ -20,12 +20,15 @@ import type { ParsedImport, parseImport } from './parse-import.ts';
 import { saveImport } from './save-import.ts';
 import { streamResult } from './stream-result.ts';
 
-const MAX_WAITING_IMPORTS = 16;
 /** Above this size, the parser's memory is released before saving begins. */
 const LARGE_FILE_BYTES = 512 * 1024;
 
 /** One import at a time holds its rows in memory; the waiting ones hold only their bytes. */
-const importQueue = pLimit(1);
+const queueImport = createFairQueue({
+  concurrency: 1,
+  maxTaskCount: 16,
+  busyMessage: 'Many imports are running. Try again in a moment.',
+});
 
 function mergeByRow<Item extends { row: number }>(first: Item[], second: Item[]): Item[] {
   return first.concat(second).sort((left, right) => left.row - right.row);
@@ -91,10 +94,9 @@ export function createImportRoute(entityName: ImportEntityName): Route {
     async handle(request) {
       requireWriter(request.session, entityName);
       const bytes = await readBody(request.http.env.incoming, MAX_IMPORT_BYTES);
-      if (importQueue.pendingCount >= MAX_WAITING_IMPORTS) {
-        throw new ApiError('unavailable', 'Many imports are running. Try again in a moment.');
-      }
-      const result = await importQueue(() => runImport(request, entityName, bytes));
+      const result = await queueImport(request.store.workspaceId, () =>
+        runImport(request, entityName, bytes),
+      );
       return request.http.body(streamResult(result), 200, { 'Content-Type': 'application/json' });
     },
   });

@@ -63,7 +63,8 @@ async function openLink<Query>(
 
   const { services, http } = request;
   const { workspaceId } = link;
-  const store = new Store(services.database.reader, workspaceId);
+  http.set('workspaceId', workspaceId);
+  const store = new Store(services.database.getWorkspaceReader(workspaceId), workspaceId);
   const workspace = await store.getRecord('workspaces', workspaceId);
   const linkPath = getLinkPath(link);
   const logoPath = workspace.logoId && `${linkPath}/logo`;
