@@ -1,9 +1,10 @@
-import { ApiError, createFieldError } from '@crm/domain/api/errors';
+import { ApiError } from '@crm/domain/api/errors';
 import { listGuestInvitations } from '@crm/domain/queries/invitations';
 import type { RecordOf } from '@crm/domain/schema/registry';
 import type { Store } from '../../database/store.ts';
 import type { Transaction } from '../../records/transaction.ts';
 import { ensureInvitations, inviteGuests } from './invitations.ts';
+import { getSelectedGuests } from './selection.ts';
 
 /** Some guests of an event, and one of its functions. */
 export interface FunctionSelection {
@@ -20,11 +21,8 @@ export async function getFunctionSelection(
 ): Promise<FunctionSelection> {
   const eventFunction = await store.getRecord('functions', functionId);
   const { eventId } = await store.getRecord('event-days', eventFunction.eventDayId);
-  const guestById = await store.findRecords('guests', guestIds);
-  const guests = [...guestById.values()].filter((guest) => guest.eventId === eventId);
-  if (guests.length < guestIds.length)
-    throw createFieldError('invalid', 'guestIds', 'A chosen guest is not on this guest list.');
-  return { eventId, eventFunction, guests };
+  const guestById = await getSelectedGuests(store, eventId, guestIds);
+  return { eventId, eventFunction, guests: [...guestById.values()] };
 }
 
 export async function listSelectedInvitations(

@@ -1,20 +1,19 @@
 import { createFieldError } from '@crm/domain/api/errors';
+import type { RecordOf } from '@crm/domain/schema/registry';
 import type { Store } from '../../database/store.ts';
-import { type GuestAnswer, listFunctionIds, listGuestAnswers } from './invitations.ts';
+import { listFunctionIds } from './invitations.ts';
 
 /** Returns the guests by id. Throws unless the event exists and has every one of them. */
 export async function getSelectedGuests(
   store: Store,
   eventId: string,
   guestIds: readonly string[],
-): Promise<Map<string, GuestAnswer>> {
+): Promise<Map<string, RecordOf<'guests'>>> {
   await store.getRecord('events', eventId);
-  const selectedIds = new Set(guestIds);
-  const eventGuests = await listGuestAnswers(store.db, eventId);
-  const guests = eventGuests.filter((guest) => selectedIds.has(guest.id));
-  if (guests.length < selectedIds.size)
+  const guestById = await store.findRecords('guests', guestIds);
+  if (guestIds.some((id) => guestById.get(id)?.eventId !== eventId))
     throw createFieldError('invalid', 'guestIds', 'A chosen guest is not on this guest list.');
-  return new Map(guests.map((guest) => [guest.id, guest]));
+  return guestById;
 }
 
 export async function assertEventHasFunctions(
