@@ -99,9 +99,9 @@ export const guestsTab: EventTab = {
     actions: [
       createChooseFunctionAction('check-in', client, event),
       { label: 'RSVP links', icon: Send, onPress: () => router.push(`/events/${event.id}/rsvp`) },
-      ...createGuestImportActions(event.id),
     ],
     menuActions: [
+      ...createGuestImportActions(event.id),
       createChooseFunctionAction('tables', client, event),
       createPrintAction(client, event),
       {

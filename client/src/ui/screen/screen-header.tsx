@@ -7,8 +7,11 @@ import { type Action, Button, IconButton } from '../button.tsx';
 import { useGutter, useIsWide } from '../layout.ts';
 import { type MenuAction, MenuButton } from '../menu-button.tsx';
 import { goBack, openSearch } from '../navigation.ts';
-import { Fill, Row } from '../stack.tsx';
+import { Row } from '../stack.tsx';
 import { Text } from '../text.tsx';
+
+/** Buttons that would leave the title less room than this wrap onto a row of their own. */
+const MIN_WIDE_TITLE_WIDTH = 280;
 
 export type IconAction = Action & { icon: LucideIcon };
 
@@ -72,13 +75,15 @@ export function ScreenHeader({
 
   return (
     <View style={{ paddingHorizontal: gutter, paddingTop: isWide ? 20 : 8, paddingBottom: 8 }}>
-      <Row gap={4} style={styles.toolbar}>
+      <Row gap={4} style={[styles.toolbar, isWide && styles.wideToolbar]}>
         {backPath !== undefined && (
           <View style={styles.backButton}>
             <IconButton label="Back" icon={ArrowLeft} onPress={() => goBack(backPath)} />
           </View>
         )}
-        <Fill>{!hasOwnTitleRow && titleBlock}</Fill>
+        <View style={{ flex: 1, minWidth: isWide ? MIN_WIDE_TITLE_WIDTH : 0 }}>
+          {!hasOwnTitleRow && titleBlock}
+        </View>
         <Row gap={isWide ? 8 : 0} style={!isWide && styles.iconButtons}>
           {isPhoneTab && (
             <IconButton label="Search everything" icon={Search} onPress={openSearch} />
@@ -97,6 +102,7 @@ export function ScreenHeader({
 
 const styles = StyleSheet.create({
   toolbar: { minHeight: 48 },
+  wideToolbar: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   // Negative margins align the icons, not their touch targets, with the content.
   backButton: { marginLeft: -10 },
   iconButtons: { marginRight: -10 },
