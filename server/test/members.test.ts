@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { request as sendHttpRequest } from 'node:http';
 import { beforeEach, test } from 'node:test';
 import { assertError } from './support/api-client.ts';
 import { startTestServer } from './support/test-server.ts';
@@ -17,6 +19,19 @@ const removeTeammate = () => owner.deleteRecord('members', teammate.member.id);
 test('removal ends access at once', async () => {
   await removeTeammate();
   assertError(await teammate.send('GET', '/v1/leads'), 401, 'unauthenticated');
+});
+
+test('a write whose body arrives after the removal is refused', async () => {
+  const request = sendHttpRequest(`${server.url}/v1/leads`, {
+    method: 'POST',
+    headers: { Authorization: `Bearer ${teammate.token}`, Expect: '100-continue' },
+  });
+  const responseEvent = once(request, 'response');
+  await once(request, 'continue');
+  await removeTeammate();
+  request.end(JSON.stringify({ title: 'Late' }));
+  const [response] = await responseEvent;
+  assert.equal(response.resume().statusCode, 401);
 });
 
 test("a removed member's held sync returns no data", async () => {

@@ -1,5 +1,6 @@
 import { ApiError } from '@crm/domain/api/errors';
 import { listColumns, type RecordOf } from '@crm/domain/schema/registry';
+import type { Connection } from '../database/database.ts';
 import { defineStatement } from '../database/statement.ts';
 import type { Services } from '../services.ts';
 import { verifyAccessToken } from './access-token.ts';
@@ -31,8 +32,9 @@ export function createUnauthenticatedError(): ApiError {
 export async function assertSessionActive(
   { database }: Services,
   sessionId: string,
+  connection: Connection = database.reader,
 ): Promise<Session> {
-  const [member] = await selectSessionMember(database.reader, { sessionId });
+  const [member] = await selectSessionMember(connection, { sessionId });
   if (!member) throw createUnauthenticatedError();
   return { id: sessionId, member };
 }
