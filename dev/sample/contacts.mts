@@ -26,11 +26,24 @@ export type ContactLinks = Record<
   { contactId: string; companyId: string | null }
 >;
 
+const FIRST_COMPANY_PHONE_INDEX = 20;
+
+function buildCompanyValues(
+  name: string,
+  index: number,
+): Record<'name' | 'phone' | 'email', string> {
+  return {
+    name,
+    phone: getFictionalPhone(FIRST_COMPANY_PHONE_INDEX + index),
+    email: `${name.toLowerCase().replaceAll(' ', '.')}@example.com`,
+  };
+}
+
 export async function createContacts({ owner }: Team): Promise<ContactLinks> {
   const entries = [];
   for (const [key, [firstName, lastName, companyName]] of Object.entries<ContactRow>(CONTACTS)) {
     const [companyId = null] = companyName
-      ? await createRecords(owner, 'companies', [{ name: companyName }])
+      ? await createRecords(owner, 'companies', [buildCompanyValues(companyName, entries.length)])
       : [];
     const phone = getFictionalPhone(entries.length);
     const [contactId] = await createRecords(owner, 'contacts', [

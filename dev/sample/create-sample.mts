@@ -10,6 +10,7 @@ import { createFinances } from './finances.mts';
 import { createGuests } from './guests.mts';
 import { tieDinnerToHeadCount } from './invitations.mts';
 import { createLeads, type LeadIds } from './leads.mts';
+import { importPastLeads } from './past-leads.mts';
 import { createInvoicesAndPayments } from './payments.mts';
 import { createQuotes } from './quotes.mts';
 import { createSchedules } from './schedules.mts';
@@ -27,6 +28,7 @@ export async function createSample(serverUrl: string): Promise<Sample> {
   const team = await createTeam(serverUrl);
   const catalog = await createCatalog(team);
   const contactLinks = await createContacts(team);
+  await importPastLeads(team);
   const leadIds = await createLeads(team, contactLinks);
   const eventIds = await createEvents(team, leadIds, contactLinks);
   await createEnquiry(team);
