@@ -115,6 +115,23 @@ describe('duplicates', () => {
     expect(pairs).toHaveLength(expectedCount);
   });
 
+  test('a pair that is kept apart is no longer listed for a teammate', async () => {
+    await owner.createRecord('contacts', { firstName: 'Owen', phone, email });
+    await renderApp(await owner.inviteMember(), '/contacts/duplicates');
+    await pressButton('Keep both Meera and Owen');
+    await screen.findByText('No duplicates');
+    expect(await listDuplicatePairs(await createSyncedCopy(owner), null, LIMIT)).toEqual([]);
+  });
+
+  test('keeping both can be undone', async () => {
+    await owner.createRecord('contacts', { firstName: 'Owen', phone });
+    await renderApp(owner, '/contacts/duplicates');
+    await pressButton('Keep both Meera and Owen');
+    await screen.findByText('No duplicates');
+    await pressButton('Undo');
+    expect(await screen.findByText('Same phone number')).toBeOnTheScreen();
+  });
+
   test('a merge keeps the value chosen in the preview', async () => {
     await owner.createRecord('contacts', { firstName: 'Mira', phone, email: 'work@example.com' });
     await renderApp(owner, '/contacts/duplicates');

@@ -1,7 +1,24 @@
+import * as v from 'valibot';
 import { defineEntity } from '../schema/entity.ts';
-import { defineLink, emailField, nameField, phoneField } from '../schema/field-types.ts';
+import {
+  defineJson,
+  defineLink,
+  emailField,
+  idField,
+  nameField,
+  phoneField,
+} from '../schema/field-types.ts';
 import { makeOptional } from '../schema/field.ts';
 import { billingAddressFields } from './shared-fields.ts';
+
+const MAX_DISTINCT_CONTACT_COUNT = 1000;
+
+const contactIdsField = defineJson(
+  v.pipe(
+    v.array(idField.schema, 'Send a list of contacts.'),
+    v.maxLength(MAX_DISTINCT_CONTACT_COUNT, `Use at most ${MAX_DISTINCT_CONTACT_COUNT}.`),
+  ),
+);
 
 export function formatContactName(names: {
   firstName: string | null;
@@ -27,6 +44,8 @@ export const contact = defineEntity({
     phone: makeOptional(phoneField),
     email: makeOptional(emailField),
     ...billingAddressFields,
+    /** Contacts that share `phone` or `email` with this one, but are not its duplicates. */
+    distinctContactIds: makeOptional(contactIdsField),
   },
   searchFields: ['firstName', 'lastName', 'email', 'phone'],
   check: ({ firstName, lastName }) =>

@@ -4,8 +4,10 @@ import { type Actor, canDelete } from './permissions.ts';
 
 type Contact = RecordOf<'contacts'>;
 
-export type MergedField = keyof ValuesOf<'contacts'>;
-export const MERGED_FIELDS = Object.keys(contact.fields) as MergedField[];
+export type MergedField = Exclude<keyof ValuesOf<'contacts'>, 'distinctContactIds'>;
+export const MERGED_FIELDS = Object.keys(contact.fields).filter(
+  (name) => name !== 'distinctContactIds',
+) as MergedField[];
 
 const ADDRESS_FIELDS = ['phone', 'email'] as const;
 const ADDRESS_LABELS = { phone: 'phone number', email: 'e-mail address' };
@@ -77,12 +79,12 @@ export function listUnresolvedAddresses(
 export function buildMergedValues(
   pair: MergePair,
   discardedValues: DiscardedValues,
-): ValuesOf<'contacts'> {
+): Pick<Contact, MergedField> {
   const { survivor, duplicate } = pair;
   const conflicts = listMergeConflicts(pair);
   const entries = MERGED_FIELDS.map((name) => {
     const isDiscarded = conflicts.includes(name) && discardedValues[name] === survivor[name];
     return [name, isDiscarded ? duplicate[name] : (survivor[name] ?? duplicate[name])];
   });
-  return Object.fromEntries(entries) as ValuesOf<'contacts'>;
+  return Object.fromEntries(entries) as Pick<Contact, MergedField>;
 }

@@ -44,7 +44,7 @@ function selectAdjacentContacts(
 ): SelectQueryBuilder<
   EntityTables,
   'contacts',
-  { id: string; previousId: string; sortKey: string }
+  { id: string; previousId: string; sortKey: string; distinctContactIds: string[] | null }
 > {
   const address = COMPARABLE_ADDRESSES[fieldName];
   const sortKey = getSortKey('contacts');
@@ -57,13 +57,14 @@ function selectAdjacentContacts(
     .selectFrom('contacts')
     .select([
       'id',
+      'distinctContactIds',
       sql<string>`lag(id) over (partition by ${address} order by ${sortKey}, id)`.as('previousId'),
       sortKey.as('sortKey'),
     ])
     .where(address, 'in', sharedAddresses);
 }
 
-/** Pairs of contacts that share a phone number or an e-mail address, sorted by name. */
+/** Undismissed pairs of contacts that share a phone number or an e-mail address, sorted by name. */
 export async function listDuplicatePairs(
   db: Reader,
   _filter: null,
@@ -75,6 +76,7 @@ export async function listDuplicatePairs(
     )
     .select(['id', 'previousId'])
     .where('previousId', 'is not', null)
+    .where('previousId', 'not in', sql<string>`(select value from json_each(distinctContactIds))`)
     .orderBy('sortKey')
     .limit(limit)
     .execute();

@@ -36,8 +36,11 @@ export function DuplicateWarning({
 
   return contacts.map((contact) => {
     const description = describeSharedAddresses(contact, filter);
+    const isDismissed =
+      editedContactId !== undefined && contact.distinctContactIds?.includes(editedContactId);
     return (
-      description !== '' && (
+      description !== '' &&
+      !isDismissed && (
         <Notice
           key={contact.id}
           tone="warning"

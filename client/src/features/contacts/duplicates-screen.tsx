@@ -4,6 +4,7 @@ import { describeSharedAddresses, resolveMergePair } from '@crm/domain/rules/con
 import { formatPhone } from '@crm/domain/rules/phone';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactNode } from 'react';
+import { useClient } from '../../data/client-context.tsx';
 import { usePagedQuery } from '../../data/use-live-query.ts';
 import { useViewer } from '../../data/viewer.ts';
 import { Button } from '../../ui/button.tsx';
@@ -14,13 +15,17 @@ import { openRecord } from '../../ui/navigation.ts';
 import { Screen } from '../../ui/screen/screen.tsx';
 import { Fill } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
+import { dismissPair } from './dismiss-pair.ts';
 import { type DuplicatePair, listDuplicatePairs } from './duplicate-queries.ts';
 import { MERGE_FORBIDDEN_MESSAGE } from './merge-action.ts';
 import { openMergeDialog } from './merge-dialog.tsx';
 
-function DuplicatePairRow({ pair: { older, newer } }: { pair: DuplicatePair }): ReactNode {
+function DuplicatePairRow({ pair }: { pair: DuplicatePair }): ReactNode {
+  const { older, newer } = pair;
+  const client = useClient();
   const { member, workspace } = useViewer();
   const mergePair = resolveMergePair(member, older, newer);
+  const names = `${formatContactName(older)} and ${formatContactName(newer)}`;
   return (
     <>
       {[older, newer].map((contact, index) => (
@@ -42,10 +47,17 @@ function DuplicatePairRow({ pair: { older, newer } }: { pair: DuplicatePair }): 
           </Text>
           {!mergePair && <Text variant="secondary">{MERGE_FORBIDDEN_MESSAGE}</Text>}
         </Fill>
+        <Button
+          label="Keep both"
+          accessibilityLabel={`Keep both ${names}`}
+          variant="text"
+          needsConnection
+          onPress={() => dismissPair(client, pair)}
+        />
         {mergePair && (
           <Button
             label="Merge…"
-            accessibilityLabel={`Merge ${formatContactName(older)} and ${formatContactName(newer)}`}
+            accessibilityLabel={`Merge ${names}`}
             needsConnection
             onPress={() => openMergeDialog(mergePair)}
           />
@@ -66,7 +78,7 @@ export function DuplicatesScreen(): ReactNode {
           <EmptyState
             icon={UserCheck}
             title="No duplicates"
-            message="No two contacts share a phone number or an e-mail address."
+            message="Contacts who share a phone number or an e-mail address appear here, until you merge them or keep both."
           />
         }
       />

@@ -25,6 +25,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       email: 'text?',
       address: 'text?',
       taxNumber: 'text?',
+      distinctContactIds: 'text?',
     },
     ['companyId'],
   );

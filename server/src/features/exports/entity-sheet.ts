@@ -17,6 +17,7 @@ const OVERRIDES_BY_ENTITY: Partial<Record<EntityName, GetOverrides>> = {
   leads: getLeadOverrides,
   quotes: getQuoteOverrides,
   invoices: getInvoiceOverrides,
+  contacts: () => ({ columnsByFieldName: { distinctContactIds: [] } }),
   templates: () => ({ columnsByFieldName: { plan: [] } }),
   attachments: () => ({ columnsByFieldName: { blobKey: [] } }),
 };
