@@ -215,4 +215,17 @@ describe('tables', () => {
 
     expect(await screen.findByText('Seated Sunita Rao at Table 1.')).toBeOnTheScreen();
   });
+
+  test('the list by table is shared as a PDF', async () => {
+    await createTable('Table 1', 2);
+    const { ports } = await renderDinner('tables');
+    await screen.findByText('Tables 1');
+    await pressButton('More actions');
+    await pressButton('Print guest list');
+    await pressButton('Dinner, by table');
+
+    await waitFor(() =>
+      expect(ports.files.sharedFiles).toMatchObject([{ mimeType: 'application/pdf' }]),
+    );
+  });
 });
