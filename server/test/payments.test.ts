@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, test } from 'node:test';
 import { sumBy } from '@crm/domain/collections';
 import { assertError } from './support/api-client.ts';
-import { issueDocument } from './support/documents.ts';
+import { getDocumentUrl, issueDocument } from './support/documents.ts';
 import { createBillableEvent, issueInvoice } from './support/payments.ts';
 import { startTestServer } from './support/test-server.ts';
 
@@ -110,8 +110,8 @@ describe('payments', () => {
   });
 
   test("a refund cannot exceed its invoice's payments", async () => {
-    await sendPayment({ amount: 5000 });
     const invoiceId = await issueInvoice(owner, eventId);
+    await sendPayment({ amount: 5000 });
     assertError(await sendPayment({ invoiceId, amount: -1 }), 409, 'conflict');
   });
 
@@ -123,6 +123,45 @@ describe('payments', () => {
   test('a draft invoice is refused', async () => {
     const { body } = await draftInvoices();
     assertError(await sendPayment({ invoiceId: body.items[0].id, amount: 100 }), 400, 'invalid');
+  });
+});
+
+describe('a partly refunded payment', () => {
+  let invoiceId;
+  let paymentPath;
+  let refund;
+  beforeEach(async () => {
+    invoiceId = await issueInvoice(owner, eventId);
+    paymentPath = `/v1/payments/${(await sendPayment({ invoiceId, amount: 20_000 })).body.id}`;
+    refund = (await sendPayment({ invoiceId, amount: -5000 })).body;
+  });
+
+  test('cannot be deleted before its refund', async () => {
+    assertError(await owner.send('DELETE', paymentPath), 409, 'conflict');
+  });
+
+  test('can be deleted after its refund', async () => {
+    await owner.deleteRecord('payments', refund.id);
+    assert.equal((await owner.send('DELETE', paymentPath)).status, 204);
+  });
+
+  test('cannot leave the invoice of its refund', async () => {
+    assertError(await owner.send('PATCH', paymentPath, { invoiceId: null }), 409, 'conflict');
+  });
+
+  test('is deleted with its event', async () => {
+    await voidInvoice(invoiceId);
+    assert.equal((await owner.send('DELETE', `/v1/events/${eventId}`)).status, 204);
+  });
+
+  test('counts on a replacement invoice net of the refund', async () => {
+    await voidInvoice(invoiceId);
+    const replacementId = await issueInvoice(owner, eventId);
+    const payments = await owner.listRecords('payments', { invoiceId: replacementId });
+    assert.deepEqual(
+      payments.map(({ amount }) => amount),
+      [15_000],
+    );
   });
 });
 
@@ -144,10 +183,14 @@ describe('after a paid invoice is voided', () => {
     assert.equal((await getSummary()).received, 20_000);
   });
 
-  test('a payment can move to the replacement', async () => {
+  test('its payment moves to the replacement', async () => {
     const replacementId = await issueInvoice(owner, eventId);
-    const moved = await owner.updateRecord('payments', payment.id, { invoiceId: replacementId });
-    assert.equal(moved.invoiceId, replacementId);
+    assert.equal((await owner.getRecord('payments', payment.id)).invoiceId, replacementId);
+  });
+
+  test("the replacement's page asks only for the rest", async () => {
+    const url = await getDocumentUrl(owner, 'invoice', { id: await issueInvoice(owner, eventId) });
+    assert.match(await server.anonymous.call('GET', url), /Still to pay.*\$1,000\.00/s);
   });
 
   test('it accepts a refund', async () => {

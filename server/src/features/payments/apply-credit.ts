@@ -3,6 +3,7 @@ import { type EventInvoice, listEventInvoices } from '@crm/domain/queries/open-i
 import { getZonedDate } from '@crm/domain/rules/time-zone';
 import type { RecordOf } from '@crm/domain/schema/registry';
 import { defineRoute, type Route } from '../../http/route.ts';
+import { type Change, hasChanged } from '../../records/hooks.ts';
 import type { Transaction } from '../../records/transaction.ts';
 
 type Payment = Pick<RecordOf<'payments'>, 'id' | 'invoiceId' | 'amount' | 'receivedOn' | 'note'>;
@@ -60,6 +61,18 @@ async function applyCredit(transaction: Transaction, eventId: string): Promise<v
       if (remainder.surplus > 0) sources.push({ ...source, ...remainder });
       unappliedCredit -= amount;
     }
+  }
+}
+
+/** Keeps a new invoice, such as a voided one's replacement, from asking for money already paid. */
+export async function applyCreditOnIssue(
+  transaction: Transaction,
+  changes: Change<'invoices'>[],
+): Promise<void> {
+  for (const change of changes) {
+    const { status, eventId } = change.current;
+    if (status === 'issued' && hasChanged(change, 'status'))
+      await applyCredit(transaction, eventId);
   }
 }
 

@@ -1,10 +1,13 @@
 import type { Feature } from '../feature.ts';
-import { applyCreditRoute } from './apply-credit.ts';
+import { applyCreditOnIssue, applyCreditRoute } from './apply-credit.ts';
 import { invoiceScheduleRoute } from './invoice-schedule-route.ts';
-import { assertPaymentsValid } from './payment-guards.ts';
+import { assertNoRefundOrphaned, assertPaymentsValid } from './payment-guards.ts';
 import { billingSummaryRoute, cashReportRoute } from './summary-routes.ts';
 
 export const paymentsFeature: Feature = {
   routes: [invoiceScheduleRoute, applyCreditRoute, billingSummaryRoute, cashReportRoute],
-  hooks: { payments: { guard: assertPaymentsValid } },
+  hooks: {
+    invoices: { afterSave: applyCreditOnIssue },
+    payments: { guard: assertPaymentsValid, afterDelete: assertNoRefundOrphaned },
+  },
 };

@@ -1,6 +1,7 @@
-import { createFieldError } from '@crm/domain/api/errors';
+import { ApiError, createFieldError } from '@crm/domain/api/errors';
 import { listDistinct } from '@crm/domain/collections';
 import { findPaymentInvoiceError } from '@crm/domain/rules/payments';
+import type { RecordOf } from '@crm/domain/schema/registry';
 import { queryInChunks, sumColumn } from '@crm/domain/sql/reader';
 import { type Change, hasChanged, listCurrentRecords } from '../../records/hooks.ts';
 import type { Transaction } from '../../records/transaction.ts';
@@ -22,31 +23,26 @@ async function assertInvoicesPayable(
   }
 }
 
-async function assertRefundsCovered(
+/** Names the event or invoice of `payments` whose refunds now exceed what it received, if any. */
+async function findOverRefundedSubject(
   { db }: Transaction,
-  changes: Change<'payments'>[],
-  column: 'eventId' | 'invoiceId',
-): Promise<void> {
-  const reductions = changes.filter(
-    ({ previous, current }) => current.amount < Math.max(0, previous?.amount ?? 0),
-  );
-  const ids = listDistinct(reductions.map(({ current }) => current[column]));
-  const overdrawn = await queryInChunks(ids, (chunk) =>
-    db
-      .selectFrom('payments')
-      .select(column)
-      .where(column, 'in', chunk)
-      .groupBy(column)
-      .having((eb) => sumColumn(eb.ref('amount')), '<', 0)
-      .execute(),
-  );
-  if (overdrawn.length === 0) return;
-  const subject = column === 'eventId' ? 'event' : 'invoice';
-  throw createFieldError(
-    'conflict',
-    'amount',
-    `Refunds cannot be more than what was received for this ${subject}.`,
-  );
+  payments: readonly RecordOf<'payments'>[],
+): Promise<'event' | 'invoice' | null> {
+  for (const subject of ['event', 'invoice'] as const) {
+    const column = `${subject}Id` as const;
+    const ids = listDistinct(payments.map((payment) => payment[column]));
+    const rows = await queryInChunks(ids, (chunk) =>
+      db
+        .selectFrom('payments')
+        .select(column)
+        .where(column, 'in', chunk)
+        .groupBy(column)
+        .having((eb) => sumColumn(eb.ref('amount')), '<', 0)
+        .execute(),
+    );
+    if (rows.length > 0) return subject;
+  }
+  return null;
 }
 
 export async function assertPaymentsValid(
@@ -54,6 +50,18 @@ export async function assertPaymentsValid(
   changes: Change<'payments'>[],
 ): Promise<void> {
   await assertInvoicesPayable(transaction, changes);
-  await assertRefundsCovered(transaction, changes, 'eventId');
-  await assertRefundsCovered(transaction, changes, 'invoiceId');
+  // `previous` names the invoice that a payment was moved away from.
+  const payments = changes.flatMap(({ previous, current }) => [previous ?? current, current]);
+  const subject = await findOverRefundedSubject(transaction, payments);
+  if (subject === null) return;
+  const message = `Refunds cannot be more than what was received for their ${subject}.`;
+  throw createFieldError('conflict', 'amount', message);
+}
+
+export async function assertNoRefundOrphaned(
+  transaction: Transaction,
+  deletedPayments: RecordOf<'payments'>[],
+): Promise<void> {
+  if ((await findOverRefundedSubject(transaction, deletedPayments)) === null) return;
+  throw new ApiError('conflict', 'Money from this payment was refunded. Delete the refund first.');
 }
