@@ -104,6 +104,14 @@ describe('a submission', () => {
     assert.equal((await owner.listRecords('leads')).length, 1);
   });
 
+  test('makes a new lead when it is sent again after the first was deleted', async () => {
+    await submitForm(ENQUIRY);
+    const [lead] = await owner.listRecords('leads');
+    await owner.deleteRecord('leads', lead.id);
+    assert.equal((await submitForm(ENQUIRY)).status, 303);
+    assert.equal((await owner.listRecords('leads')).length, 1);
+  });
+
   test('with other answers from the same page is not lost', async () => {
     await submitForm(ENQUIRY);
     await submitForm({ ...ENQUIRY, occasion: 'Engagement party' });

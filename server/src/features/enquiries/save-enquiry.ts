@@ -4,6 +4,7 @@ import { MILLISECONDS_PER_HOUR } from '@crm/domain/rules/durations';
 import type { RecordOf } from '@crm/domain/schema/registry';
 import { sql } from 'kysely';
 import { v7 as createUuid } from 'uuid';
+import { hasTombstone } from '../../database/change-log.ts';
 import type { Transaction } from '../../records/transaction.ts';
 import { createSignature } from '../../signature.ts';
 import { queueNotifications } from '../mail/queue-mails.ts';
@@ -31,17 +32,25 @@ interface Submission {
   issuedAtMs: number;
 }
 
-/** The same answers on forms loaded on the same day give the same id, and so one lead. */
-function deriveLeadId(
-  { services }: Transaction,
+/**
+ * Returns null for a repeated submission. The same answers on forms loaded on the same day give the
+ * same id. Once that lead is deleted its id is unusable, and the form's load time gives the next.
+ */
+async function findUnusedLeadId(
+  transaction: Transaction,
   { enquiry, linkId, issuedAtMs }: Submission,
-): string {
+): Promise<string | null> {
   const digest = createSignature(
-    services.signingKey,
+    transaction.services.signingKey,
     `enquiry-lead.${linkId}.${JSON.stringify(enquiry)}`,
   );
   const dayStartMs = issuedAtMs - (issuedAtMs % MILLISECONDS_PER_DAY);
-  return createUuid({ msecs: dayStartMs, random: Buffer.from(digest, 'base64url') });
+  for (const msecs of [dayStartMs, issuedAtMs]) {
+    const id = createUuid({ msecs, random: Buffer.from(digest, 'base64url') });
+    if (await transaction.findRecord('leads', id)) return null;
+    if (!(await hasTombstone(transaction, { entity: 'leads', id }))) return id;
+  }
+  return null;
 }
 
 /** A null address matches nothing. Names are not compared, because a namesake is another person. */
@@ -79,8 +88,8 @@ async function notifyOwner(
 /** A repeated submission changes nothing and does not count towards the limits. */
 export async function saveEnquiry(transaction: Transaction, submission: Submission): Promise<void> {
   const { enquiry, linkId, clientAddress } = submission;
-  const leadId = deriveLeadId(transaction, submission);
-  if (await transaction.findRecord('leads', leadId)) return;
+  const leadId = await findUnusedLeadId(transaction, submission);
+  if (leadId === null) return;
 
   await consumeThrottle(transaction, { ...ADDRESS_LIMIT, key: ['enquiry', linkId, clientAddress] });
   await consumeThrottle(transaction, { ...LINK_LIMIT, key: ['enquiry', linkId] });
