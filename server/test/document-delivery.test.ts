@@ -1,5 +1,8 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
+import { gunzipSync } from 'node:zlib';
+import { MAX_DOCUMENT_LINES } from '@crm/domain/entities/billing-document';
 import { formatTotalRows } from '@crm/domain/format/document-lines';
 import { formatExactMoney } from '@crm/domain/format/money';
 import * as fc from 'fast-check';
@@ -36,10 +39,12 @@ describe('pages and PDFs', () => {
     );
   });
 
-  test('opening a link changes nothing', async () => {
-    const quote = await createIssuedQuote(owner);
-    await readPage('quote', quote);
-    assert.deepEqual(await owner.getRecord('quotes', quote.id), quote);
+  test('opening a link or its PDF changes nothing', async () => {
+    const url = await getDocumentUrl(owner, 'quote', await createIssuedQuote(owner));
+    const syncPage = await owner.call('GET', '/v1/sync');
+    await server.anonymous.call('GET', url);
+    await server.anonymous.call('GET', `${url}/pdf`);
+    assert.deepEqual(await owner.call('GET', '/v1/sync'), syncPage);
   });
 
   test("users' text stays text", async () => {
@@ -71,6 +76,17 @@ describe('pages and PDFs', () => {
     }));
     const page = await readPage('quote', await createIssuedQuote(owner, { lines }));
     assert.ok(Buffer.byteLength(page) < 50_000);
+  });
+
+  test('a browser gets every line of the longest document in under 50 KB', async () => {
+    const lines = Array.from({ length: MAX_DOCUMENT_LINES }, (_, index) => ({
+      description: `Three-course dinner with wine pairing ${randomUUID()}`,
+      price: 8450 * index,
+    }));
+    const url = await getDocumentUrl(owner, 'quote', await createIssuedQuote(owner, { lines }));
+    const { bytes } = await server.anonymous.send('GET', url, '', { 'Accept-Encoding': 'gzip' });
+    assert.ok(bytes.length < 50_000);
+    assert.ok(gunzipSync(bytes).includes(lines.at(-1).description));
   });
 
   test('editor, record, page and PDF show the same totals', async () => {

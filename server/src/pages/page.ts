@@ -4,6 +4,7 @@ import { STATUS_BY_ERROR_CODE } from '@crm/domain/api/errors';
 import { html, raw } from 'hono/html';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
 import type { Logger } from 'pino';
+import { encodeBody } from '../http/encode-body.ts';
 import { reportError } from '../http/error-response.ts';
 import type { HttpContext } from '../http/route.ts';
 
@@ -62,7 +63,10 @@ export async function sendPage(
         <main>${content}</main>
       </body>
     </html>`;
-  return http.html(document, status, {
+  const { body, headers } = await encodeBody(http, document.toString());
+  return http.body(body, status, {
+    ...headers,
+    'Content-Type': 'text/html; charset=UTF-8',
     'Content-Security-Policy': CONTENT_SECURITY_POLICY,
     ...(refreshSeconds && { Refresh: String(refreshSeconds) }),
   });
