@@ -74,6 +74,13 @@ test('only restored workspaces carry the restore marker', async () => {
   assert.equal(await findMarker(await restored.signUpOwner()), null);
 });
 
+test('a restored workspace issues invoices only from a confirmed number', async () => {
+  const issuePath = `/v1/invoices/${pageAtBackup.changes.invoices[0].id}/issue`;
+  assertError(await restoredOwner.send('POST', issuePath), 409, 'conflict');
+  await restoredOwner.call('PUT', '/v1/invoice-numbering', { nextNumber: 8 });
+  assert.equal((await restoredOwner.call('POST', issuePath)).number, 'INV-0008');
+});
+
 test('a backup taken during uploads and deletions has the file of every record', async () => {
   const server = await startTestServer();
   const busyOwner = await server.signUpOwner();
