@@ -21,3 +21,8 @@ body {
   outline: 2px solid #1f9480;
   outline-offset: -2px;
 }
+
+/* A screen's heading takes the focus after a navigation, but it is not a control. */
+h1:focus-visible {
+  outline: none;
+}

@@ -57,6 +57,15 @@ export function pickAttachments(
   return runRecoverablePicker(ports, recoveryParent, () => pickFiles(ports.files));
 }
 
+/** Like `pickAttachments`, but opens the camera without asking where the device has one. */
+export function captureAttachments(
+  { ports }: Client,
+  recoveryParent: AttachmentParent,
+): Promise<LocalFile[]> {
+  const openPicker = ports.files.hasPhotoPickers ? takePhoto : pickFiles;
+  return runRecoverablePicker(ports, recoveryParent, () => openPicker(ports.files));
+}
+
 /** Returns the files that can be attached, and tells the user why each other one cannot. */
 export function filterAttachableFiles(pickedFiles: LocalFile[]): LocalFile[] {
   const attachableFiles: LocalFile[] = [];

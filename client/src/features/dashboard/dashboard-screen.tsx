@@ -1,7 +1,7 @@
 import type { Reader } from '@crm/domain/sql/reader';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
-import { useSyncState } from '../../data/client-context.tsx';
+import { useClient, useSyncState } from '../../data/client-context.tsx';
 import { useLiveQuery } from '../../data/use-live-query.ts';
 import { useViewer } from '../../data/viewer.ts';
 import { useToday } from '../../ui/clock.ts';
@@ -12,11 +12,12 @@ import { UnsentFilesSection } from '../attachments/upload-list.tsx';
 import { TodaysDoorsSection } from '../check-in/todays-doors-section.tsx';
 import { NewEnquiriesSection } from '../enquiries/new-enquiries-section.tsx';
 import { CREATE_EVENT_ACTION } from '../events/events-screen.tsx';
+import { createAddReceiptAction } from '../expenses/add-receipt-action.ts';
 import { ADD_LEAD_ACTION } from '../leads/leads-screen.tsx';
 import { PermissionBanner } from '../reminders/permission-banner.tsx';
 import { DashboardSections } from './dashboard-sections.tsx';
 import { DashboardTiles } from './dashboard-tiles.tsx';
-import { LOG_CALL_ACTION } from './log-call-action.ts';
+import { createLogCallAction } from './log-call-action.ts';
 import { SettingsButton } from './settings-button.tsx';
 
 async function isWorkspaceEmpty(db: Reader): Promise<boolean> {
@@ -28,6 +29,7 @@ async function isWorkspaceEmpty(db: Reader): Promise<boolean> {
 }
 
 export function DashboardScreen(): ReactNode {
+  const client = useClient();
   const today = useToday();
   const { workspace } = useViewer();
   const isEmpty = useLiveQuery(isWorkspaceEmpty);
@@ -37,7 +39,9 @@ export function DashboardScreen(): ReactNode {
     <Screen
       title="Today"
       overline={formatLongDate(today)}
-      actions={[isEmpty === false && LOG_CALL_ACTION]}
+      actions={
+        isEmpty === false ? [createLogCallAction(client), createAddReceiptAction(client)] : []
+      }
       accessory={<SettingsButton />}
       primaryAction={isEmpty === false && ADD_LEAD_ACTION}
     >

@@ -41,6 +41,7 @@ function listDueFollowUps(db: Reader, today: string, limit: number): Promise<Fol
 
 function FollowUpRow({ lead, today }: { lead: FollowUp; today: string }): ReactNode {
   const date = getDeviceDate(lead.followUpAt);
+  const contactName = formatContactName(lead);
   return (
     <ListRow
       title={lead.title}
@@ -49,15 +50,12 @@ function FollowUpRow({ lead, today }: { lead: FollowUp; today: string }): ReactN
           <Text variant="secondary" tone={date < today ? 'danger' : undefined}>
             {formatDueDate(date, today)}
           </Text>
+          {contactName && ` · ${contactName}`}
           {lead.value > 0 && ` · ${formatMoney(lead.value, lead.currency)}`}
         </>
       }
       trailingControl={
-        <ContactButtons
-          name={formatContactName(lead)}
-          addresses={lead}
-          channels={['call', 'message']}
-        />
+        <ContactButtons name={contactName} addresses={lead} channels={['call', 'message']} />
       }
       onPress={() => openRecord('leads', lead.id)}
     />

@@ -2,11 +2,7 @@ import type { RecordOf } from '@crm/domain/schema/registry';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useClient } from '../../data/client-context.tsx';
-import { DateField } from '../../ui/form/date-time-field.tsx';
-import { FieldRow } from '../../ui/form/field-row.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
-import { MoneyField } from '../../ui/form/number-field.tsx';
-import { TextField } from '../../ui/form/text-field.tsx';
 import { useRecordForm } from '../../ui/form/use-record-form.ts';
 import { goBack } from '../../ui/navigation.ts';
 import { useDeleteAction } from '../../ui/record-actions.ts';
@@ -19,8 +15,7 @@ import {
   useStagedFiles,
 } from '../attachments/staged-files.tsx';
 import { EventChildLoader } from '../events/event-child-loader.tsx';
-import { VendorField } from '../vendors/vendor-field.tsx';
-import { OriginalAmountFields } from './original-amount-fields.tsx';
+import { ExpenseFields } from './expense-fields.tsx';
 
 function ExpenseForm({
   event,
@@ -61,19 +56,7 @@ function ExpenseForm({
       menuActions={[deleteAction]}
       onSaved={sendReceiptsAndClose}
     >
-      <TextField
-        form={form}
-        name="description"
-        label="Description"
-        placeholder="e.g. Venue deposit"
-        autoFocus={!expense}
-      />
-      <FieldRow>
-        <MoneyField form={form} name="amount" label="Amount" currency={event.currency} />
-        <DateField form={form} name="paidAt" label="Paid on" />
-      </FieldRow>
-      <OriginalAmountFields form={form} eventCurrency={event.currency} />
-      <VendorField form={form} name="vendorId" label="Vendor" />
+      <ExpenseFields form={form} eventCurrency={event.currency} autoFocus={!expense} />
       {expense ? (
         <AttachmentsSection title="Receipts" parentType="expense" parentId={expense.id} />
       ) : (

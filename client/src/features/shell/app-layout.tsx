@@ -13,6 +13,7 @@ import { usePhotoRecovery } from '../attachments/use-photo-recovery.ts';
 import { ReminderTapHandler } from '../reminders/reminder-tap-handler.tsx';
 import { useSearchShortcut } from '../search/search-shortcut';
 import { RequestedLinkHandler } from './requested-link.tsx';
+import { ScreenError } from './screen-error.tsx';
 import { Sidebar } from './sidebar.tsx';
 import { SyncStatusBar } from './sync-status-bar.tsx';
 import { TabBar } from './tab-bar.tsx';
@@ -35,7 +36,10 @@ function Workspace({ memberId }: { memberId: string }): ReactNode {
           <KeyboardAvoidingView behavior="padding" style={styles.fill}>
             <SyncStatusBar />
             <View role="main" style={styles.fill}>
-              <Stack screenOptions={{ headerShown: false }}>
+              <Stack
+                unstable_screenErrorBoundary={ScreenError}
+                screenOptions={{ headerShown: false }}
+              >
                 <Stack.Screen name="(tabs)" />
               </Stack>
             </View>

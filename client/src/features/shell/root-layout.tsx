@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useSession } from '../../data/client-context.tsx';
+import { useControlKeys } from '../../ui/keyboard/control-keys';
 import { ThemeProvider } from '../../ui/theme-provider.tsx';
 import { ToastHost } from '../../ui/toast.tsx';
 import { useReminderSchedule } from '../reminders/use-reminder-schedule.ts';
@@ -9,6 +10,7 @@ import { RequestedLinkProvider } from './requested-link.tsx';
 export function RootLayout(): ReactNode {
   const session = useSession();
   useReminderSchedule();
+  useControlKeys();
   if (session.status === 'failed') throw session.error;
   if (session.status === 'loading') return null;
 

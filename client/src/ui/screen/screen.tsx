@@ -1,7 +1,8 @@
 import { useIsFocused } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ComponentRef, type ReactNode, useRef } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 import { useIsActionDisabled } from '../button.tsx';
+import { useScreenFocus } from '../keyboard/screen-focus';
 import { FAB_CLEARANCE, useGutter, useIsWide } from '../layout.ts';
 import { createStyles, useAppTheme } from '../theme.ts';
 import { runAction } from '../toast.tsx';
@@ -36,9 +37,11 @@ export function Screen({ children, ...headerProps }: ScreenProps): ReactNode {
   const styles = useStyles();
   const isWide = useIsWide();
   const isFocused = useIsFocused();
+  const screenRef = useRef<ComponentRef<typeof View>>(null);
+  useScreenFocus(screenRef, isFocused);
   const { title, primaryAction } = headerProps;
   return (
-    <View style={styles.screen}>
+    <View ref={screenRef} style={styles.screen}>
       {Platform.OS === 'web' && isFocused && <title>{title}</title>}
       <ScreenHeader {...headerProps} />
       {children}
