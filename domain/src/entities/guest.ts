@@ -36,12 +36,21 @@ export const labelsField: Field<string[]> = addDefault(
   [],
 );
 
+/** A label in quotes, which may contain separators, or else the text up to the next separator. */
+const LABEL_PATTERN = /\s*"((?:[^"]|""){1,500})"\s*(?=[,;]|$)|[^,;]+/g;
+
 /** Parses the text form of a `labelsField` value, as typed in a form or a spreadsheet cell. */
 export function splitLabels(text: string): string[] {
-  return text
-    .split(/[,;]/)
-    .map((label) => label.trim())
+  return [...text.matchAll(LABEL_PATTERN)]
+    .map(([label, quotedLabel]) => (quotedLabel?.replaceAll('""', '"') ?? label).trim())
     .filter((label) => label !== '');
+}
+
+/** The inverse of `splitLabels`. */
+export function joinLabels(labels: readonly string[]): string {
+  return labels
+    .map((label) => (/[,;]|^"/.test(label) ? `"${label.replaceAll('"', '""')}"` : label))
+    .join(', ');
 }
 
 /** The name of a plus-one whose own name is not known yet. */

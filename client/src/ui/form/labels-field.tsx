@@ -1,4 +1,4 @@
-import { splitLabels } from '@crm/domain/entities/guest';
+import { joinLabels, splitLabels } from '@crm/domain/entities/guest';
 import { type ReactNode, useState } from 'react';
 import { type FieldProps, useField } from './field-frame.tsx';
 import { TextField } from './text-field.tsx';
@@ -6,7 +6,7 @@ import { TextField } from './text-field.tsx';
 /** Edits a list of names as comma-separated text. */
 export function LabelsField<V>(props: FieldProps<V>): ReactNode {
   const { value, setValue } = useField<string[]>(props.form, props.name);
-  const [text, setText] = useState(() => value?.join(', ') ?? '');
+  const [text, setText] = useState(() => joinLabels(value ?? []));
 
   function changeText(nextText: string): void {
     setText(nextText);

@@ -1,3 +1,4 @@
+import { joinLabels } from '@crm/domain/entities/guest';
 import { MILLISECONDS_PER_HOUR } from '@crm/domain/rules/durations';
 import { toLocalTimestamp } from '@crm/domain/rules/time-zone';
 import type { Field } from '@crm/domain/schema/field';
@@ -17,7 +18,9 @@ function toInstantCell(instant: string, timeZone: string): Cell {
 /** Lists the texts of a flat array or object. Anything nested stays JSON. */
 function formatJson(value: object): string {
   const items: unknown[] = Object.values(value).filter((item) => item !== null);
-  return items.every((item) => typeof item === 'string') ? items.join(', ') : JSON.stringify(value);
+  return items.every((item) => typeof item === 'string')
+    ? joinLabels(items)
+    : JSON.stringify(value);
 }
 
 /** For every field but amounts and references, whose cells depend on other records. */
