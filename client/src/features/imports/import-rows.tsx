@@ -1,7 +1,7 @@
 import type { ImportedRow, ImportEntityName, ImportResult } from '@crm/domain/api/imports';
 import { formatNumber } from '@crm/domain/format/count';
 import { joinDetails } from '@crm/domain/format/labels';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useViewer } from '../../data/viewer.ts';
 import { EmptyNote } from '../../ui/empty-state.tsx';
 import { RowFrame } from '../../ui/list/list-row.tsx';
@@ -10,7 +10,7 @@ import type { TableColumn } from '../../ui/list/table.tsx';
 import { SegmentedControl } from '../../ui/segmented-control.tsx';
 import { Fill } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
-import { formatField, PREVIEW_FIELDS } from './preview-fields.ts';
+import { formatField, listPreviewFields, type PreviewField } from './preview-fields.ts';
 
 /** With more fields than this, a table would cut off most values. */
 const MAX_TABLE_FIELDS = 6;
@@ -55,14 +55,14 @@ function listItems({ rows, skipped, warnings }: ImportResult, listName: ListName
 }
 
 function ItemRow({
-  entityName,
+  fields,
   item: { values, message },
 }: {
-  entityName: ImportEntityName;
+  fields: PreviewField[];
   item: Item;
 }): ReactNode {
   const { workspace } = useViewer();
-  const [name, ...details] = PREVIEW_FIELDS[entityName].map((field) => {
+  const [name, ...details] = fields.map((field) => {
     const text = formatField(field, values, workspace);
     return text && field.needsTitle ? `${field.title}: ${text}` : text;
   });
@@ -94,7 +94,7 @@ export function ImportRows({
     { value: 'warnings', label: `Warnings ${formatNumber(result.warnings.length)}` },
   ] as const;
 
-  const fields = PREVIEW_FIELDS[entityName];
+  const fields = useMemo(() => listPreviewFields(entityName, result), [entityName, result]);
   const columns: TableColumn<Item>[] = [
     ...fields.map((field) => ({
       title: field.title,
@@ -118,7 +118,7 @@ export function ImportRows({
           />
         </>
       }
-      renderRow={(item) => <ItemRow entityName={entityName} item={item} />}
+      renderRow={(item) => <ItemRow fields={fields} item={item} />}
       table={listName === 'rows' && fields.length <= MAX_TABLE_FIELDS ? { columns } : undefined}
       emptyState={<EmptyNote message={EMPTY_MESSAGES[listName]} />}
     />

@@ -1,11 +1,12 @@
-import type { ImportedRow, ImportEntityName } from '@crm/domain/api/imports';
+import type { ImportedRow, ImportEntityName, ImportResult } from '@crm/domain/api/imports';
+import { joinLabels, type Rsvp } from '@crm/domain/entities/guest';
 import type { LeadStage } from '@crm/domain/entities/lead';
 import { formatNumber } from '@crm/domain/format/count';
 import { LEAD_STAGE_LABELS } from '@crm/domain/format/labels';
 import { formatMoney } from '@crm/domain/format/money';
 import { formatPhone } from '@crm/domain/rules/phone';
 import type { RecordOf } from '@crm/domain/schema/registry';
-import { formatDate } from '../../ui/date-format.ts';
+import { formatDate, formatTime } from '../../ui/date-format.ts';
 import { getDeviceDate } from '../../ui/device-time.ts';
 import { RSVP_OPTIONS } from '../guests/rsvp-button.tsx';
 
@@ -16,6 +17,8 @@ export interface PreviewField {
   title: string;
   /** The value means little without its title, which a table's header otherwise gives. */
   needsTitle?: true;
+  /** Defaults to `row[key]`. */
+  getValue?: (row: ImportedRow) => unknown;
   formatValue?: (value: string, workspace: Workspace, row: ImportedRow) => string;
 }
 
@@ -35,18 +38,30 @@ function defineInstantField(key: string, title: string): PreviewField {
   };
 }
 
+function formatRsvp(rsvp: string): string {
+  return RSVP_OPTIONS.find(({ value }) => value === rsvp)?.label ?? rsvp;
+}
+
 /** The first field names the record. */
-export const PREVIEW_FIELDS: Record<ImportEntityName, [PreviewField, ...PreviewField[]]> = {
+const PREVIEW_FIELDS: Record<ImportEntityName, [PreviewField, ...PreviewField[]]> = {
   guests: [
     NAME,
     { key: 'party', title: 'Party' },
     ...ADDRESSES,
+    { key: 'rsvp', title: 'RSVP', needsTitle: true, formatValue: formatRsvp },
+    { key: 'plusOneOf', title: 'Plus-one of', needsTitle: true },
     {
-      key: 'rsvp',
-      title: 'RSVP',
+      key: 'tags',
+      title: 'Tags',
       needsTitle: true,
-      formatValue: (rsvp) => RSVP_OPTIONS.find(({ value }) => value === rsvp)?.label ?? rsvp,
+      getValue: ({ tags }) => Array.isArray(tags) && joinLabels(tags),
     },
+    { key: 'meal', title: 'Meal', needsTitle: true },
+    { key: 'dietaryNeeds', title: 'Dietary needs', needsTitle: true },
+    { key: 'room', title: 'Room', needsTitle: true },
+    { key: 'arrivalDate', title: 'Arrives', needsTitle: true, formatValue: formatDate },
+    { key: 'arrivalTime', title: 'Arrival time', needsTitle: true, formatValue: formatTime },
+    { key: 'notes', title: 'Notes', needsTitle: true },
   ],
   contacts: [
     NAME,
@@ -94,13 +109,39 @@ export const PREVIEW_FIELDS: Record<ImportEntityName, [PreviewField, ...PreviewF
   ],
 };
 
+function defineFunctionField([functionId, title]: [string, string]): PreviewField {
+  return {
+    key: functionId,
+    title,
+    needsTitle: true,
+    getValue({ rsvpByFunctionId }) {
+      const rsvp = (rsvpByFunctionId as Record<string, Rsvp | null> | undefined)?.[functionId];
+      return rsvp === null ? 'Not invited' : rsvp;
+    },
+    formatValue: formatRsvp,
+  };
+}
+
+function getFieldText({ key, getValue }: PreviewField, row: ImportedRow): string {
+  const value = getValue ? getValue(row) : row[key];
+  return typeof value === 'string' || typeof value === 'number' ? String(value) : '';
+}
+
+/** Lists the field that names the record, then the others that have a value in any row. */
+export function listPreviewFields(
+  entityName: ImportEntityName,
+  { rows, extraFieldLabels }: ImportResult,
+): PreviewField[] {
+  const [nameField, ...otherFields] = PREVIEW_FIELDS[entityName];
+  const functionFields = Object.entries(extraFieldLabels).map(defineFunctionField);
+  const filledFields = [...otherFields, ...functionFields].filter((field) =>
+    rows.some((row) => getFieldText(field, row) !== ''),
+  );
+  return [nameField, ...filledFields];
+}
+
 /** Returns '' for an absent value. */
-export function formatField(
-  { key, formatValue }: PreviewField,
-  row: ImportedRow,
-  workspace: Workspace,
-): string {
-  const value = row[key];
-  if (typeof value !== 'string' && typeof value !== 'number') return '';
-  return formatValue?.(String(value), workspace, row) ?? String(value);
+export function formatField(field: PreviewField, row: ImportedRow, workspace: Workspace): string {
+  const text = getFieldText(field, row);
+  return text === '' ? '' : (field.formatValue?.(text, workspace, row) ?? text);
 }
