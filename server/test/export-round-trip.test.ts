@@ -65,7 +65,7 @@ const FIELDS_BY_ENTITY = {
     name: text,
     ...addresses,
     rsvp: fc.constantFrom(...RSVP_VALUES),
-    tags: fc.subarray(['VIP', '+1', "Bride's side"]),
+    tags: fc.subarray(['VIP', '+1', "Bride's side", 'Austin, TX', '"A"; B']),
     meal: optional(text),
     dietaryNeeds: optional(text),
     notes: optional(multilineText),
@@ -166,6 +166,13 @@ for (const format of ['csv', 'xlsx']) {
     assert.equal((await client.getRecord('companies', lead.companyId)).name, 'River Trust');
     assert.partialDeepStrictEqual(await client.getRecord('contacts', lead.contactId), person);
     assert.partialDeepStrictEqual(await client.listRecords('activities'), [{ body: 'Outdoors.' }]);
+  });
+
+  test(`a record named Total imports again from ${format}`, async () => {
+    const client = await server.signUpOwner();
+    await client.createRecord('vendors', { name: 'Total', category: 'Fuel' });
+    await reimportRecords(client, 'vendors', { format });
+    assert.partialDeepStrictEqual(await client.listRecords('vendors'), [{ name: 'Total' }]);
   });
 
   test(`parties that share a name stay apart through ${format}`, async () => {

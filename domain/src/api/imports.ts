@@ -53,7 +53,7 @@ export const IMPORT_FIELD_LABELS = {
     notes: 'Notes',
   },
   vendors: { name: 'Name', category: 'Category', phone: 'Phone', email: 'E-mail' },
-  services: { name: 'Name', unitPrice: 'Unit price', unit: 'Unit' },
+  services: { name: 'Name', unitPrice: 'Unit price', unit: 'Unit', currency: 'Currency' },
   'inventory-items': { name: 'Name', qtyOnHand: 'Quantity on hand' },
 };
 

@@ -60,12 +60,14 @@ export function findHeaderRow(rows: TableRow[], headerIndex: HeaderIndex): Table
   const leadingRows = rows.slice(0, MAX_LEADING_ROWS);
   let best: { row?: TableRow; knownCount: number } = { knownCount: 0 };
   let widthAbove = 0;
-  for (const row of leadingRows) {
+  for (const [index, row] of leadingRows.entries()) {
     const knownCount = row.cells.some(resemblesAddress)
       ? 0
       : countKnownHeaders(row.cells, headerIndex);
-    // One known word below rows of several cells is data, such as a guest named "Guest".
-    const isPlausible = knownCount > 1 || widthAbove <= 1;
+    // One known word inside a list is data, such as a guest named "Guest".
+    const continuesColumn =
+      row.cells.length === 1 && leadingRows[index - 2]?.number === row.number - 2;
+    const isPlausible = knownCount > 1 || (widthAbove <= 1 && !continuesColumn);
     if (isPlausible && knownCount > best.knownCount) best = { row, knownCount };
     widthAbove = Math.max(widthAbove, row.cells.length);
   }

@@ -10,10 +10,11 @@ import { groupBy } from '@crm/domain/collections';
 import type { WriteContext } from '@crm/domain/schema/field';
 import { mapColumns } from './columns.ts';
 import { readFile } from './files/read-file.ts';
-import { type Cell, createRowLimitError, formatCell, type TableRow } from './files/table.ts';
-import { createHeaderIndex, findHeaderRow } from './headers.ts';
+import { type Cell, createRowLimitError, type TableRow } from './files/table.ts';
+import { countKnownHeaders, createHeaderIndex, findHeaderRow } from './headers.ts';
 import type { Draft, Importer } from './importer.ts';
 import { importers } from './importers/index.ts';
+import { describeLayoutRow, listRowsAboveHeader } from './layout-rows.ts';
 import { ColumnFormats } from './values/column-formats.ts';
 import { RowReader, type SheetContext } from './values/row-reader.ts';
 
@@ -32,19 +33,6 @@ interface ParsedRows extends Pick<ImportResult, 'skipped' | 'warnings'> {
 export type ParsedImport = ParsedRows &
   Pick<ImportResult, 'headerRow' | 'columns' | 'extraFieldLabels' | 'questions'>;
 
-/** Returns the reason for skipping a row that belongs to the sheet's layout, or null for data. */
-function describeLayoutRow({ cells }: TableRow, headerCells: Cell[]): string | null {
-  if (
-    cells.length === headerCells.length &&
-    cells.every((cell, index) => cell === headerCells[index])
-  ) {
-    return 'This row repeats the column names.';
-  }
-  if (!/[\p{L}\p{N}]/u.test(cells.join(''))) return 'This row has only symbols.';
-  const firstText = formatCell(cells.find((cell) => cell !== ''));
-  return /^(grand |sub)?totals?:?$/i.test(firstText) ? 'This row is a total.' : null;
-}
-
 function readRows(
   importer: Importer,
   rows: TableRow[],
@@ -59,7 +47,7 @@ function readRows(
     const layoutReason = describeLayoutRow(tableRow, headerCells);
     const records = layoutReason ? [] : importer.readRow(reader);
     if (records.length === 0) {
-      parsed.skipped.push({ row, reason: layoutReason ?? 'This row has no name.' });
+      parsed.skipped.push({ row, reason: layoutReason ?? reader.skipReason });
     }
     if (records.length > 0 && tableRow.cells.length > namedColumnCount) {
       reader.warnings.push(
@@ -107,8 +95,13 @@ export async function parseImport(request: ImportRequest): Promise<ParsedImport>
     formats,
     mappedExtraFields: Object.keys(extraFieldLabels).filter((field) => columnsByField.has(field)),
   });
+  if (header && options.headerRow === undefined && !countKnownHeaders(headerCells, headerIndex)) {
+    const message = 'This row was read as the column names, so it is not imported.';
+    parsedRows.warnings.push({ row: headerRow, message });
+  }
   return {
     ...parsedRows,
+    skipped: parsedRows.skipped.concat(header ? listRowsAboveHeader(rows, header) : []),
     headerRow,
     extraFieldLabels,
     columns: columns.map(({ index, labelIndex, ...shownColumn }) => shownColumn),

@@ -1,22 +1,28 @@
 import { ApiError, createFieldError } from '@crm/domain/api/errors';
 import type { ImportQuestion } from '@crm/domain/api/imports';
-import { Unzip, UnzipInflate } from 'fflate';
+import { Unzip, UnzipInflate, zipSync } from 'fflate';
 import readXlsxFile, { type Sheet } from 'read-excel-file/node';
 import { appendRow, type Cell, type TableRow } from './table.ts';
 
 const MAX_UNPACKED_MB = 64;
 /** Deflate expands at most about 1,000 times, so one chunk yields at most 16 MB. */
 const CHUNK_BYTES = 16 * 1024;
+const ERROR_TYPE_ATTRIBUTE = ' t="e"';
+const ERROR_CELL = /(<(?:\w+:)?c\b[^<>]*) t="e"/g;
 
 /** Checks the declared sizes and also the inflated bytes, because a declared size can be false. */
-function assertUnpackedSize(bytes: Uint8Array): void {
+function unpackWorkbook(bytes: Uint8Array): Map<string, Buffer> {
+  const contentByPath = new Map<string, Buffer>();
   let declaredBytes = 0;
   let inflatedBytes = 0;
   const unzip = new Unzip((entry) => {
     declaredBytes += entry.originalSize ?? 0;
-    entry.ondata = (error, chunk): void => {
+    const chunks: Uint8Array[] = [];
+    entry.ondata = (error, chunk, isFinal): void => {
       if (error) throw error;
       inflatedBytes += chunk.length;
+      chunks.push(chunk);
+      if (isFinal) contentByPath.set(entry.name, Buffer.concat(chunks));
     };
     entry.start();
   });
@@ -31,12 +37,25 @@ function assertUnpackedSize(bytes: Uint8Array): void {
       );
     }
   }
+  return contentByPath;
+}
+
+/** read-excel-file returns an error cell such as #N/A as empty, so those are retyped as text. */
+function retypeErrorCells(bytes: Uint8Array): Uint8Array {
+  const contentByPath = unpackWorkbook(bytes);
+  const partsWithErrors = [...contentByPath].filter(([, content]) =>
+    content.includes(ERROR_TYPE_ATTRIBUTE),
+  );
+  if (partsWithErrors.length === 0) return bytes;
+  for (const [path, content] of partsWithErrors) {
+    contentByPath.set(path, Buffer.from(content.toString().replace(ERROR_CELL, '$1 t="str"')));
+  }
+  return zipSync(Object.fromEntries(contentByPath), { level: 0 });
 }
 
 async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
   try {
-    assertUnpackedSize(bytes);
-    return await readXlsxFile(Buffer.from(bytes));
+    return await readXlsxFile(Buffer.from(retypeErrorCells(bytes)));
   } catch (error) {
     if (error instanceof ApiError) throw error;
     throw new ApiError(

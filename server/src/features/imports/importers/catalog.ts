@@ -3,8 +3,7 @@ import type { CreateInput } from '../../../records/transaction.ts';
 import { type ImportPlan, visitInChunks } from '../import-plan.ts';
 import type { Draft, Importer } from '../importer.ts';
 import { toMatchKey } from '../match-key.ts';
-import type { RowReader } from '../values/row-reader.ts';
-import { ADDRESS_ALIASES } from './person-columns.ts';
+import { ADDRESS_ALIASES, PERSON_ALIASES } from './person-columns.ts';
 
 type CatalogName = 'vendors' | 'services' | 'inventory-items';
 type CatalogValues<Name extends CatalogName> = CreateInput<Name> & { name: string };
@@ -28,16 +27,14 @@ async function planByName<Name extends CatalogName>(
   });
 }
 
-/** A required number cannot be left blank, so a missing one becomes 0 with a warning. */
-function defaultToZero(row: Pick<RowReader, 'warnings'>, noun: string): number {
-  if (row.warnings.length === 0) row.warnings.push(`This row has no ${noun}, so it is set to 0.`);
-  return 0;
+function describeMissingValue(name: string, noun: string): string {
+  return `${name} needs a ${noun}. Fill it in and import the file again.`;
 }
 
 export const vendorImporter: CatalogImporter<'vendors'> = {
   aliases: {
     ...ADDRESS_ALIASES,
-    name: 'vendor name, vendor, supplier name, supplier, business name, company name, company',
+    name: `vendor name, vendor, supplier name, supplier, business, ${PERSON_ALIASES.company}`,
     category: 'vendor category, vendor type, type, service, services, trade',
   },
   repeatableFields: ['phone', 'email'],
@@ -60,7 +57,8 @@ export const serviceImporter: CatalogImporter<'services'> = {
     const name = row.readText('name');
     if (name === null) return [];
     const { currency } = row.context.workspace;
-    const unitPrice = row.readAmount('unitPrice', currency) ?? defaultToZero(row, 'price');
+    const unitPrice = row.readAmount('unitPrice', currency);
+    if (unitPrice === null) return row.skipRow(describeMissingValue(name, 'price'));
     return [{ name, unitPrice, unit: row.readText('unit') ?? 'each' }];
   },
   planRows: (plan, drafts) => planByName(plan, 'services', drafts),
@@ -75,7 +73,9 @@ export const inventoryImporter: CatalogImporter<'inventory-items'> = {
   readRow(row) {
     const name = row.readText('name');
     if (name === null) return [];
-    return [{ name, qtyOnHand: row.readCount('qtyOnHand') ?? defaultToZero(row, 'quantity') }];
+    const qtyOnHand = row.readCount('qtyOnHand');
+    if (qtyOnHand === null) return row.skipRow(describeMissingValue(name, 'quantity'));
+    return [{ name, qtyOnHand }];
   },
   planRows: (plan, drafts) => planByName(plan, 'inventory-items', drafts),
 };

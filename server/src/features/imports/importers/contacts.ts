@@ -13,7 +13,11 @@ function describeMatch(person: Person, match: KnownContact): string {
 }
 
 export const contactImporter: Importer<ImportField<'contacts'>, NewContact> = {
-  aliases: { ...PERSON_ALIASES, name: `${PERSON_ALIASES.name}, contact` },
+  aliases: {
+    ...PERSON_ALIASES,
+    name: `${PERSON_ALIASES.name}, contact`,
+    address: 'billing address, mailing address, postal address, full address, address formatted',
+  },
   repeatableFields: ['phone', 'email'],
 
   readRow(row) {

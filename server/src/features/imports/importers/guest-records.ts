@@ -1,5 +1,6 @@
 import type { Rsvp } from '@crm/domain/entities/guest';
 import { hasInvitations } from '@crm/domain/queries/invitations';
+import { deriveGuestRsvp } from '@crm/domain/rules/rsvp';
 import type { RecordOf, ValuesOf } from '@crm/domain/schema/registry';
 import {
   assertInvitationCountAllowed,
@@ -45,16 +46,16 @@ export async function findSavedPartyIds(
   return partyIdByKey;
 }
 
-/** Adds the guests and their missing parties to `plan`, and returns the guests by their new ids. */
+/** Adds the guests and their missing parties to `plan`, and returns the drafts by their new ids. */
 export async function addGuestRecords(
   plan: ImportPlan,
   eventId: string,
   drafts: Draft<GuestValues>[],
   savedPartyIdByKey: ReadonlyMap<string, string>,
-): Promise<Map<string, GuestValues>> {
+): Promise<Map<string, Draft<GuestValues>>> {
   const partyIdByKey = new Map(savedPartyIdByKey);
   const hostIdByKey = new Map<string, string>();
-  const guestById = new Map<string, GuestValues>();
+  const draftById = new Map<string, Draft<GuestValues>>();
 
   function ensurePartyId({ key, name }: { key: string; name: string }): string {
     const partyId = partyIdByKey.get(key) ?? plan.addRecord('parties', { eventId, name });
@@ -75,33 +76,49 @@ export async function addGuestRecords(
     }
     const id = plan.addRecord('guests', { ...guest, eventId, partyId, plusOneOfId });
     hostIdByKey.set(toMatchKey(guest.name, partyId), id);
-    guestById.set(id, values);
+    draftById.set(id, { row, values });
   });
-  return guestById;
+  return draftById;
 }
 
 /**
  * While the event invites everyone, the file un-invites only where it has an empty cell: saved
- * guests, and functions without a column, keep everyone invited.
+ * guests, and functions without a column, keep everyone invited. Sets each draft's `rsvp` to the
+ * one that its invitations will give the saved guest.
  */
 export async function addInvitationRecords(
   plan: ImportPlan,
   event: RecordOf<'events'>,
-  guestById: Map<string, GuestValues>,
+  draftById: Map<string, Draft<GuestValues>>,
 ): Promise<void> {
-  const guests = [...guestById];
-  if (!guests.some(([, guest]) => Object.values(guest.rsvpByFunctionId).some(Boolean))) return;
+  const guests = [...draftById];
+  if (!guests.some(([, { values }]) => Object.values(values.rsvpByFunctionId).some(Boolean))) {
+    // Function columns that are wholly empty un-invite nobody.
+    for (const [, { values }] of guests) values.rsvpByFunctionId = {};
+    return;
+  }
 
   const { db } = plan.store;
   const invitesEveryone = event.invitesEveryone || !(await hasInvitations(db, event.id));
   const functionIds = await listFunctionIds(db, event.id);
   assertInvitationCountAllowed(guests.length * functionIds.length);
-  await visitInChunks(guests, ([guestId, guest]) => {
+  await visitInChunks(guests, ([guestId, { row, values: guest }]) => {
     const defaultRsvp = invitesEveryone ? guest.rsvp : null;
-    for (const functionId of functionIds) {
+    const invitations = functionIds.flatMap((functionId) => {
       const { [functionId]: rsvp = defaultRsvp } = guest.rsvpByFunctionId;
-      if (rsvp) plan.addRecord('invitations', { guestId, functionId, rsvp, createdBy: null });
+      return rsvp ? [{ guestId, functionId, rsvp, createdBy: null }] : [];
+    });
+    if (invitations.length === 0) return;
+    for (const invitation of invitations) plan.addRecord('invitations', invitation);
+
+    const rsvp = deriveGuestRsvp(invitations);
+    if (guest.rsvp !== 'pending' && guest.rsvp !== rsvp) {
+      plan.addWarning(
+        row,
+        `The RSVP of ${guest.name} is "${guest.rsvp}", but the answers under the functions make it "${rsvp}".`,
+      );
     }
+    guest.rsvp = rsvp;
   });
   plan.beforeSave = async (transaction): Promise<void> => {
     await ensureInvitations(transaction, event.id);

@@ -16,20 +16,21 @@ const YES_WORDS = `y, attending, will attend, accept, accepts, accepted, confirm
   checked in, attended, ja, oui, si, sim`;
 const NO_WORDS = `n, not attending, will not attend, regret, regrets, decline, declines, declined,
   not coming, not going, cancelled, canceled, nein, non, nao, nee`;
-const PENDING_WORDS = `maybe, invited, no response, no reply, not responded, awaiting,
+const PENDING_WORDS = `maybe, no response, no reply, not responded, awaiting,
   awaiting reply, waiting, tentative, unknown, tbc, tbd, ?`;
 
 const RSVP_CHOICES = indexChoices<Rsvp>({
   yes: `${YES_WORDS}, true, 1, ✓, ✔`,
   no: `${NO_WORDS}, false, 0`,
-  pending: `${PENDING_WORDS}, n/a, -`,
+  pending: `${PENDING_WORDS}, invited, n/a, -`,
 });
 
-/** Under a function, a mere mark says that the guest is invited, not that they have accepted. */
-const INVITATION_CHOICES = indexChoices<Rsvp | 'not invited'>({
+/** Under a function, a mere mark says that the guest is invited; the row's RSVP is the answer. */
+const INVITATION_CHOICES = indexChoices<Rsvp | 'invited' | 'not invited'>({
   yes: YES_WORDS,
   no: NO_WORDS,
-  pending: `${PENDING_WORDS}, x, true, 1, ✓, ✔`,
+  pending: PENDING_WORDS,
+  invited: 'x, true, 1, ✓, ✔',
   'not invited': 'false, 0, n/a, -, –, —',
 });
 
@@ -64,9 +65,10 @@ function readParty(row: GuestRow, hostName: string, hasCompanions: boolean): Gue
 }
 
 /** The extra fields are the ids of the event's functions. */
-function readInvitations(row: RowReader): GuestValues['rsvpByFunctionId'] {
+function readInvitations(row: RowReader, guestRsvp: Rsvp): GuestValues['rsvpByFunctionId'] {
   const entries = row.context.mappedExtraFields.map((functionId) => {
     const choice = row.readChoice(functionId, INVITATION_CHOICES);
+    if (choice === 'invited') return [functionId, guestRsvp] as const;
     return [functionId, choice === 'not invited' ? null : choice] as const;
   });
   return Object.fromEntries(entries);
@@ -83,7 +85,7 @@ export const guestImporter: Importer<ImportField<'guests'>, GuestValues> = {
     tags: 'tag',
     meal: 'meal choice, meal preference, entree, menu',
     dietaryNeeds: 'dietary requirements, dietary restrictions, dietary, diet, allergies',
-    notes: 'note, comments, remarks',
+    notes: 'note, my notes, comments, remarks',
     room: 'room number, hotel room',
     arrivalDate: 'arrival, arrives',
     companionName: `partner first name, partner name, spouse name, plus one name, child first name,
@@ -101,9 +103,10 @@ export const guestImporter: Importer<ImportField<'guests'>, GuestValues> = {
     if (name === null) return [];
     const companions = listCompanions(row, name);
     const arrival = row.readDateParts('arrivalDate');
+    const rsvp = row.readChoice('rsvp', RSVP_CHOICES) ?? 'pending';
     const householdValues = {
-      rsvp: row.readChoice('rsvp', RSVP_CHOICES) ?? 'pending',
-      rsvpByFunctionId: readInvitations(row),
+      rsvp,
+      rsvpByFunctionId: readInvitations(row, rsvp),
       party: readParty(row, name, companions.length > 0),
       tags: row.readLabels('tags') ?? [],
       room: row.readText('room'),

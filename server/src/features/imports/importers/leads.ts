@@ -1,8 +1,7 @@
 import type { ImportField } from '@crm/domain/api/imports';
 import { isClosedStage, type LeadStage } from '@crm/domain/entities/lead';
-import { CURRENCY_CODES } from '@crm/domain/rules/currency';
 import type { Importer } from '../importer.ts';
-import { indexChoices, toMatchKey } from '../match-key.ts';
+import { indexChoices } from '../match-key.ts';
 import type { RowReader } from '../values/row-reader.ts';
 import { PERSON_ALIASES, readPerson } from './person-columns.ts';
 import { type LeadValues, planLeads } from './plan-leads.ts';
@@ -19,7 +18,8 @@ const STAGE_CHOICES = indexChoices<LeadStage>({
   lost: 'closed lost, closed-lost, closedlost, declined',
 });
 
-const CURRENCY_CHOICES = new Map(CURRENCY_CODES.map((code) => [toMatchKey(code), code]));
+/** In an address book, the column "Title" holds these. */
+const HONORIFIC = /^(mr|mrs|ms|miss|mx|dr|prof)\.?$/i;
 
 /** Some products keep Won and Lost in a status column, beside the last open stage. */
 function readStage(row: LeadRow): LeadStage {
@@ -29,14 +29,12 @@ function readStage(row: LeadRow): LeadStage {
 }
 
 function readCurrency(row: LeadRow): string {
-  const statedCurrency = row.readChoice('currency', CURRENCY_CHOICES);
-  if (statedCurrency) return statedCurrency;
   const { currency: defaultCurrency } = row.context.workspace;
-  const currencies = row.listCurrencies('value');
+  const currencies = row.listCurrencies('value') ?? [];
   if (!currencies[0] || currencies.includes(defaultCurrency)) return defaultCurrency;
   if (currencies.length > 1) {
     row.warnings.push(
-      `The value was read as ${currencies[0]}. Add a Currency column if it is not.`,
+      `The value was read as ${currencies[0]}. If it is not, put its code in a Currency column.`,
     );
   }
   return currencies[0];
@@ -50,7 +48,12 @@ function readHistory(
   const { now } = row.context;
   const createdAt = row.readInstant('createdAt');
   if (!isClosedStage(stage)) return { createdAt: createdAt ?? now, closedAt: null };
-  const closedAt = row.readInstant('closedAt') ?? createdAt ?? now;
+  const closedAt = row.readInstant('closedAt') ?? createdAt;
+  if (closedAt === null) {
+    if (stage === 'won')
+      row.warnings.push('This lead has no closed date, so it counts as won today.');
+    return { createdAt: now, closedAt: now };
+  }
   return { createdAt: createdAt ?? (closedAt < now ? closedAt : now), closedAt };
 }
 
@@ -80,7 +83,11 @@ export const leadImporter: Importer<ImportField<'leads'>, LeadValues> = {
 
   readRow(row) {
     const person = readPerson(row);
-    const title = row.readText('title') ?? person.name;
+    const statedTitle = row.readText('title');
+    const title =
+      statedTitle === null || HONORIFIC.test(statedTitle)
+        ? (person.name ?? statedTitle)
+        : statedTitle;
     if (title === null) return [];
     const stage = readStage(row);
     const currency = readCurrency(row);

@@ -37,11 +37,20 @@ export interface Person {
 
 type Names = Pick<Person, 'name' | 'firstName' | 'lastName'>;
 
+/** "Reed, Tom", but not "Beats, Ltd" or "Reed, Jr.". */
+const LAST_NAME_FIRST =
+  /^([\p{L}'’-]+), (?!(?:jr|sr|ii|iii|phd|md|esq|ltd|inc|llc|gmbh)\b)(\p{L}[\p{L} .'’-]+)$/iu;
+
+function splitName(name: string): Omit<Names, 'name'> {
+  const [, lastName, firstName] = LAST_NAME_FIRST.exec(name) ?? [];
+  return lastName && firstName ? { firstName, lastName } : splitFullName(name);
+}
+
 function completeNames({ name, firstName, lastName }: Names): Names | null {
   const knownPart = firstName ?? lastName;
-  if (knownPart === null) return name === null ? null : { name, ...splitFullName(name) };
+  if (knownPart === null) return name === null ? null : { name, ...splitName(name) };
   if (name !== null && toMatchKey(name).includes(toMatchKey(knownPart))) {
-    return firstName && lastName ? { name, firstName, lastName } : { name, ...splitFullName(name) };
+    return firstName && lastName ? { name, firstName, lastName } : { name, ...splitName(name) };
   }
   // Beside "Surname" or "Vorname", a column called "Name" holds the other part.
   const parts = { firstName: firstName ?? name, lastName: lastName ?? name };

@@ -94,6 +94,16 @@ function describeConflict({ name, row }: PhoneHolder): string {
     : `${name} in row ${row} has the same number.`;
 }
 
+/** Some lists give a party's size under "Party", which would put strangers in one household. */
+function warnOfNumericParty(plan: ImportPlan, drafts: Draft<GuestValues>[]): void {
+  const draft = drafts.find(({ values }) => /^\d$/.test(values.party?.name ?? ''));
+  if (!draft) return;
+  plan.addWarning(
+    draft.row,
+    'Guests with the same number under Party become one household, who answer together. If the number counts people, leave that column out.',
+  );
+}
+
 export async function planGuests(plan: ImportPlan, drafts: Draft<GuestValues>[]): Promise<void> {
   const event = await requireEvent(plan);
   const savedGuests = await plan.store.db
@@ -113,7 +123,6 @@ export async function planGuests(plan: ImportPlan, drafts: Draft<GuestValues>[])
   function addGuest(row: number, guest: GuestValues): void {
     if (guest.phone !== null) holderByPhone.set(guest.phone, { row, ...guest });
     acceptedDrafts.push({ row, values: guest });
-    plan.acceptRow(row, { ...guest, party: guest.party?.name ?? null });
   }
 
   await visitInChunks(drafts, ({ row, values: guest }) => {
@@ -130,6 +139,10 @@ export async function planGuests(plan: ImportPlan, drafts: Draft<GuestValues>[])
   });
 
   const savedPartyIdByKey = await findSavedPartyIds(plan, event.id, guests);
-  const guestById = await addGuestRecords(plan, event.id, acceptedDrafts, savedPartyIdByKey);
-  await addInvitationRecords(plan, event, guestById);
+  const draftById = await addGuestRecords(plan, event.id, acceptedDrafts, savedPartyIdByKey);
+  await addInvitationRecords(plan, event, draftById);
+  await visitInChunks(acceptedDrafts, ({ row, values }) =>
+    plan.acceptRow(row, { ...values, party: values.party?.name ?? null }),
+  );
+  warnOfNumericParty(plan, acceptedDrafts);
 }

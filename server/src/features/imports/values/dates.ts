@@ -124,6 +124,7 @@ export function parseTime(cell: Cell): string | null {
   if (typeof cell === 'number') {
     return cell >= 0 && cell < 1 ? parseTime(new Date(cell * MILLISECONDS_PER_DAY)) : null;
   }
-  const [result] = cell.length > MAX_TEXT_LENGTH ? [] : en.strict.parse(cell);
+  const text = cell.replace(/^(\d\d)[.h](\d\d)$/, '$1:$2');
+  const [result] = text.length > MAX_TEXT_LENGTH ? [] : en.strict.parse(text);
   return result && !result.end ? fromComponents(result.start).time : null;
 }

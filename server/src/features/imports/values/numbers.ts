@@ -8,6 +8,10 @@ const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?e[+-]?\d\d?$/i;
 /** Splits "US$ 1,200.50" or "84,50 €" into the number and the text on each side. */
 const AFFIXED_NUMBER =
   /^([\p{L}\p{Sc}]+\.?(?<!\p{Sc}\.))?\s*(.*?)(?:[.,]-)?\s*([\p{L}\p{Sc}]+\.?)?$/u;
+/** The "k" of "25k", which is also the kyat's symbol. */
+const THOUSANDS_SUFFIX = /(?<=\d) ?k(?!\p{L})/iu;
+/** Includes "$ -", as a spreadsheet's accounting format shows zero. */
+const ZERO_TEXT = /^(free|\p{Sc}\s*-|-\s*\p{Sc})$/iu;
 
 function getCurrencySymbol(currency: string, currencyDisplay: 'symbol' | 'narrowSymbol'): string {
   const format = new Intl.NumberFormat('en-CA', { style: 'currency', currency, currencyDisplay });
@@ -15,9 +19,11 @@ function getCurrencySymbol(currency: string, currencyDisplay: 'symbol' | 'narrow
 }
 
 function buildSymbolIndex(): Map<string, { currency: string }[]> {
+  const currencyNames = new Intl.DisplayNames('en', { type: 'currency' });
   const symbols = CURRENCY_CODES.flatMap((currency) => [
     { currency, symbol: getCurrencySymbol(currency, 'symbol') },
     { currency, symbol: getCurrencySymbol(currency, 'narrowSymbol') },
+    { currency, symbol: currencyNames.of(currency) ?? currency },
   ]);
   // The first currency of a shared symbol is the one that it usually means.
   const usualSymbols = Object.entries({ $: 'USD', '£': 'GBP', Rs: 'INR', CA$: 'CAD', Fr: 'CHF' });
@@ -29,26 +35,42 @@ function buildSymbolIndex(): Map<string, { currency: string }[]> {
 
 let symbolIndex: ReturnType<typeof buildSymbolIndex> | undefined;
 
-function splitAffix(cell: Cell): { digits: string; affix: string } {
+interface AffixedNumber {
+  digits: string;
+  /** The prefix and the suffix, where present. */
+  affixes: string[];
+  isInThousands: boolean;
+}
+
+function splitAffixes(cell: Cell): AffixedNumber {
   const text = formatCell(cell).normalize('NFKC');
-  const match = text.length > MAX_TEXT_LENGTH ? null : AFFIXED_NUMBER.exec(text);
-  const [, prefix = '', digits = '', suffix] = match ?? [];
-  return { digits, affix: (suffix ?? prefix).replace('.', '').toUpperCase() };
+  const plainText = text.replace(THOUSANDS_SUFFIX, '');
+  // A letter after a number is a magnitude, as in "5L" for five lakh, and not the lempira's symbol.
+  const isUnreadable = text.length > MAX_TEXT_LENGTH || /\d ?[a-z]$/i.test(plainText);
+  const match = isUnreadable ? null : AFFIXED_NUMBER.exec(plainText);
+  const [, prefix, digits = '', suffix] = match ?? [];
+  const affixes = [prefix, suffix].filter((affix) => affix !== undefined);
+  return { digits, affixes, isInThousands: plainText !== text };
+}
+
+/** Lists the currencies that a code, a sign or an English name can mean. */
+export function listNamedCurrencies(text: string): string[] {
+  const key = text.replace('.', '').toUpperCase();
+  if (key === '') return [];
+  if (isCurrencyCode(key)) return [key];
+  symbolIndex ??= buildSymbolIndex();
+  return [...new Set(symbolIndex.get(key)?.map(({ currency }) => currency))];
 }
 
 /** Lists the currencies that the sign or code in `cell` can mean; none when it has no sign. */
 export function listStatedCurrencies(cell: Cell): string[] {
-  const { affix } = splitAffix(cell);
-  if (affix === '') return [];
-  if (isCurrencyCode(affix)) return [affix];
-  symbolIndex ??= buildSymbolIndex();
-  return [...new Set(symbolIndex.get(affix)?.map(({ currency }) => currency))];
+  return listNamedCurrencies(splitAffixes(cell).affixes.at(-1) ?? '');
 }
 
 /** Returns the separator that `cell` proves to be the decimal one, if any. */
 export function findDecimalSeparator(cell: Cell): DecimalSeparator | null {
   if (typeof cell !== 'string') return null;
-  const separator = /([.,])\d{1,2}$/.exec(splitAffix(cell).digits)?.[1];
+  const separator = /([.,])\d{1,2}$/.exec(splitAffixes(cell).digits)?.[1];
   return separator === '.' || separator === ',' ? separator : null;
 }
 
@@ -67,8 +89,10 @@ export function parseNumber(
   separator: DecimalSeparator | undefined,
 ): ParsedDecimal | null {
   if (typeof cell === 'number') return scaleNumber(cell, decimalCount);
-  const { digits, affix } = splitAffix(cell);
-  if (affix !== '' && listStatedCurrencies(cell).length === 0) return null;
+  if (ZERO_TEXT.test(formatCell(cell))) return scaleNumber(0, decimalCount);
+  const { digits, affixes, isInThousands } = splitAffixes(cell);
+  if (affixes.some((affix) => listNamedCurrencies(affix).length === 0)) return null;
+  if (isInThousands) return parseDecimal(digits, decimalCount + 3, separator ?? '.');
   if (SCIENTIFIC_NOTATION.test(digits)) {
     return scaleNumber(Number(digits.replace(',', '.')), decimalCount);
   }

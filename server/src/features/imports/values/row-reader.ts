@@ -11,13 +11,14 @@ import { type Cell, formatCell, type TableRow } from '../files/table.ts';
 import { toMatchKey } from '../match-key.ts';
 import type { ColumnFormats } from './column-formats.ts';
 import { parseDate, type ParsedDate, parseTime } from './dates.ts';
-import { listStatedCurrencies, parseNumber } from './numbers.ts';
+import { listNamedCurrencies, listStatedCurrencies, parseNumber } from './numbers.ts';
 
 const MAX_QUOTED_LENGTH = 60;
 const MAX_VALUES_PER_CELL = 20;
 /** The local time given to a date that has none. */
 const DEFAULT_TIME = '09:00';
-const DAMAGED_TEXT = /\uFFFD|(?!\s)\p{Cc}|^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|ERROR!)$/u;
+const DAMAGED_TEXT =
+  /\uFFFD|(?!\s)\p{Cc}|^#(N\/A|NAME\?|(REF|VALUE|DIV\/0|NUM|NULL|ERROR|SPILL|CALC)!)$/u;
 
 export interface SheetContext extends WriteContext {
   columnsByField: Map<string | null, Column[]>;
@@ -48,6 +49,8 @@ function parseEmail({ cell }: Entry): string | null {
 /** Reads one row's values by field. An empty cell gives null; an invalid one also adds a warning. */
 export class RowReader<FieldName extends string = string> {
   readonly warnings: string[] = [];
+  /** Reported when the row gives no record. */
+  skipReason = 'This row has no name.';
   readonly number: number;
   readonly context: SheetContext;
   readonly #cells: Cell[];
@@ -56,6 +59,12 @@ export class RowReader<FieldName extends string = string> {
     this.number = row.number;
     this.context = context;
     this.#cells = row.cells;
+  }
+
+  /** Returns the row's records, which are none. */
+  skipRow(reason: string): [] {
+    this.skipReason = reason;
+    return [];
   }
 
   readText(field: FieldName): string | null {
@@ -80,7 +89,7 @@ export class RowReader<FieldName extends string = string> {
   readLabels(field: FieldName): string[] | null {
     return this.#readFirstValid(field, 'is damaged or too long', ({ cell }) => {
       const result = v.safeParse(labelsField.schema, splitLabels(formatCell(cell)));
-      return result.success ? result.output : null;
+      return result.success && !DAMAGED_TEXT.test(formatCell(cell)) ? result.output : null;
     });
   }
 
@@ -93,7 +102,7 @@ export class RowReader<FieldName extends string = string> {
     return this.#readFirstValid(
       field,
       'was not understood',
-      ({ cell }) => valueByKey.get(toMatchKey(formatCell(cell))) ?? null,
+      ({ cell }) => valueByKey.get(toMatchKey(formatCell(cell).replace(/[.!]$/, ''))) ?? null,
     );
   }
 
@@ -124,20 +133,27 @@ export class RowReader<FieldName extends string = string> {
 
   /** Returns minor units of `currency`. An amount that is marked as another currency is invalid. */
   readAmount(field: FieldName, currency: string): number | null {
-    const currencies = this.listCurrencies(field);
-    const isOtherCurrency = currencies.length > 0 && !currencies.includes(currency);
+    const isOtherCurrency = this.listCurrencies(field)?.includes(currency) === false;
     return this.#readFirstValid(field, `is not a clear amount in ${currency}`, (entry) =>
       isOtherCurrency ? null : this.#parseNumber(entry, getCurrencyDigits(currency), MAX_AMOUNT),
     );
   }
 
-  /** Lists the currencies that an amount's sign, or a header such as "Value (EUR)", can mean. */
-  listCurrencies(field: FieldName): string[] {
-    const [entry] = this.#listFilledEntries(field);
-    if (!entry) return [];
-    const currencies = listStatedCurrencies(entry.cell);
-    if (currencies.length > 0) return currencies;
-    return listStatedCurrencies(/\((.+)\)/.exec(entry.column.header)?.[1] ?? '');
+  /**
+   * Lists the currencies that fit an amount's sign and the row's `currency` cell, or else a header
+   * such as "Value (EUR)". Null when none is stated; empty when it is unknown or contradictory.
+   */
+  listCurrencies(field: FieldName): string[] | null {
+    const [amount] = this.#listFilledEntries(field);
+    const [currency] = this.#listFilledEntries('currency');
+    const bySign = listStatedCurrencies(amount?.cell ?? '');
+    if (currency) {
+      const byName = listNamedCurrencies(formatCell(currency.cell));
+      return byName.filter((code) => bySign.length === 0 || bySign.includes(code));
+    }
+    if (bySign.length > 0) return bySign;
+    const byHeader = listStatedCurrencies(/\((.+)\)/.exec(amount?.column.header ?? '')?.[1] ?? '');
+    return byHeader.length > 0 ? byHeader : null;
   }
 
   readDate(field: FieldName): string | null {
@@ -171,12 +187,12 @@ export class RowReader<FieldName extends string = string> {
     return parsed.isAmbiguous && separator === undefined ? null : parsed.scaledValue;
   }
 
-  #listEntries(field: FieldName): Entry[] {
+  #listEntries(field: string): Entry[] {
     const columns = this.context.columnsByField.get(field) ?? [];
     return columns.map((column) => ({ column, cell: this.#cells[column.index] ?? '' }));
   }
 
-  #listFilledEntries(field: FieldName): Entry[] {
+  #listFilledEntries(field: string): Entry[] {
     return this.#listEntries(field).filter(({ cell }) => cell !== '');
   }
 
