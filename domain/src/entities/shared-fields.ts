@@ -1,5 +1,5 @@
 import { MAX_AMOUNT } from '../rules/money.ts';
-import { getZonedDate } from '../rules/time-zone.ts';
+import { getWorkspaceDate } from '../rules/time-zone.ts';
 import {
   currencyField,
   dateField,
@@ -26,9 +26,7 @@ export const workspaceCurrencyField = addComputedDefault(
 
 export const reminderMinutesField = makeOptional(defineInteger(0, MINUTES_PER_YEAR));
 
-export const workspaceTodayField = addComputedDefault(dateField, ({ now, workspace }) =>
-  getZonedDate(now, workspace.timeZone),
-);
+export const workspaceTodayField = addComputedDefault(dateField, getWorkspaceDate);
 
 /** In the currency's minor unit. Discounts and refunds are negative. */
 export const signedAmountField = defineAmount(-MAX_AMOUNT);

@@ -73,3 +73,11 @@ export function toInstant(date: string, time: string, timeZone: string): string 
   );
   return new Date(exactMatch ?? withEarlierOffset).toISOString();
 }
+
+/** Returns the calendar date of `now` in the workspace's zone. */
+export function getWorkspaceDate(context: {
+  now: string;
+  workspace: { timeZone: string };
+}): string {
+  return getZonedDate(context.now, context.workspace.timeZone);
+}

@@ -2,7 +2,7 @@ import { LINK_KIND_BY_DOCUMENT_ENTITY } from '@crm/domain/api/billing';
 import type { DocumentEntityName } from '@crm/domain/entities/billing-document';
 import { formatDocumentNumber } from '@crm/domain/format/documents';
 import { buildBusinessDetails, loadDocumentContext } from '@crm/domain/queries/document-context';
-import { getZonedDate } from '@crm/domain/rules/time-zone';
+import { getWorkspaceDate } from '@crm/domain/rules/time-zone';
 import { getEntity, type RecordOf, type ValuesOf } from '@crm/domain/schema/registry';
 import { defineRoute, type Route } from '../../http/route.ts';
 import { describeRecord } from '../../records/record-schemas.ts';
@@ -37,13 +37,13 @@ export function createIssueRoute<Name extends DocumentEntityName>(
     const document = await transaction.getRecord(entityName, id);
     if (document.status !== 'draft') return document;
 
-    const { db, now, workspace } = transaction;
+    const { db, workspace } = transaction;
     const issuedDocument = await transaction.updateRecord(entityName, {
       ...(await prepareIssue(transaction, document)),
       id,
       status: 'issued',
       number: await takeNextNumber(transaction, entityName),
-      issuedOn: getZonedDate(now, workspace.timeZone),
+      issuedOn: getWorkspaceDate(transaction),
       businessDetails: buildBusinessDetails(workspace),
       clientDetails: (await loadDocumentContext(db, document)).clientDetails,
     });

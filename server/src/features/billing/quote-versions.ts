@@ -1,7 +1,7 @@
 import type { DocumentLine } from '@crm/domain/entities/billing-document';
 import type { QuoteStatus } from '@crm/domain/entities/quote';
 import { addDays, countDaysBetween } from '@crm/domain/rules/calendar-date';
-import { getZonedDate } from '@crm/domain/rules/time-zone';
+import { getWorkspaceDate } from '@crm/domain/rules/time-zone';
 import type { RecordOf } from '@crm/domain/schema/registry';
 import type { Store } from '../../database/store.ts';
 import type { Transaction } from '../../records/transaction.ts';
@@ -77,7 +77,7 @@ export async function ensureDraftVersion(
     title,
     terms,
     lines: await unlinkDeletedServices(transaction, quote.lines),
-    validUntil: renewValidity(quote, getZonedDate(transaction.now, transaction.workspace.timeZone)),
+    validUntil: renewValidity(quote, getWorkspaceDate(transaction)),
     seriesId: getSeriesId(quote),
     version: latest.version + 1,
   });

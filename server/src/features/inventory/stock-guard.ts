@@ -1,6 +1,6 @@
 import { createFieldError } from '@crm/domain/api/errors';
 import { findPeakUsage, listDailyUsage } from '@crm/domain/queries/availability';
-import { getZonedDate } from '@crm/domain/rules/time-zone';
+import { getWorkspaceDate } from '@crm/domain/rules/time-zone';
 import type { RecordOf } from '@crm/domain/schema/registry';
 import { sumColumn } from '@crm/domain/sql/reader';
 import { formatLongDate } from '../../format-date.ts';
@@ -13,7 +13,7 @@ async function describeDatedExcess(
   { db, now, workspace }: Transaction,
   item: Item,
 ): Promise<string | null> {
-  const fromDate = getZonedDate(now, workspace.timeZone);
+  const fromDate = getWorkspaceDate({ now, workspace });
   const peak = findPeakUsage(await listDailyUsage(db, { itemIds: [item.id], fromDate }));
   if (!peak || peak.qty <= item.qtyOnHand) return null;
   return `${peak.qty} are allocated to ${peak.eventNames.join(', ')} on ${formatLongDate(peak.date)}`;

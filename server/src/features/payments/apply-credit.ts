@@ -1,6 +1,6 @@
 import { groupBy, sumBy } from '@crm/domain/collections';
 import { type EventInvoice, listEventInvoices } from '@crm/domain/queries/open-invoices';
-import { getZonedDate } from '@crm/domain/rules/time-zone';
+import { getWorkspaceDate } from '@crm/domain/rules/time-zone';
 import type { RecordOf } from '@crm/domain/schema/registry';
 import { defineRoute, type Route } from '../../http/route.ts';
 import { type Change, hasChanged } from '../../records/hooks.ts';
@@ -28,8 +28,8 @@ function listSurplusPayments(
 }
 
 async function applyCredit(transaction: Transaction, eventId: string): Promise<void> {
-  const { db, now, workspace } = transaction;
-  const invoices = await listEventInvoices(db, eventId, getZonedDate(now, workspace.timeZone));
+  const { db } = transaction;
+  const invoices = await listEventInvoices(db, eventId, getWorkspaceDate(transaction));
   const payments = await db
     .selectFrom('payments')
     .select(['id', 'invoiceId', 'amount', 'receivedOn', 'note'])
