@@ -25,6 +25,14 @@ export interface AvailabilityFilter {
   excludedAllocationId?: string;
 }
 
+export interface Demand {
+  eventId: string;
+  /** Defaults to every item that the event holds. */
+  itemIds?: string[];
+  /** Defaults to all of the event's dates. */
+  dates?: string[];
+}
+
 export interface ItemAvailability {
   itemId: string;
   itemName: string;
@@ -116,6 +124,22 @@ export async function listEventAvailability(
       peakUsage,
     };
   });
+}
+
+async function listAllocatedItemIds(db: Reader, eventId: string): Promise<string[]> {
+  const allocations = await db
+    .selectFrom('inventory-allocations')
+    .select('itemId')
+    .where('eventId', '=', eventId)
+    .execute();
+  return allocations.map((allocation) => allocation.itemId);
+}
+
+/** Lists the items of which the event holds more than is available. */
+export async function listShortages(db: Reader, demand: Demand): Promise<ItemAvailability[]> {
+  const itemIds = listDistinct(demand.itemIds ?? (await listAllocatedItemIds(db, demand.eventId)));
+  const availabilities = await listEventAvailability(db, { ...demand, itemIds });
+  return availabilities.filter((item) => item.allocatedQty > item.availableQty);
 }
 
 /** Returns how many more of the item the event can take. */

@@ -1,9 +1,8 @@
-import { listDistinct } from '../collections.ts';
 import { addDays } from '../rules/calendar-date.ts';
 import { getZonedDate, getZonedTime, toInstant } from '../rules/time-zone.ts';
 import type { EntityName, RecordOf } from '../schema/registry.ts';
 import type { Reader } from '../sql/reader.ts';
-import { type ItemAvailability, listEventAvailability } from './availability.ts';
+import { type ItemAvailability, listShortages } from './availability.ts';
 import { listEventDays } from './schedule.ts';
 
 export const MAX_MOVE_DAYS = 3660;
@@ -80,21 +79,6 @@ function listArrivals(db: Reader, eventId: string): Promise<DatedRow[]> {
     .execute();
 }
 
-async function listShortages(
-  db: Reader,
-  eventId: string,
-  dates: string[],
-): Promise<ItemAvailability[]> {
-  const allocations = await db
-    .selectFrom('inventory-allocations')
-    .select('itemId')
-    .where('eventId', '=', eventId)
-    .execute();
-  const itemIds = listDistinct(allocations.map(({ itemId }) => itemId));
-  const availabilities = await listEventAvailability(db, { eventId, itemIds, dates });
-  return availabilities.filter((item) => item.allocatedQty > item.availableQty);
-}
-
 function buildShifts<Name extends EntityName>(
   entity: Name,
   field: keyof RecordOf<Name> & string,
@@ -135,6 +119,7 @@ export async function planEventMove(
       ...buildShifts('events', 'rsvpDeadline', [deadline], shiftDate),
       ...buildShifts('guests', 'arrivalDate', await listArrivals(db, id), shiftDate),
     ],
-    shortages: status === 'cancelled' ? [] : await listShortages(db, id, newDates),
+    shortages:
+      status === 'cancelled' ? [] : await listShortages(db, { eventId: id, dates: newDates }),
   };
 }

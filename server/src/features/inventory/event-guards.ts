@@ -1,27 +1,10 @@
 // Each guard checks only changes that increase demand, so that a past shortage blocks nothing else.
 import { createFieldError } from '@crm/domain/api/errors';
-import { groupBy, listDistinct } from '@crm/domain/collections';
-import { describeShortage, listEventAvailability } from '@crm/domain/queries/availability';
+import { groupBy } from '@crm/domain/collections';
+import { type Demand, describeShortage, listShortages } from '@crm/domain/queries/availability';
 import { formatLongDate } from '../../format-date.ts';
 import { type Change, hasChanged, listCurrentRecords } from '../../records/hooks.ts';
 import type { Transaction } from '../../records/transaction.ts';
-
-interface Demand {
-  eventId: string;
-  /** Defaults to every item that the event holds. */
-  itemIds?: string[];
-  /** Defaults to all of the event's dates. */
-  dates?: string[];
-}
-
-async function listAllocatedItemIds({ db }: Transaction, eventId: string): Promise<string[]> {
-  const allocations = await db
-    .selectFrom('inventory-allocations')
-    .select('itemId')
-    .where('eventId', '=', eventId)
-    .execute();
-  return allocations.map((allocation) => allocation.itemId);
-}
 
 async function assertDemandFits(
   transaction: Transaction,
@@ -30,11 +13,7 @@ async function assertDemandFits(
 ): Promise<void> {
   const event = await transaction.getRecord('events', demand.eventId);
   if (event.status === 'cancelled') return;
-  const itemIds = listDistinct(
-    demand.itemIds ?? (await listAllocatedItemIds(transaction, event.id)),
-  );
-  const availabilities = await listEventAvailability(transaction.db, { ...demand, itemIds });
-  const shortage = availabilities.find((item) => item.allocatedQty > item.availableQty);
+  const [shortage] = await listShortages(transaction.db, demand);
   if (shortage)
     throw createFieldError('overbooked', fieldName, describeShortage(shortage, formatLongDate));
 }
