@@ -1,6 +1,7 @@
 import { ApiError } from '@crm/domain/api/errors';
 import type { RecordOf } from '@crm/domain/schema/registry';
 import type { Transaction } from '../../records/transaction.ts';
+import { assertCurrentOwner } from './owner-guard.ts';
 
 export async function transferOwnership(
   transaction: Transaction,
@@ -9,9 +10,7 @@ export async function transferOwnership(
   const { workspace } = transaction;
   const member = await transaction.getRecord('members', memberId);
   if (member.id === workspace.ownerId) return member;
-  // The route checked the caller's role before the lock; a concurrent transfer may have won since.
-  if (transaction.memberId !== workspace.ownerId)
-    throw new ApiError('forbidden', 'Only the Owner can do this.');
+  assertCurrentOwner(transaction);
   if (member.removedAt !== null)
     throw new ApiError('conflict', `${member.displayName} is no longer a member.`);
 

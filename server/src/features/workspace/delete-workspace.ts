@@ -1,16 +1,14 @@
 import { setImmediate } from 'node:timers/promises';
-import { ApiError } from '@crm/domain/api/errors';
 import { sql } from 'kysely';
 import type { Transaction } from '../../records/transaction.ts';
 import type { Services } from '../../services.ts';
+import { assertCurrentOwner } from '../members/owner-guard.ts';
 import { releaseFirstWorkspace } from './first-workspace.ts';
 
 /** The tables come from the database's own catalog, so that no later table can be forgotten. */
 export async function deleteWorkspaceRows(transaction: Transaction): Promise<void> {
-  const { workspaceId, workspace, memberId } = transaction;
-  // The route checked the caller's role before the lock; ownership may have moved since.
-  if (memberId !== workspace.ownerId)
-    throw new ApiError('forbidden', 'Only the Owner can do this.');
+  assertCurrentOwner(transaction);
+  const { workspaceId } = transaction;
 
   const { db } = transaction.connection;
   for (const { name, columns } of await db.introspection.getTables()) {
