@@ -59,34 +59,34 @@ export const changePasswordFields = { ...confirmPasswordFields, password: newPas
 
 export const changeEmailFields = { email: emailField, ...confirmPasswordFields };
 
-export interface Tokens {
-  token: string;
-  refreshToken: string;
-}
+export const tokensSchema = v.object({ token: v.string(), refreshToken: v.string() });
+export type Tokens = v.InferOutput<typeof tokensSchema>;
 
 export interface SignInResponse extends Tokens {
   member: RecordOf<'members'>;
   workspace: RecordOf<'workspaces'>;
 }
 
-export interface Invite {
-  inviteCode: string;
-  expiresAt: string;
+export const memberInviteSchema = v.object({
+  inviteCode: v.string(),
+  expiresAt: v.string(),
   /** Opens the sign-up screen with the code filled in. */
-  url: string;
-  canSendByMail: boolean;
-}
+  url: v.string(),
+  canSendByMail: v.boolean(),
+});
+export type Invite = v.InferOutput<typeof memberInviteSchema>;
 
 /** A session, as its member sees it. */
-export interface Device {
-  id: string;
-  name: string;
-  isMobile: boolean;
-  isCurrent: boolean;
-  signedInAt: string;
+export const deviceSchema = v.object({
+  id: v.string(),
+  name: v.string(),
+  isMobile: v.boolean(),
+  isCurrent: v.boolean(),
+  signedInAt: v.string(),
   /** The last token refresh, so it lags real use by up to an access token's lifetime. */
-  lastActiveAt: string;
-}
+  lastActiveAt: v.string(),
+});
+export type Device = v.InferOutput<typeof deviceSchema>;
 
 export interface DeviceList {
   items: Device[];

@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { MEGABYTE } from '../format/file-size.ts';
 import type { FileDescription } from '../rules/attachment-files.ts';
 import { defineInteger } from '../schema/field-types.ts';
@@ -7,11 +8,12 @@ export const LINK_KIND_BY_DOCUMENT_ENTITY = { quotes: 'quote', invoices: 'invoic
 
 export const invoiceNumberingFields = { nextNumber: defineInteger(1, 999_999_999_999) };
 
-export interface InvoiceNumbering {
-  nextNumber: number;
+export const invoiceNumberingSchema = v.object({
+  nextNumber: v.number(),
   /** True after a restore, which may have lost invoices that clients already hold. */
-  needsConfirmation: boolean;
-}
+  needsConfirmation: v.boolean(),
+});
+export type InvoiceNumbering = v.InferOutput<typeof invoiceNumberingSchema>;
 
 const LOGO_MIME_TYPES = ['image/png', 'image/jpeg'];
 const MAX_LOGO_BYTES = 2 * MEGABYTE;

@@ -1,19 +1,10 @@
-import type { DeviceList } from '@crm/domain/api/accounts';
+import { type DeviceList, deviceSchema } from '@crm/domain/api/accounts';
 import * as v from 'valibot';
 import { defineRoute, type MemberRequest, type Route } from '../../http/route.ts';
 import { describeDevice } from './describe-device.ts';
 import { endMemberSessions, getIdleCutoff, interruptHeldSyncs } from './sessions.ts';
 
 const MAX_LISTED_DEVICES = 100;
-
-const deviceSchema = v.object({
-  id: v.string(),
-  name: v.string(),
-  isMobile: v.boolean(),
-  isCurrent: v.boolean(),
-  signedInAt: v.string(),
-  lastActiveAt: v.string(),
-});
 
 async function listDevices({ services, session, store }: MemberRequest): Promise<DeviceList> {
   const sessions = await store.connection.db

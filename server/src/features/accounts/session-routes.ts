@@ -1,9 +1,8 @@
+import { tokensSchema } from '@crm/domain/api/accounts';
 import * as v from 'valibot';
 import { createUnauthenticatedError } from '../../http/authenticate.ts';
 import { definePublicRoute, defineRoute, type Route } from '../../http/route.ts';
 import { endSession, refreshSession } from './sessions.ts';
-
-export const tokensSchema = v.object({ token: v.string(), refreshToken: v.string() });
 
 export const refreshRoute: Route = definePublicRoute({
   method: 'post',

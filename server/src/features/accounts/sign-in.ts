@@ -1,4 +1,4 @@
-import { signInFields, type SignInResponse } from '@crm/domain/api/accounts';
+import { signInFields, type SignInResponse, tokensSchema } from '@crm/domain/api/accounts';
 import { ApiError } from '@crm/domain/api/errors';
 import * as v from 'valibot';
 import { toObjectSchema } from '../../http/request-schemas.ts';
@@ -11,7 +11,6 @@ import { listAccountThrottles } from './account-throttles.ts';
 import { type ClientInfo, getClientInfo } from './client-info.ts';
 import { findAccount } from './credentials.ts';
 import { verifyPassword } from './password.ts';
-import { tokensSchema } from './session-routes.ts';
 import { type Account, startSession } from './sessions.ts';
 
 export const signInResponseSchema = v.object({

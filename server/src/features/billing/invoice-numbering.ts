@@ -1,13 +1,14 @@
-import { type InvoiceNumbering, invoiceNumberingFields } from '@crm/domain/api/billing';
+import {
+  type InvoiceNumbering,
+  invoiceNumberingFields,
+  invoiceNumberingSchema,
+} from '@crm/domain/api/billing';
 import { ApiError, createFieldError } from '@crm/domain/api/errors';
-import * as v from 'valibot';
 import { findRestoredAt } from '../../database/restore-marker.ts';
 import type { Store } from '../../database/store.ts';
 import { toObjectSchema } from '../../http/request-schemas.ts';
 import { defineRoute, type Route } from '../../http/route.ts';
 import type { Transaction } from '../../records/transaction.ts';
-
-const numberingSchema = v.object({ nextNumber: v.number(), needsConfirmation: v.boolean() });
 
 async function loadNumbering(store: Store): Promise<InvoiceNumbering> {
   const workspace = await store.getRecord('workspaces', store.workspaceId);
@@ -47,7 +48,7 @@ export const invoiceNumberingRoutes: Route[] = [
     method: 'get',
     path: '/v1/invoice-numbering',
     summary: 'Read the next invoice number, and whether a restore has left it unconfirmed',
-    responses: { 200: numberingSchema },
+    responses: { 200: invoiceNumberingSchema },
     handle: async ({ store, http }) => http.json(await loadNumbering(store)),
   }),
   defineRoute({
@@ -56,7 +57,7 @@ export const invoiceNumberingRoutes: Route[] = [
     summary: 'Confirm the next invoice number, or move it forward',
     access: 'owner',
     body: toObjectSchema(invoiceNumberingFields),
-    responses: { 200: numberingSchema },
+    responses: { 200: invoiceNumberingSchema },
     handle: async ({ write, body, http }) =>
       http.json(await write((transaction) => setNextNumber(transaction, body.nextNumber))),
   }),

@@ -1,8 +1,7 @@
-import { emailFields } from '@crm/domain/api/accounts';
+import { emailFields, memberInviteSchema } from '@crm/domain/api/accounts';
 import { ApiError } from '@crm/domain/api/errors';
 import { member as memberEntity } from '@crm/domain/entities/member';
 import { pickWritableValues } from '@crm/domain/schema/validate';
-import * as v from 'valibot';
 import { jsonObjectSchema, toObjectSchema } from '../../http/request-schemas.ts';
 import { defineRoute, type Route } from '../../http/route.ts';
 import { describeInput, describeRecord } from '../../records/record-schemas.ts';
@@ -11,20 +10,13 @@ import { getCurrentInvite, replaceInvite } from './invites.ts';
 import { removeMember } from './remove-member.ts';
 import { transferOwnership } from './transfer-ownership.ts';
 
-const inviteSchema = v.object({
-  inviteCode: v.string(),
-  expiresAt: v.string(),
-  url: v.string(),
-  canSendByMail: v.boolean(),
-});
-
 export const memberRoutes: Route[] = [
   defineRoute({
     method: 'get',
     path: '/v1/invite',
     summary: 'Read the invite code',
     access: 'owner',
-    responses: { 200: inviteSchema },
+    responses: { 200: memberInviteSchema },
     handle: async ({ write, http }) => http.json(await write(getCurrentInvite)),
   }),
   defineRoute({
@@ -32,7 +24,7 @@ export const memberRoutes: Route[] = [
     path: '/v1/invite',
     summary: 'Replace the invite code',
     access: 'owner',
-    responses: { 200: inviteSchema },
+    responses: { 200: memberInviteSchema },
     handle: async ({ write, http }) => http.json(await write(replaceInvite)),
   }),
   defineRoute({
