@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { createReadStream, openAsBlob } from 'node:fs';
 import { link, mkdir, open, readdir, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { DIRECTORY_OPTIONS, FILES_DIRECTORY_NAME } from '../data-directory.ts';
 import { type BlobAddress, type FileStore, FileStoreUnavailableError } from '../file-store.ts';
 
 const UNAVAILABLE_ERROR_CODES = ['ENOSPC', 'EDQUOT', 'EFBIG', 'EROFS', 'EACCES', 'EIO', 'EMFILE'];
 /** Longer than any pause in a live upload, which another process may be receiving. */
 const PARTIAL_FILE_MAX_AGE_MS = 60 * 60 * 1000;
-const DIRECTORY_OPTIONS = { recursive: true, mode: 0o700 };
 
 function hasErrorCode(error: unknown, ...codes: string[]): boolean {
   return error instanceof Error && 'code' in error && codes.includes(String(error.code));
@@ -41,7 +41,7 @@ async function* readChunks(path: string): AsyncGenerator<Uint8Array> {
 
 /** Keeps each file at `dataDirectory/files/<workspaceId>/<blobKey>`. */
 export function createDiskFileStore(dataDirectory: string): FileStore {
-  const rootDirectory = join(dataDirectory, 'files');
+  const rootDirectory = join(dataDirectory, FILES_DIRECTORY_NAME);
   const partialDirectory = join(rootDirectory, '.partial');
   const getPath = ({ workspaceId, blobKey }: BlobAddress): string =>
     join(rootDirectory, workspaceId, blobKey);

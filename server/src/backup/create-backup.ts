@@ -1,12 +1,13 @@
 import { rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import { FILES_DIRECTORY_NAME } from '../data-directory.ts';
 import { assertKnownMigrations } from '../database/migrate.ts';
 import type { DatabaseLocation } from '../database/open-database.ts';
 import type { Snapshot, SnapshotWork } from '../database/snapshot.ts';
 import { SQLITE_FILE_NAME } from '../database/sqlite/open-database.ts';
 import { readSqliteSnapshot } from '../database/sqlite/snapshot.ts';
 import { describeCause, OperatorError } from '../operator-error.ts';
-import { copyIntoDirectory, FILES_DIRECTORY_NAME, fillEmptyDirectory } from './directories.ts';
+import { copyIntoDirectory, fillEmptyDirectory } from './directories.ts';
 
 const MAX_SNAPSHOT_COUNT = 1000;
 

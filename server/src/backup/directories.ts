@@ -1,11 +1,7 @@
 import { copyFile, mkdir, open, readdir, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { DIRECTORY_OPTIONS } from '../data-directory.ts';
 import { OperatorError } from '../operator-error.ts';
-
-/** The attachments' directory, in DATA_DIR and in a backup. */
-export const FILES_DIRECTORY_NAME = 'files';
-
-const DIRECTORY_OPTIONS = { recursive: true, mode: 0o700 };
 
 export async function copyIntoDirectory(
   sourceDirectory: string,

@@ -1,11 +1,12 @@
 import { existsSync } from 'node:fs';
 import { cp, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import { FILES_DIRECTORY_NAME } from '../data-directory.ts';
 import type { DatabaseLocation } from '../database/open-database.ts';
 import { markWorkspacesRestored } from '../database/restore-marker.ts';
 import { openSqliteDatabase, SQLITE_FILE_NAME } from '../database/sqlite/open-database.ts';
 import { OperatorError } from '../operator-error.ts';
-import { copyIntoDirectory, FILES_DIRECTORY_NAME, fillEmptyDirectory } from './directories.ts';
+import { copyIntoDirectory, fillEmptyDirectory } from './directories.ts';
 
 /** Migrates, verifies and marks the SQLite file in `directory`. */
 async function prepareDatabase(directory: string, now: Date): Promise<void> {
