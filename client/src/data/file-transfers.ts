@@ -1,3 +1,4 @@
+import { MILLISECONDS_PER_MINUTE } from '@crm/domain/rules/durations';
 import { type ApiResponse, parseResponse } from './api.ts';
 import type { Client } from './client.ts';
 import { type LocalFile, UNKNOWN_MIME_TYPE } from './files.ts';
@@ -5,7 +6,7 @@ import { ConnectionError, type Transport, type TransportRequest } from './transp
 import { runWrite } from './writes.ts';
 
 /** On Android the timeout covers the whole transfer: this allows 20 MB at 300 kbit/s. */
-const TRANSFER_TIMEOUT_MS = 10 * 60 * 1000;
+const TRANSFER_TIMEOUT_MS = 10 * MILLISECONDS_PER_MINUTE;
 
 export type TransferOptions = Pick<TransportRequest, 'onProgress' | 'onBytesReceived' | 'signal'>;
 type Transfer = TransferOptions & { path: string; headers?: Record<string, string> };

@@ -2,12 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { createReadStream, openAsBlob } from 'node:fs';
 import { link, mkdir, open, readdir, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { MILLISECONDS_PER_HOUR } from '@crm/domain/rules/durations';
 import { DIRECTORY_OPTIONS, FILES_DIRECTORY_NAME } from '../data-directory.ts';
 import { type BlobAddress, type FileStore, FileStoreUnavailableError } from '../file-store.ts';
 
 const UNAVAILABLE_ERROR_CODES = ['ENOSPC', 'EDQUOT', 'EFBIG', 'EROFS', 'EACCES', 'EIO', 'EMFILE'];
 /** Longer than any pause in a live upload, which another process may be receiving. */
-const PARTIAL_FILE_MAX_AGE_MS = 60 * 60 * 1000;
+const PARTIAL_FILE_MAX_AGE_MS = MILLISECONDS_PER_HOUR;
 
 function hasErrorCode(error: unknown, ...codes: string[]): boolean {
   return error instanceof Error && 'code' in error && codes.includes(String(error.code));

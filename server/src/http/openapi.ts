@@ -73,7 +73,7 @@ export function buildOpenApiDocument(routes: readonly Route[], publicUrl: string
   }
   return {
     openapi: '3.1.0',
-    info: { title: 'Event Management CRM', version: '1' },
+    info: { title: 'Event CRM', version: '1' },
     servers: [{ url: publicUrl }],
     paths,
     components: {

@@ -1,10 +1,11 @@
 import type { IncomingMessage } from 'node:http';
 import { ApiError } from '@crm/domain/api/errors';
+import { formatFileSize } from '@crm/domain/format/file-size';
 
 const utf8Decoder = new TextDecoder('utf-8', { fatal: true });
 
 function createTooLargeError(maxBytes: number): ApiError {
-  const limit = maxBytes < 1024 * 1024 ? `${maxBytes / 1024} KB` : `${maxBytes / 1024 / 1024} MB`;
+  const limit = formatFileSize(maxBytes);
   return new ApiError('too_large', `This request is larger than the limit of ${limit}.`);
 }
 

@@ -1,11 +1,12 @@
 import { batchSchema } from '@crm/domain/api/batch';
+import { MEGABYTE } from '@crm/domain/format/file-size';
 import type * as v from 'valibot';
 import { defineRoute, type Route } from '../http/route.ts';
 import { createFromClient, deleteFromClient, updateFromClient } from './client-writes.ts';
 import type { Transaction } from './transaction.ts';
 import { processInChunks } from './yielding-chunks.ts';
 
-const MAX_BATCH_BYTES = 8 * 1024 * 1024;
+const MAX_BATCH_BYTES = 8 * MEGABYTE;
 
 type Operation = v.InferOutput<typeof batchSchema>['operations'][number];
 

@@ -1,4 +1,5 @@
 import { ApiError, type ErrorCode } from '@crm/domain/api/errors';
+import { MILLISECONDS_PER_HOUR } from '@crm/domain/rules/durations';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { TransferOptions } from '../file-transfers.ts';
 import type { FileContent, FileDirectory } from '../files.ts';
@@ -9,7 +10,7 @@ import { getStoredName, storeFile } from './stored-files.ts';
 
 const MIN_RETRY_DELAY_MS = 20_000;
 /** An attempt can send 20 MB over mobile data. */
-const MAX_RETRY_DELAY_MS = 60 * 60 * 1000;
+const MAX_RETRY_DELAY_MS = MILLISECONDS_PER_HOUR;
 const TRANSIENT_ERROR_CODES: ErrorCode[] = ['rate_limited', 'internal', 'unavailable'];
 
 export interface QueuedUpload {

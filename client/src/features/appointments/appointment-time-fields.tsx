@@ -1,3 +1,4 @@
+import { addMilliseconds, MILLISECONDS_PER_HOUR } from '@crm/domain/rules/durations';
 import { type ReactNode, useState } from 'react';
 import { usePagedQuery } from '../../data/use-live-query.ts';
 import { useMemberName, useViewer } from '../../data/viewer.ts';
@@ -10,13 +11,9 @@ import { Notice } from '../../ui/notice.tsx';
 import { type Booking, listConflicts } from './appointment-queries.ts';
 import { formatAppointmentTime } from './appointment-row.tsx';
 
-const DEFAULT_DURATION_MS = 3_600_000;
+const DEFAULT_DURATION_MS = MILLISECONDS_PER_HOUR;
 const DEFAULT_START_TIME = '10:00';
 const MAX_NAMED_CONFLICTS = 3;
-
-function addDuration(instant: string, durationMs: number): string {
-  return new Date(Date.parse(instant) + durationMs).toISOString();
-}
 
 /** Returns null unless both instants are set and in order. */
 function measureDuration(startAt: string | null, endAt: string | null): number | null {
@@ -29,7 +26,7 @@ export function getDefaultTimes(date: string, now: string): { startAt: string; e
   nextHour.setHours(nextHour.getHours() + 1, 0, 0, 0);
   const startAt =
     date === getDeviceDate(now) ? nextHour.toISOString() : fromDeviceTime(date, DEFAULT_START_TIME);
-  return { startAt, endAt: addDuration(startAt, DEFAULT_DURATION_MS) };
+  return { startAt, endAt: addMilliseconds(startAt, DEFAULT_DURATION_MS) };
 }
 
 /** A double booking is allowed, so this warns without blocking the save. */
@@ -65,7 +62,7 @@ export function AppointmentTimeFields({
   );
 
   function moveEnd(nextStartAt: string | null): void {
-    if (nextStartAt !== null) form.setValue('endAt', addDuration(nextStartAt, durationMs));
+    if (nextStartAt !== null) form.setValue('endAt', addMilliseconds(nextStartAt, durationMs));
   }
 
   return (

@@ -29,21 +29,18 @@ export function listRelatedAttachments(
   return db
     .selectFrom('attachments')
     .selectAll()
-    .where((where) =>
-      where.or([
-        where('parentId', 'in', leadId === null ? [eventId] : [eventId, leadId]),
-        where(
+    .where((eb) =>
+      eb.or([
+        eb('parentId', 'in', leadId === null ? [eventId] : [eventId, leadId]),
+        eb(
           'parentId',
           'in',
-          where.selectFrom('tasks').select('tasks.id').where('tasks.parentId', '=', eventId),
+          eb.selectFrom('tasks').select('tasks.id').where('tasks.parentId', '=', eventId),
         ),
-        where(
+        eb(
           'parentId',
           'in',
-          where
-            .selectFrom('expenses')
-            .select('expenses.id')
-            .where('expenses.eventId', '=', eventId),
+          eb.selectFrom('expenses').select('expenses.id').where('expenses.eventId', '=', eventId),
         ),
       ]),
     )

@@ -27,10 +27,10 @@ function listExpenses(db: Reader, eventId: string, limit: number): Promise<Expen
     .leftJoin('vendors', 'vendors.id', 'expenses.vendorId')
     .selectAll('expenses')
     .select('vendors.name as vendorName')
-    .select((builder) =>
-      builder
+    .select((eb) =>
+      eb
         .selectFrom('attachments')
-        .select(builder.fn.countAll<number>().as('count'))
+        .select(eb.fn.countAll<number>().as('count'))
         .whereRef('attachments.parentId', '=', 'expenses.id')
         .as('receiptCount'),
     )

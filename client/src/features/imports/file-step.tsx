@@ -1,4 +1,5 @@
 import { IMPORT_FIELD_LABELS, MAX_IMPORT_BYTES } from '@crm/domain/api/imports';
+import { formatFileSize } from '@crm/domain/format/file-size';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { type ReactNode, useState } from 'react';
 import { useClient } from '../../data/client-context.tsx';
@@ -93,7 +94,7 @@ export function FileStep({ target, isVCardOnly, onChoose }: FileStepProps): Reac
         {oversizedName !== null && (
           <Notice
             tone="danger"
-            message={`${oversizedName} is larger than ${MAX_IMPORT_BYTES / 1024 / 1024} MB. Split it into smaller files.`}
+            message={`${oversizedName} is larger than ${formatFileSize(MAX_IMPORT_BYTES)}. Split it into smaller files.`}
           />
         )}
         {!isVCardOnly && <PasteField onChoose={onChoose} />}

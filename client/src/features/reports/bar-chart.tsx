@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Bar } from '../../ui/bar.tsx';
-import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
+import { ShowMoreButton } from '../../ui/list/list-section.tsx';
 import { Section } from '../../ui/section.tsx';
 import { Fill, Row } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
@@ -35,12 +35,7 @@ export function BarChart({ title, bars }: BarChartProps): ReactNode {
         ))}
         {bars.length === 0 && <Text tone="muted">Nothing in this period.</Text>}
         {bars.length > limit && (
-          <Button
-            label="Show more"
-            accessibilityLabel={`Show more: ${title}`}
-            variant="text"
-            onPress={() => setLimit(limit + PAGE_SIZE)}
-          />
+          <ShowMoreButton title={title} onPress={() => setLimit(limit + PAGE_SIZE)} />
         )}
       </Card>
     </Section>

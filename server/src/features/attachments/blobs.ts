@@ -12,7 +12,7 @@ export function findBlob(
   return db
     .selectFrom('blobs')
     .selectAll()
-    .where((where) => where.and({ workspaceId, blobKey }))
+    .where((eb) => eb.and({ workspaceId, blobKey }))
     .where('status', '!=', 'deleted')
     .executeTakeFirst();
 }
@@ -27,7 +27,7 @@ export async function updateBlob(
   const updatedRows = await db
     .updateTable('blobs')
     .set(changes)
-    .where((where) => where.and({ workspaceId, blobKey, status: expectedStatus }))
+    .where((eb) => eb.and({ workspaceId, blobKey, status: expectedStatus }))
     .returning('blobKey')
     .execute();
   return updatedRows.length > 0;

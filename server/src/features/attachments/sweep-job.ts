@@ -1,8 +1,9 @@
+import { MILLISECONDS_PER_MINUTE } from '@crm/domain/rules/durations';
 import type { Services } from '../../services.ts';
 import { definePeriodicJob } from '../periodic-job.ts';
 import { type BlobRow, updateBlob } from './blobs.ts';
 
-const SWEEP_INTERVAL_MS = 10 * 60 * 1000;
+const SWEEP_INTERVAL_MS = 10 * MILLISECONDS_PER_MINUTE;
 const BATCH_SIZE = 200;
 
 type SweepPorts = Pick<Services, 'database' | 'files' | 'clock'>;
@@ -19,7 +20,7 @@ async function deleteBlob({ database, files }: SweepPorts, blob: BlobRow): Promi
   await database.runTransaction(({ db }) =>
     db
       .deleteFrom('blobs')
-      .where((where) => where.and({ workspaceId, blobKey }))
+      .where((eb) => eb.and({ workspaceId, blobKey }))
       .execute(),
   );
 }

@@ -3,6 +3,7 @@ import { attachment } from '@crm/domain/entities/attachment';
 import { formatCount } from '@crm/domain/format/count';
 import { formatFileSize, GIGABYTE } from '@crm/domain/format/file-size';
 import { assertAttachable } from '@crm/domain/rules/attachment-files';
+import { addMilliseconds, MILLISECONDS_PER_HOUR } from '@crm/domain/rules/durations';
 import { defineInteger } from '@crm/domain/schema/field-types';
 import { sumColumn } from '@crm/domain/sql/reader';
 import { v7 as createUuid } from 'uuid';
@@ -17,7 +18,7 @@ import { createSignedUrl } from './signed-urls.ts';
 const MAX_WORKSPACE_BYTES = 50 * GIGABYTE;
 const MAX_WORKSPACE_FILE_COUNT = 100_000;
 /** An upload that has no record after this long is abandoned. */
-const UPLOAD_LIFETIME_MS = 6 * 60 * 60 * 1000;
+const UPLOAD_LIFETIME_MS = 6 * MILLISECONDS_PER_HOUR;
 
 const bodySchema = toObjectSchema({
   parentType: attachment.fields.parentType,
@@ -35,9 +36,9 @@ async function assertStorageAvailable(
 ): Promise<void> {
   const { usedBytes, fileCount } = await connection.db
     .selectFrom('blobs')
-    .select((builder) => [
-      sumColumn(builder.ref('sizeBytes')).as('usedBytes'),
-      builder.fn.countAll<number>().as('fileCount'),
+    .select((eb) => [
+      sumColumn(eb.ref('sizeBytes')).as('usedBytes'),
+      eb.fn.countAll<number>().as('fileCount'),
     ])
     .where('workspaceId', '=', workspaceId)
     .where('status', '!=', 'deleted')
@@ -65,7 +66,7 @@ export const uploadUrlRoute: Route = defineRoute({
       const draft = buildCreatedRecord('attachments', { ...body, blobKey }, transaction);
       await assertReferencesExist(transaction, 'attachments', [{ previous: null, current: draft }]);
       await assertStorageAvailable(transaction, sizeBytes);
-      const expiresAt = new Date(Date.parse(transaction.now) + UPLOAD_LIFETIME_MS).toISOString();
+      const expiresAt = addMilliseconds(transaction.now, UPLOAD_LIFETIME_MS);
       await transaction.connection.db
         .insertInto('blobs')
         .values({ workspaceId, blobKey, mimeType, sizeBytes, status: 'pending', expiresAt })

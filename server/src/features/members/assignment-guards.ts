@@ -1,4 +1,5 @@
 import { createFieldError } from '@crm/domain/api/errors';
+import { groupBy } from '@crm/domain/collections';
 import { type EntityName, getEntity } from '@crm/domain/schema/registry';
 import { getReferencedId, listRelationsTo, type Relation } from '@crm/domain/schema/relations';
 import type { Change, Hooks } from '../../records/hooks.ts';
@@ -38,7 +39,7 @@ function isAssignable({ source, fieldName }: Relation): boolean {
 export function createAssignmentGuards(): Hooks {
   const assignableRelations = listRelationsTo('members', 'link').filter(isAssignable);
   const hooks: Hooks = {};
-  for (const [entityName, relations] of Map.groupBy(
+  for (const [entityName, relations] of groupBy(
     assignableRelations,
     (relation) => relation.source,
   )) {

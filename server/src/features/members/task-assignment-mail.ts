@@ -1,3 +1,4 @@
+import { groupBy } from '@crm/domain/collections';
 import { formatCount, formatNumber } from '@crm/domain/format/count';
 import type { RecordOf } from '@crm/domain/schema/registry';
 import { formatLongInstant } from '../../format-date.ts';
@@ -52,7 +53,7 @@ export async function mailAssignedTasks(
   ).filter((task) => task.status === 'open' && task.assigneeId !== assigner.id);
 
   const mails: Mail[] = [];
-  for (const [assigneeId, tasks] of Map.groupBy(assignedTasks, (task) => task.assigneeId)) {
+  for (const [assigneeId, tasks] of groupBy(assignedTasks, (task) => task.assigneeId)) {
     const { email, isTaskMailEnabled } = await transaction.getRecord('members', assigneeId);
     if (email && isTaskMailEnabled) mails.push(composeMail(transaction, assigner, email, tasks));
   }

@@ -1,3 +1,4 @@
+import { groupBy } from '@crm/domain/collections';
 import type { FileStore } from '../../../file-store.ts';
 import type { Route } from '../../../http/route.ts';
 import { type Column, type ExportScope, loadExportScope } from '../columns/column.ts';
@@ -27,7 +28,7 @@ async function* readEntries(
 
   const attachments = new AttachmentEntries();
   const pathsByExpenseId = new Map<string, string>();
-  for (const [expenseId, expenseReceipts] of Map.groupBy(receipts, (receipt) => receipt.parentId)) {
+  for (const [expenseId, expenseReceipts] of groupBy(receipts, (receipt) => receipt.parentId)) {
     const paths = expenseReceipts.map((receipt) =>
       attachments.addAttachment(receipt, 'Receipts', `${receipt.paidAt} ${receipt.description}`),
     );

@@ -1,3 +1,4 @@
+import { groupBy } from '@crm/domain/collections';
 import { MAX_NOTES_LENGTH } from '@crm/domain/schema/field-types';
 import { listRelationsFrom } from '@crm/domain/schema/relations';
 import type { Store } from '../../../database/store.ts';
@@ -42,7 +43,7 @@ function createNotesColumn({ db }: Store): Column {
         .where('type', '=', 'note')
         .orderBy('at')
         .execute();
-      const notesByLeadId = Map.groupBy(notes, (note) => note.leadId);
+      const notesByLeadId = groupBy(notes, (note) => note.leadId);
       return leadIds.map((id) => joinNotes(notesByLeadId.get(id) ?? []));
     },
   };
