@@ -13,7 +13,7 @@ import type { RecordOf } from '../schema/registry.ts';
 const MAX_PASSWORD_LENGTH = 256;
 
 /** A password that is being verified; the minimum length applies only when one is chosen. */
-export const currentPasswordField: Field<string> = {
+const currentPasswordField: Field<string> = {
   columnType: 'text',
   schema: v.pipe(
     v.string('Enter your password.'),
@@ -22,7 +22,7 @@ export const currentPasswordField: Field<string> = {
   ),
 };
 
-export const newPasswordField: Field<string> = {
+const newPasswordField: Field<string> = {
   columnType: 'text',
   schema: v.pipe(currentPasswordField.schema, v.minLength(8, 'Use at least 8 characters.')),
 };

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { sumBy } from '../collections.ts';
 import { dateField, defineDecimal, idField } from '../schema/field-types.ts';
 
-export const MAX_INSTALMENTS = 23;
+const MAX_INSTALMENTS = 23;
 
 export const instalmentPercentField = defineDecimal(0.001, 100);
 

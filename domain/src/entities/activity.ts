@@ -8,7 +8,7 @@ import {
 } from '../schema/field-types.ts';
 import { addComputedDefault, addDefault, makeOptional, makeReadOnly } from '../schema/field.ts';
 
-export const ACTIVITY_TYPES = ['call', 'email', 'meeting', 'note'] as const;
+const ACTIVITY_TYPES = ['call', 'email', 'meeting', 'note'] as const;
 export type ActivityType = (typeof ACTIVITY_TYPES)[number];
 
 export const activity = defineEntity({

@@ -9,7 +9,7 @@ import {
 import { addDefault, makeOptional, makeReadOnly } from '../schema/field.ts';
 import { checkDocumentTotals, deriveDocumentTotals, documentFields } from './billing-document.ts';
 
-export const INVOICE_STATUSES = ['draft', 'issued', 'void'] as const;
+const INVOICE_STATUSES = ['draft', 'issued', 'void'] as const;
 export type InvoiceStatus = (typeof INVOICE_STATUSES)[number];
 
 const DELETION_RESTRICTIONS: Record<InvoiceStatus, DeletionRestriction | null> = {

@@ -11,7 +11,7 @@ import {
 import { addDefault, makeOptional, makeReadOnly } from '../schema/field.ts';
 import { checkDocumentTotals, deriveDocumentTotals, documentFields } from './billing-document.ts';
 
-export const QUOTE_STATUSES = ['draft', 'issued', 'accepted', 'declined', 'replaced'] as const;
+const QUOTE_STATUSES = ['draft', 'issued', 'accepted', 'declined', 'replaced'] as const;
 export type QuoteStatus = (typeof QUOTE_STATUSES)[number];
 
 export const quote = defineEntity({

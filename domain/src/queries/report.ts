@@ -37,7 +37,7 @@ function toInstantRange({ from, to, timeZone }: ReportFilter): { start: string; 
   };
 }
 
-export function selectLeadsInRange(
+function selectLeadsInRange(
   db: Reader,
   filter: ReportFilter,
   column: 'createdAt' | 'closedAt',

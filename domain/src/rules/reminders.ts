@@ -3,7 +3,7 @@ import { MILLISECONDS_PER_MINUTE } from './durations.ts';
 /** iOS keeps at most 64 pending notifications. */
 export const MAX_SCHEDULED_REMINDERS = 60;
 
-export const REMINDER_ENTITY_NAMES = ['tasks', 'appointments'] as const;
+const REMINDER_ENTITY_NAMES = ['tasks', 'appointments'] as const;
 
 const ID_SEPARATOR = '_';
 

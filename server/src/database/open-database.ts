@@ -5,7 +5,7 @@ import { openSqliteDatabase } from './sqlite/open-database.ts';
 
 export type DatabaseLocation = Pick<Settings, 'dataDirectory' | 'databaseUrl'>;
 
-export function createOpenError(location: DatabaseLocation, cause: unknown): OperatorError {
+function createOpenError(location: DatabaseLocation, cause: unknown): OperatorError {
   if (cause instanceof OperatorError) return cause;
   // The URL is named instead of printed, because it may hold a password.
   const name = location.databaseUrl ? 'at DATABASE_URL' : `in DATA_DIR ${location.dataDirectory}`;

@@ -1,7 +1,7 @@
 import type { KeyObject } from 'node:crypto';
 import { createSignature, isValidSignature } from '../signature.ts';
 
-export const ACCESS_TOKEN_LIFETIME_SECONDS = 15 * 60;
+const ACCESS_TOKEN_LIFETIME_SECONDS = 15 * 60;
 
 interface Claims {
   /** The account's `authUid`. */

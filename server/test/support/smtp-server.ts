@@ -6,7 +6,7 @@ import { SMTPServer } from 'smtp-server';
 const MAIL_TIMEOUT_MS = 20_000;
 
 /** A real SMTP server on loopback. Pass its `environment` to the server under test. */
-export class TestSmtpServer {
+class TestSmtpServer {
   /** Every accepted mail: `{ to, replyTo, subject, text, html, headers }`. */
   mails = [];
   /** May return an SMTP error code for a recipient, or a promise that delays the reply. */

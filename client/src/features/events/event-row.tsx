@@ -33,7 +33,7 @@ export function formatEventDates({
   return firstDay && lastDay ? formatDateRange(firstDay, lastDay) : 'No date yet';
 }
 
-export function DateTile({ date }: { date: string | null }): ReactNode {
+function DateTile({ date }: { date: string | null }): ReactNode {
   return (
     <View style={useStyles().tile}>
       <Text

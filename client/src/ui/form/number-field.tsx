@@ -7,9 +7,7 @@ import { TextInput } from '../text-input.tsx';
 import { Text } from '../text.tsx';
 import { FieldFrame, type FieldProps, useField } from './field-frame.tsx';
 
-export const DEVICE_DECIMAL_SEPARATOR: DecimalSeparator = formatNumber(1.5).includes(',')
-  ? ','
-  : '.';
+const DEVICE_DECIMAL_SEPARATOR: DecimalSeparator = formatNumber(1.5).includes(',') ? ',' : '.';
 
 interface NumberFieldProps<V> extends FieldProps<V> {
   /** The value that a blank input stands for; null by default. */
