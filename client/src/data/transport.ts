@@ -1,3 +1,4 @@
+import { UserFacingError } from '@crm/domain/api/errors';
 import type { FileContent } from './files.ts';
 
 export type HttpMethod = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
@@ -30,7 +31,7 @@ export interface Transport {
   send(request: TransportRequest): Promise<TransportResponse>;
 }
 
-export class ConnectionError extends Error {
+export class ConnectionError extends UserFacingError {
   constructor() {
     super('The server did not answer. Check your connection and try again.');
     this.name = 'ConnectionError';

@@ -1,9 +1,8 @@
-import { ApiError } from '@crm/domain/api/errors';
+import { UserFacingError } from '@crm/domain/api/errors';
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
-import { ConnectionError } from '../data/transport.ts';
 import { useIsWide } from './layout.ts';
 import { Text } from './text.tsx';
 import { createStyles, MIN_TARGET_SIZE, RADIUS } from './theme.ts';
@@ -21,7 +20,7 @@ interface ToastAction {
 
 /** Returns a sentence for the user. Unexpected errors are logged, since their text is technical. */
 export function describeError(error: unknown): string {
-  if (error instanceof ApiError || error instanceof ConnectionError) return error.message;
+  if (error instanceof UserFacingError) return error.message;
   console.error(error);
   return 'Something went wrong. Please try again.';
 }

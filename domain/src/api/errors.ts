@@ -24,8 +24,11 @@ export interface ErrorBody {
   error: { code: ErrorCode; message: string; fields?: FieldErrors };
 }
 
-/** A refusal that the server sends and the app receives. `message` is shown to the user. */
-export class ApiError extends Error {
+/** An error whose `message` is a sentence for the user. Other errors' messages are never shown. */
+export class UserFacingError extends Error {}
+
+/** A refusal that the server sends and the app receives. */
+export class ApiError extends UserFacingError {
   readonly code: ErrorCode;
   readonly fields: FieldErrors | undefined;
 

@@ -1,4 +1,4 @@
-import { ApiError } from '@crm/domain/api/errors';
+import { UserFacingError } from '@crm/domain/api/errors';
 import { getFileExtension } from '@crm/domain/rules/attachment-files';
 import type { FileContent, FileDirectory } from '../files.ts';
 
@@ -24,8 +24,7 @@ export function storeFile(
 ): Promise<FileContent> {
   return directory.writeFile(getStoredName(key), source).catch((error: unknown) => {
     console.warn(error);
-    throw new ApiError(
-      'unavailable',
+    throw new UserFacingError(
       'The file could not be saved on this device. Check its free space and try again.',
     );
   });

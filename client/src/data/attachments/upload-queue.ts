@@ -1,4 +1,4 @@
-import { ApiError, type ErrorCode } from '@crm/domain/api/errors';
+import { ApiError, type ErrorCode, UserFacingError } from '@crm/domain/api/errors';
 import { MILLISECONDS_PER_HOUR } from '@crm/domain/rules/durations';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { TransferOptions } from '../file-transfers.ts';
@@ -114,7 +114,7 @@ export class UploadQueue {
 
   async getContent(upload: Upload): Promise<FileContent> {
     const content = await this.#directory.findFile(getStoredName(upload));
-    if (!content) throw new ApiError('not_found', 'The file is no longer on this device.');
+    if (!content) throw new UserFacingError('The file is no longer on this device.');
     return content;
   }
 

@@ -1,4 +1,4 @@
-import { ApiError } from '@crm/domain/api/errors';
+import { UserFacingError } from '@crm/domain/api/errors';
 import Mail from 'lucide-react-native/icons/mail';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
@@ -11,7 +11,7 @@ import { useAppTheme } from '../../ui/theme.ts';
 
 export async function openExternalUrl(url: string): Promise<void> {
   await Linking.openURL(url).catch(() => {
-    throw new ApiError('unsupported_type', 'This device has no app that can open that.');
+    throw new UserFacingError('This device has no app that can open that.');
   });
 }
 

@@ -1,4 +1,4 @@
-import { ApiError } from '@crm/domain/api/errors';
+import { UserFacingError } from '@crm/domain/api/errors';
 import { resolveMergePair } from '@crm/domain/rules/contact-merge';
 import type { RecordOf } from '@crm/domain/schema/registry';
 import { router } from 'expo-router';
@@ -36,7 +36,7 @@ export function useMergeAction(contact: RecordOf<'contacts'>): MenuAction {
     const otherContact = await findRecord(copy.db, 'contacts', otherId);
     if (!otherContact) return;
     const pair = resolveMergePair(member, contact, otherContact);
-    if (!pair) throw new ApiError('forbidden', MERGE_FORBIDDEN_MESSAGE);
+    if (!pair) throw new UserFacingError(MERGE_FORBIDDEN_MESSAGE);
     const survivor = await openMergeDialog(pair);
     if (survivor && survivor.id !== contact.id) router.replace(`/contacts/${survivor.id}`);
   }

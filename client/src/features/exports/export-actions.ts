@@ -1,4 +1,4 @@
-import { ApiError } from '@crm/domain/api/errors';
+import { UserFacingError } from '@crm/domain/api/errors';
 import { type ExportFormat, MAX_EXPORT_IDS } from '@crm/domain/api/exports';
 import { formatNumber } from '@crm/domain/format/count';
 import type { ReportFilter } from '@crm/domain/queries/report';
@@ -52,13 +52,12 @@ function createSpreadsheetAction(
 
 async function listRowIds({ copy, sync }: Client, listRows: ListRows): Promise<string[]> {
   if (sync.store.getState().progress !== null) {
-    throw new ApiError('conflict', 'Your workspace is still loading. Export when it has finished.');
+    throw new UserFacingError('Your workspace is still loading. Export when it has finished.');
   }
   const rows = await listRows(copy.db, MAX_EXPORT_IDS + 1);
   if (rows.length > MAX_EXPORT_IDS) {
     const limit = formatNumber(MAX_EXPORT_IDS);
-    throw new ApiError(
-      'too_large',
+    throw new UserFacingError(
       `Narrow this list to ${limit} rows, or export everything from Settings.`,
     );
   }

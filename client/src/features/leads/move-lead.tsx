@@ -1,4 +1,4 @@
-import { ApiError } from '@crm/domain/api/errors';
+import { UserFacingError } from '@crm/domain/api/errors';
 import type { LeadStage } from '@crm/domain/entities/lead';
 import { LEAD_STAGE_LABELS } from '@crm/domain/format/labels';
 import { router } from 'expo-router';
@@ -19,7 +19,7 @@ export function openConversionForm(leadId: string): void {
 export async function moveLead(client: Client, lead: LeadSummary, stage: LeadStage): Promise<void> {
   if (stage === lead.stage) return;
   if (lead.eventId !== null)
-    throw new ApiError('conflict', 'This lead stays Won while its event exists.');
+    throw new UserFacingError('This lead stays Won while its event exists.');
 
   if (stage === 'lost') {
     const lostLead = await openDialog((close) => <LostReasonDialog lead={lead} onClose={close} />);
