@@ -3,8 +3,8 @@ import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { IntegerField } from '../../ui/form/number-field.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { type RecordForm, useRecordForm } from '../../ui/form/use-record-form.ts';
+import { OwnerOnly } from '../../ui/screen/owner-only.tsx';
 import { RecordLoader } from '../../ui/screen/record-loader.tsx';
-import { OwnerOnly } from '../members/owner-only.tsx';
 import type { InventoryItem } from './inventory-queries.ts';
 
 export function ItemFields({ form }: { form: RecordForm<'inventory-items'> }): ReactNode {

@@ -5,13 +5,13 @@ import { useServerQuery } from '../../data/use-server-query.ts';
 import { useActiveMembers } from '../../data/viewer.ts';
 import { CardList } from '../../ui/card.tsx';
 import { FORM_MAX_WIDTH } from '../../ui/form/form-screen.tsx';
+import { OwnerOnly } from '../../ui/screen/owner-only.tsx';
 import { ScrollBody, SecondaryScreen } from '../../ui/screen/screen.tsx';
 import { Section } from '../../ui/section.tsx';
 import { ServerContent } from '../../ui/server-content.tsx';
 import { useExportAction } from '../exports/export-actions.ts';
 import { InviteCard } from './invite-card.tsx';
 import { MemberRow } from './member-row.tsx';
-import { OwnerOnly } from './owner-only.tsx';
 
 const TITLE = 'Members & invites';
 

@@ -7,7 +7,7 @@ import {
   TIME_ZONE_OPTIONS,
 } from '../../ui/form/locale-options.ts';
 import { TextField } from '../../ui/form/text-field.tsx';
-import { OwnerOnly } from '../members/owner-only.tsx';
+import { OwnerOnly } from '../../ui/screen/owner-only.tsx';
 import { useWorkspaceForm } from './use-workspace-form.ts';
 
 function WorkspaceForm(): ReactNode {

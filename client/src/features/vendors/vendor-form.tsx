@@ -5,8 +5,8 @@ import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { SuggestedTextField } from '../../ui/form/suggested-text-field.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { type RecordForm, useRecordForm } from '../../ui/form/use-record-form.ts';
+import { OwnerOnly } from '../../ui/screen/owner-only.tsx';
 import { RecordLoader } from '../../ui/screen/record-loader.tsx';
-import { OwnerOnly } from '../members/owner-only.tsx';
 import { listVendorCategories } from './vendor-queries.ts';
 
 const COMMON_CATEGORIES = ['Catering', 'Venue', 'Flowers', 'Music', 'Photography', 'Lighting'];

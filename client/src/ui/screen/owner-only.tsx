@@ -1,8 +1,8 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useMemberName, useViewer } from '../../data/viewer.ts';
-import { EmptyState } from '../../ui/empty-state.tsx';
-import { Screen } from '../../ui/screen/screen.tsx';
+import { EmptyState } from '../empty-state.tsx';
+import { Screen } from './screen.tsx';
 
 /** Guards a screen that a Member can still reach, by its address or after a change of ownership. */
 export function OwnerOnly({ title, children }: { title: string; children: ReactNode }): ReactNode {
