@@ -5,6 +5,7 @@ import type { Reader } from '@crm/domain/sql/reader';
 import Receipt from 'lucide-react-native/icons/receipt';
 import type { ReactNode } from 'react';
 import { usePagedQuery } from '../../data/use-live-query.ts';
+import { AmountText } from '../../ui/amount-text.tsx';
 import { formatDate } from '../../ui/date-format.ts';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { ListRow } from '../../ui/list/list-row.tsx';
@@ -12,7 +13,6 @@ import { RecordList } from '../../ui/list/record-list.tsx';
 import type { TableColumn } from '../../ui/list/table.tsx';
 import { openEditForm } from '../../ui/navigation.ts';
 import { createAddAction } from '../../ui/record-actions.ts';
-import { Text } from '../../ui/text.tsx';
 import type { EventTab, EventTabProps } from '../events/event-tab.ts';
 import { ProfitTiles } from '../events/profit-tiles.tsx';
 import { createExportAction } from '../exports/export-actions.ts';
@@ -82,9 +82,7 @@ function Expenses({ event }: EventTabProps): ReactNode {
           trailing={
             <>
               <ReceiptStatus record={expense} />
-              <Text variant="strong" isTabular>
-                {formatMoney(expense.amount, currency)}
-              </Text>
+              <AmountText amount={expense.amount} currency={currency} />
             </>
           }
           onPress={() => openExpense(expense)}

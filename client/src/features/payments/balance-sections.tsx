@@ -7,6 +7,7 @@ import {
 } from '@crm/domain/queries/receivables';
 import type { Reader } from '@crm/domain/sql/reader';
 import type { ReactNode } from 'react';
+import { AmountText } from '../../ui/amount-text.tsx';
 import { ListRow } from '../../ui/list/list-row.tsx';
 import { ListSection } from '../../ui/list/list-section.tsx';
 import { openRecord } from '../../ui/navigation.ts';
@@ -14,7 +15,6 @@ import { SectionColumns } from '../../ui/section.tsx';
 import { Column } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useWorkspaceToday } from '../billing/use-workspace-today.ts';
-import { AmountText } from './amount-text.tsx';
 import { PayablesSection } from './payables-section.tsx';
 
 async function listReceivableRows(

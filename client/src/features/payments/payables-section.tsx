@@ -2,12 +2,12 @@ import { formatMoney } from '@crm/domain/format/money';
 import { listPayables, type Payable, type PayableFilter } from '@crm/domain/queries/payables';
 import type { Reader } from '@crm/domain/sql/reader';
 import type { ReactNode } from 'react';
+import { AmountText } from '../../ui/amount-text.tsx';
 import { Button } from '../../ui/button.tsx';
 import { useIsWide } from '../../ui/layout.ts';
 import { ListRow } from '../../ui/list/list-row.tsx';
 import { ListSection } from '../../ui/list/list-section.tsx';
 import { openNewForm, openRecord } from '../../ui/navigation.ts';
-import { AmountText } from './amount-text.tsx';
 import { DueDetails } from './due-details.tsx';
 
 async function listPayableRows(

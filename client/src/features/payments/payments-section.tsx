@@ -2,12 +2,12 @@ import { joinDetails } from '@crm/domain/format/labels';
 import type { RecordOf } from '@crm/domain/schema/registry';
 import type { Reader } from '@crm/domain/sql/reader';
 import type { ReactNode } from 'react';
+import { AmountText } from '../../ui/amount-text.tsx';
 import { formatDate } from '../../ui/date-format.ts';
 import { ListRow } from '../../ui/list/list-row.tsx';
 import { ListSection } from '../../ui/list/list-section.tsx';
 import { openEditForm, openNewForm } from '../../ui/navigation.ts';
 import { ReceiptStatus } from '../expenses/receipt-status.tsx';
-import { AmountText } from './amount-text.tsx';
 
 type PaymentFilter = { eventId: string; invoiceId?: string };
 

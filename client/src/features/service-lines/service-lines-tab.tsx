@@ -6,13 +6,13 @@ import type { Reader } from '@crm/domain/sql/reader';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
 import { usePagedQuery } from '../../data/use-live-query.ts';
+import { AmountText } from '../../ui/amount-text.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { ListRow } from '../../ui/list/list-row.tsx';
 import { RecordList } from '../../ui/list/record-list.tsx';
 import type { TableColumn } from '../../ui/list/table.tsx';
 import { openEditForm } from '../../ui/navigation.ts';
 import { createAddAction } from '../../ui/record-actions.ts';
-import { Text } from '../../ui/text.tsx';
 import type { EventTab, EventTabProps } from '../events/event-tab.ts';
 import { ProfitTiles } from '../events/profit-tiles.tsx';
 import { createExportAction } from '../exports/export-actions.ts';
@@ -71,11 +71,7 @@ function ServiceLines({ event }: EventTabProps): ReactNode {
             `${formatNumber(line.qty)} × ${formatMoney(line.price, currency)}`,
             formatVendor(line, currency),
           )}
-          trailing={
-            <Text variant="strong" isTabular>
-              {formatMoney(line.total, currency)}
-            </Text>
-          }
+          trailing={<AmountText amount={line.total} currency={currency} />}
           onPress={() => openLine(line)}
         />
       )}

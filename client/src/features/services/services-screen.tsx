@@ -1,10 +1,11 @@
-import { formatExactMoney, formatMoney } from '@crm/domain/format/money';
+import { formatExactMoney } from '@crm/domain/format/money';
 import { canWrite } from '@crm/domain/rules/permissions';
 import type { RecordOf } from '@crm/domain/schema/registry';
 import Tag from 'lucide-react-native/icons/tag';
 import { type ReactNode, useState } from 'react';
 import { searchRecords, useRecordSearch } from '../../data/record-queries.ts';
 import { useViewer } from '../../data/viewer.ts';
+import { AmountText } from '../../ui/amount-text.tsx';
 import { EmptyState, NoMatches } from '../../ui/empty-state.tsx';
 import { ListRow } from '../../ui/list/list-row.tsx';
 import { RecordList } from '../../ui/list/record-list.tsx';
@@ -13,7 +14,6 @@ import { openEditForm } from '../../ui/navigation.ts';
 import { createAddAction } from '../../ui/record-actions.ts';
 import { SecondaryScreen, Toolbar } from '../../ui/screen/screen.tsx';
 import { SearchField } from '../../ui/search-field.tsx';
-import { Text } from '../../ui/text.tsx';
 import { useExportAction } from '../exports/export-actions.ts';
 import { createImportAction } from '../imports/import-actions.ts';
 
@@ -54,11 +54,7 @@ export function ServicesScreen(): ReactNode {
           <ListRow
             title={service.name}
             subtitle={service.unit === 'each' ? null : `per ${service.unit}`}
-            trailing={
-              <Text variant="strong" isTabular>
-                {formatMoney(service.unitPrice, workspace.currency)}
-              </Text>
-            }
+            trailing={<AmountText amount={service.unitPrice} currency={workspace.currency} />}
             onPress={isEditable ? (): void => editService(service) : undefined}
           />
         )}

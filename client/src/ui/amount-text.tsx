@@ -1,7 +1,7 @@
 import { formatMoney } from '@crm/domain/format/money';
 import type { Money } from '@crm/domain/rules/money';
 import type { ReactNode } from 'react';
-import { Text } from '../../ui/text.tsx';
+import { Text } from './text.tsx';
 
 export function AmountText({ amount, currency }: Money): ReactNode {
   return (
