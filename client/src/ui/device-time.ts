@@ -10,6 +10,10 @@ export function getDeviceDate(instant: string): string {
   return `${padNumber(date.getFullYear(), 4)}-${padNumber(date.getMonth() + 1)}-${padNumber(date.getDate())}`;
 }
 
+export function getDeviceToday(): string {
+  return getDeviceDate(new Date().toISOString());
+}
+
 export function getDeviceTime(instant: string): string {
   const date = new Date(instant);
   return `${padNumber(date.getHours())}:${padNumber(date.getMinutes())}`;

@@ -9,7 +9,7 @@ import type { Reader } from '@crm/domain/sql/reader';
 import { findRecord } from '../../data/record-queries.ts';
 import { useLiveQuery } from '../../data/use-live-query.ts';
 import { formatDate, formatInstant } from '../../ui/date-format.ts';
-import { getDeviceDate } from '../../ui/device-time.ts';
+import { getDeviceToday } from '../../ui/device-time.ts';
 import { useWorkspaceToday } from './use-workspace-today.ts';
 
 export interface ScreenView extends DocumentView, DocumentContext {
@@ -26,7 +26,7 @@ async function findScreenView(
   const workspace = await findRecord(db, 'workspaces', record?.workspaceId);
   if (!record || !workspace) return null;
 
-  const deviceToday = getDeviceDate(new Date().toISOString());
+  const deviceToday = getDeviceToday();
   const view = await buildDocumentView(db, record, {
     workspace,
     today,

@@ -1,4 +1,4 @@
-import { getDeviceDate } from '../../ui/device-time.ts';
+import { getDeviceToday } from '../../ui/device-time.ts';
 import { createEntitySource, type EntitySource } from '../../ui/form/record-field.tsx';
 import { listUpcomingEvents } from './event-queries.ts';
 import { formatEventDates } from './event-row.tsx';
@@ -13,7 +13,7 @@ export const EVENT_PICKER_SOURCE: EntitySource<'events'> = {
   ...ALL_EVENTS,
   async searchOptions(db, searchText, limit) {
     if (searchText.trim()) return ALL_EVENTS.searchOptions(db, searchText, limit);
-    const events = await listUpcomingEvents(db, getDeviceDate(new Date().toISOString()), limit);
+    const events = await listUpcomingEvents(db, getDeviceToday(), limit);
     return events.map((event) => ({ value: event.id, ...ALL_EVENTS.describeRecord(event) }));
   },
 };

@@ -9,7 +9,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import { useClient } from '../../data/client-context.tsx';
 import type { Client } from '../../data/client.ts';
 import type { CopyQuery } from '../../data/query-cache.ts';
-import { getDeviceDate } from '../../ui/device-time.ts';
+import { getDeviceToday } from '../../ui/device-time.ts';
 import { chooseOption } from '../../ui/dialogs/choose-option.tsx';
 import type { Option } from '../../ui/options.ts';
 import type { IconAction } from '../../ui/screen/screen-header.tsx';
@@ -72,7 +72,7 @@ export function createExportAction(
   // An event's menu also holds actions on the event itself, so there the label names the list.
   const label = event ? `Export ${plural}` : 'Export';
   return createSpreadsheetAction(label, (format) => {
-    const prefix = event?.name ?? getDeviceDate(new Date().toISOString());
+    const prefix = event?.name ?? getDeviceToday();
     const fileName = `${prefix} ${plural}.${format}`;
     return downloadExport(client, fileName, async () => ({
       path: `/v1/exports/${entityName}?format=${format}${event ? `&eventId=${event.id}` : ''}`,
