@@ -1,11 +1,11 @@
 import { getDownloadName } from '@crm/domain/rules/attachment-files';
 import Download from 'lucide-react-native/icons/download';
-import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useClient } from '../../data/client-context.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Divider } from '../../ui/card.tsx';
+import { createRenameAction } from '../../ui/form/rename-action.tsx';
 import { useIsWide } from '../../ui/layout.ts';
 import { goBack } from '../../ui/navigation.ts';
 import { useDeleteAction } from '../../ui/record-actions.ts';
@@ -16,7 +16,6 @@ import { Fill } from '../../ui/stack.tsx';
 import { AttachmentPreview, DownloadProgress } from './attachment-preview.tsx';
 import type { Attachment } from './attachment-queries.ts';
 import { useAttachmentDetails } from './attachment-row.tsx';
-import { openRenameDialog } from './rename-dialog.tsx';
 import { useIsStored } from './thumbnail.tsx';
 
 function AttachmentView({ attachment }: { attachment: Attachment }): ReactNode {
@@ -24,6 +23,13 @@ function AttachmentView({ attachment }: { attachment: Attachment }): ReactNode {
   const isWide = useIsWide();
   const isStored = useIsStored(attachment);
   const details = useAttachmentDetails(attachment);
+  const renameAction = createRenameAction({
+    entityName: 'attachments',
+    record: attachment,
+    title: 'Rename file',
+    fieldName: 'fileName',
+    fieldLabel: 'Name',
+  });
   const deleteAction = useDeleteAction({
     entityName: 'attachments',
     record: attachment,
@@ -47,15 +53,7 @@ function AttachmentView({ attachment }: { attachment: Attachment }): ReactNode {
       subtitle={details}
       backPath="/"
       primaryAction={isWide && shareAction}
-      menuActions={[
-        {
-          label: 'Rename',
-          icon: Pencil,
-          needsConnection: true,
-          onPress: () => openRenameDialog(attachment),
-        },
-        deleteAction,
-      ]}
+      menuActions={[renameAction, deleteAction]}
     >
       <Divider />
       <Fill>

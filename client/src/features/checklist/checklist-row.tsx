@@ -2,26 +2,36 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
-import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useClient, useIsOnline } from '../../data/client-context.tsx';
 import { updateOptimistically, useOptimisticRow } from '../../data/optimistic-updates.ts';
 import { CheckCircle } from '../../ui/check-circle.tsx';
 import { Draggable, DropZone } from '../../ui/drag-and-drop';
+import { createRenameAction } from '../../ui/form/rename-action.tsx';
 import { RowFrame } from '../../ui/list/list-row.tsx';
 import { MenuButton } from '../../ui/menu-button.tsx';
 import { useDeleteAction } from '../../ui/record-actions.ts';
+import type { IconAction } from '../../ui/screen/screen-header.tsx';
 import { Fill } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
 import { runAction } from '../../ui/toast.tsx';
 import type { ChecklistItem } from './checklist-queries.ts';
 import { moveChecklistItem } from './move-item.ts';
-import { openRenameDialog } from './rename-dialog.tsx';
 
 interface ChecklistRowProps {
   item: ChecklistItem;
   /** The whole checklist, in order. */
   items: readonly ChecklistItem[];
+}
+
+function createItemRenameAction(item: ChecklistItem): IconAction {
+  return createRenameAction({
+    entityName: 'checklist-items',
+    record: item,
+    title: 'Rename item',
+    fieldName: 'text',
+    fieldLabel: 'Item',
+  });
 }
 
 function ChecklistMenu({ item, items }: ChecklistRowProps): ReactNode {
@@ -51,16 +61,7 @@ function ChecklistMenu({ item, items }: ChecklistRowProps): ReactNode {
     <MenuButton
       title={item.text}
       label={`Actions for ${item.text}`}
-      actions={[
-        {
-          label: 'Rename',
-          icon: Pencil,
-          needsConnection: true,
-          onPress: () => openRenameDialog(item),
-        },
-        ...moveActions,
-        deleteAction,
-      ]}
+      actions={[createItemRenameAction(item), ...moveActions, deleteAction]}
     />
   );
 }
@@ -78,7 +79,7 @@ export function ChecklistRow({ item, items }: ChecklistRowProps): ReactNode {
     <DropZone onDrop={moveDroppedItem}>
       <Draggable id={item.id} isDisabled={!isOnline}>
         <RowFrame
-          onPress={isOnline ? (): unknown => openRenameDialog(item) : undefined}
+          onPress={isOnline ? createItemRenameAction(item).onPress : undefined}
           leadingControl={
             <CheckCircle
               label={text}

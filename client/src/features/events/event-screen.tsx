@@ -18,7 +18,7 @@ import { RecordLoader } from '../../ui/screen/record-loader.tsx';
 import { Screen } from '../../ui/screen/screen.tsx';
 import { TabStrip } from '../../ui/tab-strip.tsx';
 import { createRunSheetAction } from '../run-sheet/run-sheet-actions.ts';
-import { saveAsTemplate } from '../templates/template-dialogs.tsx';
+import { saveAsTemplate } from '../templates/save-template-dialog.tsx';
 import { chooseEventStatus } from './change-status.ts';
 import { EventStatusBadge } from './event-row.tsx';
 import { EventSubtitle } from './event-subtitle.tsx';

@@ -1,11 +1,11 @@
 import type { RecordOf } from '@crm/domain/schema/registry';
 import { STARTERS } from '@crm/domain/starters/index';
 import type { Starter } from '@crm/domain/starters/starter';
-import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '../../data/client-context.tsx';
 import { CardList } from '../../ui/card.tsx';
 import { FORM_MAX_WIDTH } from '../../ui/form/form-screen.tsx';
+import { createRenameAction } from '../../ui/form/rename-action.tsx';
 import { ListRow } from '../../ui/list/list-row.tsx';
 import { ListSection } from '../../ui/list/list-section.tsx';
 import { MenuButton } from '../../ui/menu-button.tsx';
@@ -14,7 +14,6 @@ import { useDeleteAction } from '../../ui/record-actions.ts';
 import { Screen, ScrollBody } from '../../ui/screen/screen.tsx';
 import { Section } from '../../ui/section.tsx';
 import { Text } from '../../ui/text.tsx';
-import { renameTemplate } from './template-dialogs.tsx';
 import { describePlan, listTemplates } from './template-queries.ts';
 
 const INITIAL_ROW_COUNT = 20;
@@ -40,20 +39,19 @@ function TemplateRow({
 }
 
 function TemplateMenu({ template }: { template: RecordOf<'templates'> }): ReactNode {
+  const renameAction = createRenameAction({
+    entityName: 'templates',
+    record: template,
+    title: 'Rename template',
+    fieldName: 'name',
+    fieldLabel: 'Template name',
+  });
   const deleteAction = useDeleteAction({ entityName: 'templates', record: template });
   return (
     <MenuButton
       title={template.name}
       label={`Actions for ${template.name}`}
-      actions={[
-        {
-          label: 'Rename',
-          icon: Pencil,
-          needsConnection: true,
-          onPress: () => renameTemplate(template),
-        },
-        deleteAction,
-      ]}
+      actions={[renameAction, deleteAction]}
     />
   );
 }

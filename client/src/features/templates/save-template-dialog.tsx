@@ -8,19 +8,17 @@ import { openDialog } from '../../ui/dialogs/dialog-host.tsx';
 import { FormDialog } from '../../ui/form/form-dialog.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { useForm } from '../../ui/form/use-form.ts';
-import { useNewRecordId, useRecordForm } from '../../ui/form/use-record-form.ts';
+import { useNewRecordId } from '../../ui/form/use-record-form.ts';
 import { showToast } from '../../ui/toast.tsx';
 
 type Template = RecordOf<'templates'>;
 
-interface DialogProps {
+interface SaveTemplateDialogProps {
+  event: RecordOf<'events'>;
   onClose: (template: Template | null) => void;
 }
 
-function SaveTemplateDialog({
-  event,
-  onClose,
-}: DialogProps & { event: RecordOf<'events'> }): ReactNode {
+function SaveTemplateDialog({ event, onClose }: SaveTemplateDialogProps): ReactNode {
   const client = useClient();
   const id = useNewRecordId();
   const form = useForm({
@@ -43,18 +41,6 @@ function SaveTemplateDialog({
   );
 }
 
-function RenameTemplateDialog({
-  template,
-  onClose,
-}: DialogProps & { template: Template }): ReactNode {
-  const form = useRecordForm('templates', template);
-  return (
-    <FormDialog title="Rename template" form={form} onClose={onClose}>
-      <TextField form={form} name="name" label="Template name" autoFocus />
-    </FormDialog>
-  );
-}
-
 export async function saveAsTemplate(event: RecordOf<'events'>): Promise<void> {
   const template = await openDialog<Template>((close) => (
     <SaveTemplateDialog event={event} onClose={close} />
@@ -64,10 +50,4 @@ export async function saveAsTemplate(event: RecordOf<'events'>): Promise<void> {
     label: 'View',
     onPress: () => router.push('/events/templates'),
   });
-}
-
-export function renameTemplate(template: Template): Promise<Template | null> {
-  return openDialog<Template>((close) => (
-    <RenameTemplateDialog template={template} onClose={close} />
-  ));
 }
