@@ -1,3 +1,4 @@
+import type { ActivityType } from '../entities/activity.ts';
 import type { EventStatus } from '../entities/event.ts';
 import type { Rsvp } from '../entities/guest.ts';
 import type { LeadStage } from '../entities/lead.ts';
@@ -17,6 +18,13 @@ export const EVENT_STATUS_LABELS: Record<EventStatus, string> = {
   in_progress: 'In progress',
   completed: 'Completed',
   cancelled: 'Cancelled',
+};
+
+export const ACTIVITY_TYPE_LABELS: Record<ActivityType, string> = {
+  call: 'Call',
+  email: 'E-mail',
+  meeting: 'Meeting',
+  note: 'Note',
 };
 
 export const RSVP_LABELS: Record<Rsvp, string> = { yes: 'Yes', pending: 'Pending', no: 'No' };

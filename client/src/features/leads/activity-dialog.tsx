@@ -1,4 +1,5 @@
 import type { ActivityType } from '@crm/domain/entities/activity';
+import { ACTIVITY_TYPE_LABELS } from '@crm/domain/format/labels';
 import type { RecordOf } from '@crm/domain/schema/registry';
 import type { ReactNode } from 'react';
 import { openDialog } from '../../ui/dialogs/dialog-host.tsx';
@@ -8,13 +9,6 @@ import { FormDialog } from '../../ui/form/form-dialog.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { useRecordForm } from '../../ui/form/use-record-form.ts';
 import { toOptions } from '../../ui/options.ts';
-
-export const ACTIVITY_TYPE_LABELS: Record<ActivityType, string> = {
-  call: 'Call',
-  email: 'E-mail',
-  meeting: 'Meeting',
-  note: 'Note',
-};
 
 interface ActivityDialogOptions {
   activity?: RecordOf<'activities'>;

@@ -1,5 +1,5 @@
 import type { ActivityType } from '@crm/domain/entities/activity';
-import { joinDetails, LEAD_STAGE_LABELS } from '@crm/domain/format/labels';
+import { ACTIVITY_TYPE_LABELS, joinDetails, LEAD_STAGE_LABELS } from '@crm/domain/format/labels';
 import type { RecordOf } from '@crm/domain/schema/registry';
 import type { Reader } from '@crm/domain/sql/reader';
 import type { LucideIcon } from 'lucide-react-native';
@@ -23,7 +23,7 @@ import { Section } from '../../ui/section.tsx';
 import { Fill, Row } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useAppTheme } from '../../ui/theme.ts';
-import { ACTIVITY_TYPE_LABELS, openActivityDialog } from './activity-dialog.tsx';
+import { openActivityDialog } from './activity-dialog.tsx';
 
 const ACTIVITY_ICONS: Record<ActivityType, LucideIcon> = {
   call: Phone,
