@@ -1,9 +1,18 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { createTestEnvironment } from './test-environment.ts';
 
-/** The production entry point in a child process, with a temporary data directory. */
+// Jest loads this file too, and has no `import.meta`.
+const mainPath = createRequire(join(process.cwd(), 'package.json')).resolve('@crm/server/main');
+const ROOT_DIRECTORY = join(mainPath, '../../..');
+const { scripts } = JSON.parse(readFileSync(join(ROOT_DIRECTORY, 'package.json'), 'utf8'));
+const START_ARGUMENTS = scripts.start.split(' ').slice(1);
+
+/** The command of `npm start` in a child process, with a temporary data directory. */
 export class ServerProcess {
   url = '';
   /** Pass this to `startServerProcess` for a second process on the same data. */
@@ -33,7 +42,8 @@ export class ServerProcess {
   /** After `stop`, this starts the server again on the same port and data. */
   async start() {
     const PORT = this.url ? new URL(this.url).port : this.environment.PORT;
-    this.#child = spawn(process.execPath, ['--eval', "import('@crm/server/main')"], {
+    this.#child = spawn(process.execPath, START_ARGUMENTS, {
+      cwd: ROOT_DIRECTORY,
       env: { PATH: process.env.PATH, ...this.environment, PORT },
       stdio: ['ignore', 'pipe', 'inherit'],
     });
