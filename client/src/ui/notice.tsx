@@ -1,8 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { type Action, Button } from './button.tsx';
-import { Column, Fill, Row } from './stack.tsx';
+import { Fill, Row } from './stack.tsx';
 import { Text } from './text.tsx';
 import { RADIUS, useAppTheme } from './theme.ts';
 
@@ -17,22 +18,28 @@ export function Notice({ tone, message, action }: NoticeProps): ReactNode {
   const { background, text } = useAppTheme().tones[tone];
   const Icon = tone === 'info' ? Info : CircleAlert;
   return (
-    <Column
-      gap={8}
+    <Row
       role={tone === 'info' ? undefined : 'alert'}
-      style={{ backgroundColor: background, borderRadius: RADIUS.button, padding: 12 }}
+      style={[styles.notice, { backgroundColor: background }]}
     >
-      <Row style={{ alignItems: 'flex-start' }}>
+      <Row style={styles.message}>
         <Icon size={20} color={text} />
         <Fill>
           <Text tone={tone}>{message}</Text>
         </Fill>
       </Row>
-      {action && (
-        <Row style={{ paddingLeft: 28 }}>
-          <Button {...action} />
-        </Row>
-      )}
-    </Column>
+      {action && <Button {...action} />}
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: {
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    borderRadius: RADIUS.button,
+    padding: 12,
+  },
+  // The action wraps below the message when it would leave less than `flexBasis` for it.
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 220, alignItems: 'flex-start' },
+});

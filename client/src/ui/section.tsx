@@ -24,7 +24,12 @@ export function Section({ title, action, accessory, children }: SectionProps): R
           </Text>
         </Fill>
         {action && (
-          <Button {...action} variant="text" accessibilityLabel={`${action.label}: ${title}`} />
+          <Button
+            {...action}
+            icon={undefined}
+            variant="text"
+            accessibilityLabel={`${action.label}: ${title}`}
+          />
         )}
         {accessory}
       </Row>

@@ -9,7 +9,7 @@ export function LeadTasksSection({ leadId }: { leadId: string }): ReactNode {
   return (
     <ListSection
       title="Tasks"
-      action={{ ...addAction, icon: undefined }}
+      action={addAction}
       listRows={listTasks}
       filter={{ parentId: leadId }}
       renderRow={(task) => <TaskRow task={task} />}

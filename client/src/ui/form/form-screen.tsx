@@ -57,7 +57,9 @@ export function FormScreen<V, Result>({
       >
         {children}
       </ScrollView>
-      <Divider />
+      <View style={{ maxWidth: FORM_MAX_WIDTH }}>
+        <Divider />
+      </View>
       <View style={[styles.footer, { paddingHorizontal }]}>
         <FormError form={form} />
         <Row>
