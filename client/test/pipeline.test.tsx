@@ -59,6 +59,32 @@ test('the timeline names who changed the stage', async () => {
   expect(screen.getByText(/^Jon Okafor · /)).toBeOnTheScreen();
 });
 
+test('the dashboard lists the due follow-ups of open leads only', async () => {
+  const followUpAt = '2020-01-01T12:00:00Z';
+  await owner.updateRecord('leads', gala.id, { followUpAt });
+  await owner.updateRecord('leads', picnic.id, { followUpAt, stage: 'won' });
+  await renderApp(owner);
+  await screen.findByText('Gala');
+  expect(screen.queryByText('Picnic')).toBeNull();
+});
+
+test('losing a lead offers to close its open tasks', async () => {
+  const task = await owner.createRecord('tasks', {
+    title: 'Call',
+    parentType: 'lead',
+    parentId: gala.id,
+  });
+  await renderApp(owner, `/leads/${gala.id}`);
+  await pressButton('Move stage');
+  await pressButton('Lost');
+  await fillFields({ Reason: 'Over budget' });
+  await pressButton('Mark as Lost');
+  await pressButton('Close tasks');
+  await waitFor(async () =>
+    expect(await owner.getRecord('tasks', task.id)).toMatchObject({ status: 'done' }),
+  );
+});
+
 describe('reports', () => {
   beforeEach(async () => {
     await owner.updateRecord('leads', gala.id, { stage: 'won' });

@@ -17,6 +17,7 @@ export const appointment = defineEntity({
     assigneeId: assignedMemberField,
     reminderMinutes: reminderMinutesField,
   },
+  searchFields: ['title', 'location'],
   check: ({ startAt, endAt }) =>
     endAt <= startAt ? { endAt: 'The end must be after the start.' } : null,
 });

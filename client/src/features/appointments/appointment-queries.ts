@@ -2,6 +2,7 @@ import { type DateRange, listDates } from '@crm/domain/rules/calendar-date';
 import type { EntityTables, RecordOf } from '@crm/domain/schema/registry';
 import type { Reader } from '@crm/domain/sql/reader';
 import type { SelectQueryBuilder } from 'kysely';
+import { matchesSearch } from '../../data/copy/search.ts';
 import { getEndOfDay, getStartOfDay } from '../../ui/device-time.ts';
 
 type Appointment = RecordOf<'appointments'>;
@@ -48,19 +49,20 @@ export async function listAppointmentDates(db: Reader, range: DateRange): Promis
 }
 
 /** Upcoming appointments come first, soonest first; past ones follow, latest first. */
-export async function listLeadAppointments(
+export async function listAppointments(
   db: Reader,
-  { leadId, today }: { leadId: string; today: string },
+  { today, leadId, searchText = '' }: { today: string; leadId?: string; searchText?: string },
   limit: number,
 ): Promise<Appointment[]> {
-  const linked = db
+  const matches = db
     .selectFrom('appointments')
     .selectAll()
-    .where('leadId', '=', leadId)
+    .where((eb) => eb.and({ leadId }))
+    .where(matchesSearch(searchText, 'appointments'))
     .limit(limit);
   const [upcoming, past] = await Promise.all([
-    linked.where('endAt', '>', getStartOfDay(today)).orderBy('startAt').execute(),
-    linked.where('endAt', '<=', getStartOfDay(today)).orderBy('startAt', 'desc').execute(),
+    matches.where('endAt', '>', getStartOfDay(today)).orderBy('startAt').execute(),
+    matches.where('endAt', '<=', getStartOfDay(today)).orderBy('startAt', 'desc').execute(),
   ]);
   return [...upcoming, ...past].slice(0, limit);
 }

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Button } from '../../ui/button.tsx';
 import { useToday } from '../../ui/clock.ts';
 import { formatLongDate } from '../../ui/date-format.ts';
@@ -7,7 +7,8 @@ import { useIsWide } from '../../ui/layout.ts';
 import { ListSection } from '../../ui/list/list-section.tsx';
 import { toOptions } from '../../ui/options.ts';
 import { createAddAction } from '../../ui/record-actions.ts';
-import { ScrollBody, SecondaryScreen } from '../../ui/screen/screen.tsx';
+import { ScrollBody, SecondaryScreen, Toolbar } from '../../ui/screen/screen.tsx';
+import { SearchField } from '../../ui/search-field.tsx';
 import { SectionColumns } from '../../ui/section.tsx';
 import { SegmentedControl } from '../../ui/segmented-control.tsx';
 import { Column, Fill, Row } from '../../ui/stack.tsx';
@@ -17,6 +18,7 @@ import { useExportAction } from '../exports/export-actions.ts';
 import { PermissionBanner } from '../reminders/permission-banner.tsx';
 import { listDayAppointments } from './appointment-queries.ts';
 import { AppointmentRow } from './appointment-row.tsx';
+import { AppointmentSearchResults } from './appointment-search-results.tsx';
 import type { CalendarView } from './calendar-page.ts';
 import { Calendar } from './calendar.tsx';
 import { useDateParam } from './use-date-param.ts';
@@ -51,6 +53,7 @@ export function AppointmentsScreen(): ReactNode {
   const defaultView = useIsWide() ? 'month' : 'week';
   const view = VIEW_OPTIONS.find(({ value }) => value === params.view)?.value ?? defaultView;
   const date = useDateParam();
+  const [searchText, setSearchText] = useState('');
   const exportAction = useExportAction('appointments');
   const selectDate = (nextDate: string): void => router.setParams({ date: nextDate });
 
@@ -60,26 +63,33 @@ export function AppointmentsScreen(): ReactNode {
       primaryAction={createAddAction('Add appointment', 'appointments', { date })}
       menuActions={[{ ...exportAction, label: 'Export all appointments' }]}
     >
-      <ScrollBody>
-        <PermissionBanner />
-        <SectionColumns>
-          <Column>
-            <Row>
-              <Fill>
-                <SegmentedControl
-                  label="View"
-                  options={VIEW_OPTIONS}
-                  value={view}
-                  onChange={(value) => router.setParams({ view: value })}
-                />
-              </Fill>
-              <Button label="Today" onPress={() => selectDate(today)} />
-            </Row>
-            <Calendar view={view} selectedDate={date} onSelect={selectDate} />
-          </Column>
-          <DayAgenda date={date} />
-        </SectionColumns>
-      </ScrollBody>
+      <Toolbar>
+        <SearchField label="Search appointments" value={searchText} onChange={setSearchText} />
+      </Toolbar>
+      {searchText.trim() ? (
+        <AppointmentSearchResults searchText={searchText} />
+      ) : (
+        <ScrollBody>
+          <PermissionBanner />
+          <SectionColumns>
+            <Column>
+              <Row>
+                <Fill>
+                  <SegmentedControl
+                    label="View"
+                    options={VIEW_OPTIONS}
+                    value={view}
+                    onChange={(value) => router.setParams({ view: value })}
+                  />
+                </Fill>
+                <Button label="Today" onPress={() => selectDate(today)} />
+              </Row>
+              <Calendar view={view} selectedDate={date} onSelect={selectDate} />
+            </Column>
+            <DayAgenda date={date} />
+          </SectionColumns>
+        </ScrollBody>
+      )}
     </SecondaryScreen>
   );
 }

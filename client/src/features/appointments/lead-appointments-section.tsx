@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useToday } from '../../ui/clock.ts';
 import { ListSection } from '../../ui/list/list-section.tsx';
 import { createAddAction } from '../../ui/record-actions.ts';
-import { listLeadAppointments } from './appointment-queries.ts';
+import { listAppointments } from './appointment-queries.ts';
 import { AppointmentRow } from './appointment-row.tsx';
 
 export function LeadAppointmentsSection({ leadId }: { leadId: string }): ReactNode {
@@ -10,8 +10,8 @@ export function LeadAppointmentsSection({ leadId }: { leadId: string }): ReactNo
   return (
     <ListSection
       title="Appointments"
-      action={{ ...createAddAction('Add', 'appointments', { leadId }), icon: undefined }}
-      listRows={listLeadAppointments}
+      action={createAddAction('Add', 'appointments', { leadId })}
+      listRows={listAppointments}
       filter={{ leadId, today }}
       renderRow={(appointment) => <AppointmentRow appointment={appointment} />}
       emptyMessage="No appointments yet."

@@ -5,11 +5,9 @@ import { sumReceivables } from '@crm/domain/queries/receivables';
 import type { Money } from '@crm/domain/rules/money';
 import { resolveReportOwnerId } from '@crm/domain/rules/permissions';
 import { type Reader, sumColumn } from '@crm/domain/sql/reader';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useClient } from '../../data/client-context.tsx';
-import { useLiveQuery } from '../../data/use-live-query.ts';
+import { useLiveQuery, useRetainedQuery } from '../../data/use-live-query.ts';
 import { useViewer } from '../../data/viewer.ts';
 import { useNow } from '../../ui/clock.ts';
 import { StatRow, StatTile } from '../../ui/stat-tile.tsx';
@@ -52,11 +50,8 @@ function TotalsTile({
 }
 
 function OverdueTile(): ReactNode {
-  const options = useClient().queries.getQueryOptions(countTasks, [
-    { status: 'open', dueBefore: useNow() },
-  ]);
   // The query's key changes every minute; the previous count stays visible meanwhile.
-  const { data: taskCount } = useQuery({ ...options, placeholderData: keepPreviousData });
+  const taskCount = useRetainedQuery(countTasks, { status: 'open', dueBefore: useNow() });
   return (
     <StatTile
       label="Overdue"

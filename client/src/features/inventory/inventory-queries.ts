@@ -8,7 +8,7 @@ import {
 } from '@crm/domain/queries/availability';
 import type { RecordOf } from '@crm/domain/schema/registry';
 import type { Reader } from '@crm/domain/sql/reader';
-import { getSortKey } from '../../data/copy/search.ts';
+import { getSortKey, matchesSearch } from '../../data/copy/search.ts';
 import { searchRecords } from '../../data/record-queries.ts';
 
 export type InventoryItem = RecordOf<'inventory-items'>;
@@ -49,7 +49,7 @@ export async function listItemSummaries(
 
 export async function listEventAllocations(
   db: Reader,
-  eventId: string,
+  { eventId, searchText }: { eventId: string; searchText: string },
   limit: number,
 ): Promise<EventAllocation[]> {
   const allocations = await db
@@ -58,6 +58,7 @@ export async function listEventAllocations(
     .selectAll('allocation')
     .select('item.name as itemName')
     .where('allocation.eventId', '=', eventId)
+    .where(matchesSearch(searchText, 'item'))
     .orderBy(getSortKey('item'))
     .limit(limit)
     .execute();

@@ -27,15 +27,17 @@ const COLUMNS: TableColumn<TaskSummary>[] = [
 
 interface TaskListProps {
   filter: TaskFilter;
+  header?: ReactNode;
   emptyState: ReactElement;
 }
 
-export function TaskList({ filter, emptyState }: TaskListProps): ReactNode {
+export function TaskList({ filter, header, emptyState }: TaskListProps): ReactNode {
   const tasks = usePagedQuery(listTasks, filter);
   const showsParent = filter.parentId === undefined;
   return (
     <RecordList
       {...tasks}
+      header={header}
       renderRow={(task) => <TaskRow task={task} showsParent={showsParent} />}
       table={{
         columns: COLUMNS.filter((column) => showsParent || column !== PARENT_COLUMN),
