@@ -136,3 +136,40 @@ test('a Party column that may hold sizes gets a warning', async () => {
   const { warnings } = await previewFile('guests', ['Name,Party', 'Ann Lee,2', 'Uma Pell,2']);
   assert.match(warnings[0].message, /counts people/);
 });
+
+test('vCard files that were joined without line breaks keep every card', async () => {
+  const createCard = (name) => `BEGIN:VCARD\r\nVERSION:3.0\r\nFN:${name}\r\nEND:VCARD`;
+  const file = `${createCard('Ann')}${createCard('Bob')}\r\n\uFEFF${createCard('Uma')}`;
+  assert.deepEqual(listValues((await previewFile('contacts', file)).rows, 'name'), [
+    'Ann',
+    'Bob',
+    'Uma',
+  ]);
+});
+
+test('a number that only its label marks as a fax is not taken', async () => {
+  const properties = ['FN:Ann', 'item1.TEL:201 555 0182', 'item1.X-ABLabel:workFax'];
+  const file = ['BEGIN:VCARD', 'VERSION:3.0', ...properties, 'END:VCARD'];
+  assert.deepEqual(listValues((await previewFile('contacts', file)).rows, 'phone'), [null]);
+});
+
+test('part of a mistyped e-mail address is not taken for the address', async () => {
+  const file = ['Name,Email', 'Bo,bo smith@example.com', 'Fay,Fay Wu <fay@example.com>'];
+  const { rows } = await previewFile('contacts', file);
+  assert.deepEqual(listValues(rows, 'email'), [null, 'fay@example.com']);
+});
+
+test('of two lists side by side, the second does not give its phone to the first', async () => {
+  const { rows } = await previewFile('guests', ['Name,Phone,,Name,Phone', 'Al,,,Bo,201 555 0185']);
+  assert.partialDeepStrictEqual(rows, [{ name: 'Al', phone: null }]);
+});
+
+test('a quantity may be in pieces, but not in feet', async () => {
+  const { rows } = await previewFile('inventory-items', ['Item,Qty', 'Arch,12 pcs', 'Rope,5 ft']);
+  assert.deepEqual(listValues(rows, 'qtyOnHand'), [12]);
+});
+
+test('rupees may end in "/-"', async () => {
+  const { rows } = await previewFile('leads', ['Title;Budget', 'Gala;₹5,00,000/-']);
+  assert.partialDeepStrictEqual(rows, [{ value: 50_000_000, currency: 'INR' }]);
+});

@@ -5,6 +5,7 @@ import { toMatchKey } from './match-key.ts';
 
 const SAMPLE_ROW_COUNT = 200;
 const MAX_SHOWN_LENGTH = 100;
+const NAME_FIELDS = new Set(['name', 'firstName']);
 
 export interface Column {
   index: number;
@@ -39,13 +40,19 @@ function mapByHeader(
   const matches = headers.map(
     (header) => extraIndex.get(toMatchKey(header)) ?? headerIndex.get(normalizeHeader(header)),
   );
+  // A repeated name header begins another person, whose phone and e-mail are not the first one's.
+  const secondPersonIndex = matches.findIndex(
+    (match, index) => match && NAME_FIELDS.has(match.field) && matches.indexOf(match) < index,
+  );
   return matches.map((match, index) => {
     if (!match) return null;
     const hasBetterColumn = matches.some(
       (other, otherIndex) =>
         other?.field === match.field && (other.rank - match.rank || otherIndex - index) < 0,
     );
-    return hasBetterColumn && !repeatableFields.includes(match.field) ? null : match.field;
+    const isFirstPerson = secondPersonIndex < 0 || index < secondPersonIndex;
+    const canRepeat = isFirstPerson && repeatableFields.includes(match.field);
+    return hasBetterColumn && !canRepeat ? null : match.field;
   });
 }
 

@@ -7,10 +7,14 @@ import { createRowLimitError, type TableRow } from './table.ts';
 
 const MAX_PHONES_PER_CARD = 20;
 const FIXED_HEADERS = ['Name', 'First name', 'Last name', 'Company', 'E-mail'];
+/** Files joined into one may lack a line break between cards, and keep their byte-order marks. */
+const CARD_BOUNDARY = /(?:^|(?<=END:VCARD))\uFEFF?(?=BEGIN:VCARD)/im;
 
 interface CardProperty {
   value: string;
   types: string;
+  /** Ties a property to its label, as in `item1.TEL` and `item1.X-ABLabel`. */
+  group: string;
 }
 
 /** The parser needs CRLF line ends, and does not join quoted-printable soft line breaks. */
@@ -29,13 +33,13 @@ function normalizeLines(cardText: string): string {
 
 function listProperties(card: VCard, name: string): CardProperty[] {
   return [card.data[name] ?? []].flat().map((property) => {
-    if (property.isEmpty() || !property.valueOf()) return { value: '', types: '' };
-    const [, { type = [], encoding = [], charset = 'utf-8' }] = property.toJSON();
+    if (property.isEmpty() || !property.valueOf()) return { value: '', types: '', group: '' };
+    const [, { type = [], encoding = [], charset = 'utf-8', group = '' }] = property.toJSON();
     const types = [type, encoding].flat().join();
     const value = /quoted-printable/i.test(types)
       ? legacyHookDecode(decodeQuotedPrintable(property.valueOf()), String(charset))
       : property.valueOf();
-    return { value, types };
+    return { value, types, group: String(group) };
   });
 }
 
@@ -55,9 +59,15 @@ function readCardCells(cardText: string): string[] {
   const [lastName = '', firstName = ''] = listComponents(card, 'n');
   const [company = ''] = listComponents(card, 'org');
   const emails = listProperties(card, 'email').map(({ value }) => unescapeText(value));
+  const labelByGroup = new Map(
+    listProperties(card, 'xAbLabel').map(({ group, value }) => [group, value]),
+  );
   const phoneCells = listProperties(card, 'tel')
     .slice(0, MAX_PHONES_PER_CARD)
-    .flatMap(({ value, types }) => [types, unescapeText(value).replace(/^tel:/i, '')]);
+    .flatMap(({ value, types, group }) => [
+      `${types} ${labelByGroup.get(group) ?? ''}`.trim(),
+      unescapeText(value).replace(/^tel:/i, ''),
+    ]);
   const name = listComponents(card, 'fn').join('; ');
   return [name, firstName, lastName, company, emails.join(' ').trim(), ...phoneCells];
 }
@@ -72,7 +82,7 @@ function readCard(cardText: string, number: number): TableRow {
 
 /** Returns one row per card, under a header row numbered 0. */
 export function readVCards(text: string): TableRow[] {
-  const cardTexts = text.trim().split(/^(?=BEGIN:VCARD)/im);
+  const cardTexts = text.trim().split(CARD_BOUNDARY);
   if (cardTexts.length > MAX_IMPORT_ROWS) throw createRowLimitError();
   const rows = cardTexts.map((cardText, index) => readCard(cardText, index + 1));
 

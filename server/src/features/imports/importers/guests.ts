@@ -78,8 +78,12 @@ export const guestImporter: Importer<ImportField<'guests'>, GuestValues> = {
   aliases: {
     ...PERSON_ALIASES,
     name: `guest name, guest names, attendee name, ${PERSON_ALIASES.name}, guest, attendee, invitee`,
+    firstName: `guest first name, attendee first name, ${PERSON_ALIASES.firstName}`,
+    lastName: `guest last name, attendee last name, ${PERSON_ALIASES.lastName}`,
+    phone: `${PERSON_ALIASES.phone}, guest phone`,
+    email: `${PERSON_ALIASES.email}, guest email, attendee email`,
     rsvp: `rsvp status, wedding day rsvp, wedding rsvp, attendee status, attending, attendance,
-      coming, response, reply, confirmed, status`,
+      will you attend, will you be attending, coming, response, reply, confirmed, status`,
     party: 'party name, household, household name',
     partyNumber: 'party id, household id',
     tags: 'tag',

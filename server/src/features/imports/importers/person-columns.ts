@@ -16,8 +16,8 @@ export const ADDRESS_ALIASES = {
 
 export const PERSON_ALIASES = {
   ...ADDRESS_ALIASES,
-  name: `full name, display name, contact name, client name, customer name, names, client, customer,
-    person, nom, nombre, nome, naam`,
+  name: `full name, display name, contact name, client name, customer name, your name, names, client,
+    customer, person, nom, nombre, nome, naam`,
   firstName: 'given name, forename, first, vorname, prenom, voornaam',
   lastName: `family name, surname, last, nachname, nom de famille, apellido, apellidos, apelido,
     sobrenome, cognome, achternaam`,

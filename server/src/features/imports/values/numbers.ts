@@ -7,11 +7,12 @@ const MAX_TEXT_LENGTH = 64;
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?e[+-]?\d\d?$/i;
 /** Splits "US$ 1,200.50" or "84,50 €" into the number and the text on each side. */
 const AFFIXED_NUMBER =
-  /^([\p{L}\p{Sc}]+\.?(?<!\p{Sc}\.))?\s*(.*?)(?:[.,]-)?\s*([\p{L}\p{Sc}]+\.?)?$/u;
+  /^([\p{L}\p{Sc}]+\.?(?<!\p{Sc}\.))?\s*(.*?)(?:[.,/]-)?\s*([\p{L}\p{Sc}]+\.?)?$/u;
 /** The "k" of "25k", which is also the kyat's symbol. */
 const THOUSANDS_SUFFIX = /(?<=\d) ?k(?!\p{L})/iu;
 /** Includes "$ -", as a spreadsheet's accounting format shows zero. */
 const ZERO_TEXT = /^(free|\p{Sc}\s*-|-\s*\p{Sc})$/iu;
+const COUNT_UNIT = /(?<=\d) ?(pcs?|pieces?|units?|nos?|ea|x|guests?|people|pax)\.?$/i;
 
 function getCurrencySymbol(currency: string, currencyDisplay: 'symbol' | 'narrowSymbol'): string {
   const format = new Intl.NumberFormat('en-CA', { style: 'currency', currency, currencyDisplay });
@@ -65,6 +66,11 @@ export function listNamedCurrencies(text: string): string[] {
 /** Lists the currencies that the sign or code in `cell` can mean; none when it has no sign. */
 export function listStatedCurrencies(cell: Cell): string[] {
   return listNamedCurrencies(splitAffixes(cell).affixes.at(-1) ?? '');
+}
+
+/** Reduces "12 pcs" to "12". Units that hold several, such as "sets", stay. */
+export function removeCountUnit(cell: Cell): Cell {
+  return typeof cell === 'string' ? cell.replace(COUNT_UNIT, '') : cell;
 }
 
 /** Returns the separator that `cell` proves to be the decimal one, if any. */

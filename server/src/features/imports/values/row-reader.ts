@@ -11,12 +11,19 @@ import { type Cell, formatCell, type TableRow } from '../files/table.ts';
 import { toMatchKey } from '../match-key.ts';
 import type { ColumnFormats } from './column-formats.ts';
 import { parseDate, type ParsedDate, parseTime } from './dates.ts';
-import { listNamedCurrencies, listStatedCurrencies, parseNumber } from './numbers.ts';
+import {
+  listNamedCurrencies,
+  listStatedCurrencies,
+  parseNumber,
+  removeCountUnit,
+} from './numbers.ts';
 
 const MAX_QUOTED_LENGTH = 60;
 const MAX_VALUES_PER_CELL = 20;
 /** The local time given to a date that has none. */
 const DEFAULT_TIME = '09:00';
+/** A display name before `<`, or a label such as `mailto:`. */
+const EMAIL_PREFIX = /^[^@]*[<:]\s*/;
 const DAMAGED_TEXT =
   /\uFFFD|(?!\s)\p{Cc}|^#(N\/A|NAME\?|(REF|VALUE|DIV\/0|NUM|NULL|ERROR|SPILL|CALC)!)$/u;
 
@@ -42,7 +49,11 @@ function parseName({ cell }: Entry): string | null {
 }
 
 function parseEmail({ cell }: Entry): string | null {
-  const words = formatCell(cell).split(/[\s,;:<>]+/, MAX_VALUES_PER_CELL);
+  const words = formatCell(cell)
+    .replace(EMAIL_PREFIX, '')
+    .split(/[\s,;:<>]+/, MAX_VALUES_PER_CELL);
+  // "bo smith@example.com" is mistyped; its second word would be someone else's address.
+  if (!words[0]?.includes('@')) return null;
   return words.map((word) => validateText(emailField, word)).find(Boolean) ?? null;
 }
 
@@ -126,8 +137,13 @@ export class RowReader<FieldName extends string = string> {
   }
 
   readCount(field: FieldName): number | null {
-    return this.#readFirstValid(field, 'is not a whole number that can be used', (entry) =>
-      this.#parseNumber(entry, 0, MAX_COUNT),
+    return this.#readFirstValid(
+      field,
+      'is not a whole number that can be used',
+      ({ cell, column }) =>
+        listStatedCurrencies(cell).length > 0
+          ? null
+          : this.#parseNumber({ cell: removeCountUnit(cell), column }, 0, MAX_COUNT),
     );
   }
 
