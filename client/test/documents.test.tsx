@@ -49,6 +49,13 @@ test('an issued quote is shared in one tap', async () => {
   expect(ports.textSharing.shareText).toHaveBeenCalledWith(expect.stringContaining(url));
 });
 
+test('a quote that the client accepted by phone can be converted', async () => {
+  await renderApp(owner, `/quotes/${(await createIssuedQuote(owner)).id}`);
+  await pressButton('Mark as accepted');
+  await pressButton('Accept');
+  expect(await findButton('Convert to event')).toBeOnTheScreen();
+});
+
 test('a new version is edited as a draft, and leaves the issued one unchanged', async () => {
   const quote = await createIssuedQuote(owner);
   await renderApp(owner, `/quotes/${quote.id}`);

@@ -104,6 +104,19 @@ describe('answering', () => {
     assert.equal(await getStatus(quote), 'issued');
   });
 
+  test('an acceptance that a member records names that member', async () => {
+    const { id } = await createIssuedQuote(owner);
+    assert.partialDeepStrictEqual(await owner.call('POST', `/v1/quotes/${id}/accept`), {
+      status: 'accepted',
+      answeredBy: 'Asha Kapoor, for the client',
+    });
+  });
+
+  test('a member cannot accept an expired quote', async () => {
+    const { id } = await createIssuedQuote(owner, { validUntil: '2020-01-01' });
+    assertError(await owner.send('POST', `/v1/quotes/${id}/accept`), 409, 'conflict');
+  });
+
   test('declining leaves the lead open', async () => {
     const quote = await createIssuedQuote(owner);
     await submitAnswer(owner, quote, { answer: 'decline', name: '' });

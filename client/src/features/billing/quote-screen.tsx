@@ -1,11 +1,14 @@
+import { getQuoteState } from '@crm/domain/rules/document-states';
 import type { RecordOf } from '@crm/domain/schema/registry';
 import { router } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Check from 'lucide-react-native/icons/check';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import type { ReactNode } from 'react';
 import { useClient } from '../../data/client-context.tsx';
 import { sendWrite } from '../../data/writes.ts';
 import { Button } from '../../ui/button.tsx';
+import { confirmAction } from '../../ui/dialogs/confirm-action.tsx';
 import { openEditForm } from '../../ui/navigation.ts';
 import { Notice } from '../../ui/notice.tsx';
 import { RecordLoader } from '../../ui/screen/record-loader.tsx';
@@ -24,6 +27,15 @@ function QuoteActions({ quote }: { quote: RecordOf<'quotes'> }): ReactNode {
     const { body: draft } = await sendWrite<RecordOf<'quotes'>>(client, { method: 'POST', path });
     router.replace(`/quotes/${draft.id}`);
     openEditForm('quotes', draft.id);
+  }
+
+  async function acceptQuote(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: 'Has your client accepted?',
+      message: 'The quote will show that you accepted it for them. This cannot be undone.',
+      confirmLabel: 'Accept',
+    });
+    if (isConfirmed) await sendWrite(client, { method: 'POST', path: `/v1/quotes/${id}/accept` });
   }
 
   if (status === 'draft') {
@@ -47,6 +59,9 @@ function QuoteActions({ quote }: { quote: RecordOf<'quotes'> }): ReactNode {
           needsConnection
           onPress={() => openConversionForm(leadId)}
         />
+      )}
+      {getQuoteState(quote, today) === 'issued' && (
+        <Button label="Mark as accepted" icon={Check} needsConnection onPress={acceptQuote} />
       )}
       <Button label="New version" icon={CopyPlus} needsConnection onPress={reviseQuote} />
     </Row>

@@ -60,6 +60,7 @@ export async function answerQuote(
     id,
     answeredAt: now,
   });
-  await mailAnswer(transaction, answeredQuote);
+  const isFromClient = transaction.member === null;
+  if (isFromClient) await mailAnswer(transaction, answeredQuote);
   return answeredQuote;
 }
