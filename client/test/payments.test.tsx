@@ -53,6 +53,19 @@ test('one tap opens a draft invoice of the services', async () => {
   await expectRecords('invoices', [{ status: 'draft', total: 120_000 }]);
 });
 
+test.each([
+  ['Issue and add to services', 145_000],
+  ['Issue as a deposit', 100_000],
+])('%s, for a line typed by hand, gives a profit of %d', async (label, profit) => {
+  const lines = [{ description: 'Pirate party', price: 45_000 }];
+  const { id } = await owner.createRecord('invoices', { eventId, lines, dueOn: '2091-05-01' });
+  await renderApp(owner, `/invoices/${id}`);
+  await pressButton('Issue invoice');
+  await pressButton(new RegExp(`^${label}`));
+  await findButton('Record payment');
+  expect(await owner.call('GET', `/v1/events/${eventId}/billing`)).toMatchObject({ profit });
+});
+
 test('a schedule defaults to 30% and the rest 14 days before the event', async () => {
   await owner.call('PUT', `/v1/events/${eventId}/days`, { dates: ['2091-05-15'] });
   await renderBillingTab();

@@ -5,6 +5,7 @@ import { computeTotals, type Totals } from '../rules/totals.ts';
 import type { FieldErrors } from '../schema/entity.ts';
 import {
   amountField,
+  booleanField,
   dateField,
   defineJson,
   idField,
@@ -47,6 +48,8 @@ const lineSchema = v.object(
     serviceId: v.nullish(lineFields.serviceId.schema, null),
     /** Marks a discount's lines, so that the editor can recompute them when other lines change. */
     discount: v.optional(discountSchema),
+    /** Marks an amount that is not a service of its own, such as a deposit or its deduction. */
+    isCalculated: v.optional(booleanField.schema),
   },
   'Give each line a description and a price.',
 );

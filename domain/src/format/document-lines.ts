@@ -42,7 +42,7 @@ export function formatLineRows({ lines, currency }: PricedDocument, locale?: str
       taxRate,
       amount: formatExactMoney(computeLineTotal(line), currency, locale),
       details: joinDetails(
-        !line.discount && `${qty} × ${price}`,
+        !line.discount && !line.isCalculated && `${qty} × ${price}`,
         line.taxRate > 0 && `${taxRate} tax`,
       ),
     };

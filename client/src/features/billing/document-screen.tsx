@@ -22,7 +22,7 @@ import { useDocumentView } from './use-document-view.ts';
 interface DocumentScreenProps {
   entityName: DocumentEntityName;
   record: BillingDocument;
-  menuAction?: MenuAction | false;
+  menuActions?: (MenuAction | false)[];
   /** Shown under the totals. */
   children: ReactNode;
 }
@@ -30,7 +30,7 @@ interface DocumentScreenProps {
 export function DocumentScreen({
   entityName,
   record,
-  menuAction = false,
+  menuActions,
   children,
 }: DocumentScreenProps): ReactNode {
   const { id } = record;
@@ -63,7 +63,7 @@ export function DocumentScreen({
         isDraft && createEditAction(entityName, id),
         { label: 'Download PDF', icon: Download, needsConnection: true, onPress: downloadPdf },
       ]}
-      menuActions={[menuAction, deleteAction]}
+      menuActions={[...(menuActions ?? []), deleteAction]}
     >
       <ScrollBody>
         <SectionColumns>
@@ -80,7 +80,7 @@ export function DocumentScreen({
             {isDraft && (
               <DraftActions
                 entityName={entityName}
-                id={id}
+                record={record}
                 hasClient={view.clientDetails !== null}
               />
             )}

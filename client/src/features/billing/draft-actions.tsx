@@ -1,41 +1,30 @@
 import type { DocumentEntityName } from '@crm/domain/entities/billing-document';
+import { type BillingDocument, getDocumentParent } from '@crm/domain/queries/document-context';
 import { getEntity } from '@crm/domain/schema/registry';
 import { router } from 'expo-router';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import type { ReactNode } from 'react';
 import { useClient } from '../../data/client-context.tsx';
 import { useViewer } from '../../data/viewer.ts';
-import { sendWrite } from '../../data/writes.ts';
 import { Button } from '../../ui/button.tsx';
-import { confirmAction } from '../../ui/dialogs/confirm-action.tsx';
+import { openEditForm } from '../../ui/navigation.ts';
 import { Notice } from '../../ui/notice.tsx';
+import { issueInvoice, issueQuote } from './issue-document.ts';
 
-const CONSEQUENCES = {
-  quotes: 'To change it after that, you make a new version.',
-  invoices: 'After that it cannot be edited, only voided.',
-};
+const ISSUE_FUNCTIONS = { quotes: issueQuote, invoices: issueInvoice };
 
 interface DraftActionsProps {
   entityName: DocumentEntityName;
-  id: string;
+  record: BillingDocument;
   hasClient: boolean;
 }
 
 /** Points out the details that issuing would freeze as missing. */
-export function DraftActions({ entityName, id, hasClient }: DraftActionsProps): ReactNode {
+export function DraftActions({ entityName, record, hasClient }: DraftActionsProps): ReactNode {
   const client = useClient();
   const { member, workspace } = useViewer();
   const { singular } = getEntity(entityName).label;
-
-  async function issueDocument(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: `Issue this ${singular}?`,
-      message: `It gets its number and is ready to send. ${CONSEQUENCES[entityName]}`,
-      confirmLabel: 'Issue',
-    });
-    if (isConfirmed)
-      await sendWrite(client, { method: 'POST', path: `/v1/${entityName}/${id}/issue` });
-  }
+  const parent = getDocumentParent(record);
 
   return (
     <>
@@ -52,7 +41,11 @@ export function DraftActions({ entityName, id, hasClient }: DraftActionsProps): 
       {!hasClient && (
         <Notice
           tone="info"
-          message={`This ${singular} names no client. Choose one on its lead or event.`}
+          message={`This ${singular} names no client.`}
+          action={{
+            label: 'Choose client',
+            onPress: () => openEditForm(parent.entityName, parent.id),
+          }}
         />
       )}
       <Button
@@ -60,7 +53,7 @@ export function DraftActions({ entityName, id, hasClient }: DraftActionsProps): 
         icon={FileCheck}
         variant="primary"
         needsConnection
-        onPress={issueDocument}
+        onPress={() => ISSUE_FUNCTIONS[entityName](client, record.id)}
       />
     </>
   );

@@ -30,7 +30,7 @@ export function BillingTiles({ event }: EventTabProps): ReactNode {
         renderTile('Kept, without tax', retained)
       ) : (
         <>
-          {renderTile('Still to pay', owedToVendors)}
+          {renderTile('Owed to vendors', owedToVendors)}
           {renderTile('Expected profit', expectedProfit, 'success')}
         </>
       )}

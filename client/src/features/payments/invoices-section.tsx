@@ -1,21 +1,18 @@
-import { sumBy } from '@crm/domain/collections';
 import { joinDetails } from '@crm/domain/format/labels';
 import { formatMoney } from '@crm/domain/format/money';
 import { type EventInvoice, listEventInvoices } from '@crm/domain/queries/open-invoices';
 import type { ReactNode } from 'react';
-import { useClient } from '../../data/client-context.tsx';
 import { useLiveQuery } from '../../data/use-live-query.ts';
-import { sendWrite } from '../../data/writes.ts';
 import { CardList } from '../../ui/card.tsx';
 import { formatDate } from '../../ui/date-format.ts';
 import { EmptyNote } from '../../ui/empty-state.tsx';
 import { openNewForm } from '../../ui/navigation.ts';
-import { Notice } from '../../ui/notice.tsx';
 import { Section } from '../../ui/section.tsx';
 import { Column } from '../../ui/stack.tsx';
 import { DocumentRow } from '../billing/document-row.tsx';
 import { useWorkspaceToday } from '../billing/use-workspace-today.ts';
 import type { EventTabProps } from '../events/event-tab.ts';
+import { CreditNotice } from './credit-notice.tsx';
 
 function InvoiceRow({ invoice }: { invoice: EventInvoice }): ReactNode {
   const { state, dueOn, total, balance, currency } = invoice;
@@ -27,26 +24,9 @@ function InvoiceRow({ invoice }: { invoice: EventInvoice }): ReactNode {
   return <DocumentRow entityName="invoices" record={invoice} state={state} details={details} />;
 }
 
-function CreditNotice({ event, credit }: EventTabProps & { credit: number }): ReactNode {
-  const client = useClient();
-  const path = `/v1/events/${event.id}/apply-credit`;
-  return (
-    <Notice
-      tone="info"
-      message={`${formatMoney(credit, event.currency)} that the client has paid is not counted on an open invoice.`}
-      action={{
-        label: 'Apply to open invoices',
-        needsConnection: true,
-        onPress: () => sendWrite(client, { method: 'POST', path }),
-      }}
-    />
-  );
-}
-
 export function InvoicesSection({ event }: EventTabProps): ReactNode {
   const invoices = useLiveQuery(listEventInvoices, event.id, useWorkspaceToday());
   if (!invoices) return null;
-  const credit = sumBy(invoices, (invoice) => invoice.credit);
   return (
     <Section
       title="Invoices"
@@ -57,7 +37,7 @@ export function InvoicesSection({ event }: EventTabProps): ReactNode {
       }}
     >
       <Column gap={8}>
-        {credit > 0 && <CreditNotice event={event} credit={credit} />}
+        <CreditNotice invoices={invoices} />
         {invoices.length === 0 ? (
           <EmptyNote message="No invoices yet. Make one from the event's services, or add your own." />
         ) : (

@@ -2,6 +2,7 @@ import { foldText } from '@crm/domain/rules/search-text';
 import { type ReactNode, useState } from 'react';
 import type { Option } from '../options.ts';
 import { SearchField } from '../search-field.tsx';
+import { Text } from '../text.tsx';
 import { openDialog } from './dialog-host.tsx';
 import { Dialog } from './dialog.tsx';
 import { OptionList } from './option-list.tsx';
@@ -10,6 +11,8 @@ const MIN_SEARCHABLE_OPTION_COUNT = 12;
 
 interface Choice<Value> {
   title: string;
+  /** Shown above the options. */
+  message?: string;
   options: readonly Option<Value>[];
   selectedValue?: Value;
 }
@@ -22,6 +25,7 @@ interface OptionDialogProps<Value> extends Choice<Value> {
 
 export function OptionDialog<Value>({
   title,
+  message,
   options,
   selectedValue,
   search,
@@ -48,6 +52,7 @@ export function OptionDialog<Value>({
         )
       }
     >
+      {message !== undefined && <Text tone="muted">{message}</Text>}
       <OptionList options={options} selectedValue={selectedValue} onSelect={onClose} />
     </Dialog>
   );

@@ -1,7 +1,27 @@
 import { groupBy } from '@crm/domain/collections';
+import type { DocumentLine } from '@crm/domain/entities/billing-document';
 import type { RecordOf } from '@crm/domain/schema/registry';
 import type { CreateInput, Transaction, UpdateInput } from '../../records/transaction.ts';
 import { getSeriesId, unlinkDeletedServices } from './quote-versions.ts';
+
+type ServiceValues = Pick<
+  RecordOf<'event-services'>,
+  'name' | 'qty' | 'price' | 'taxRate' | 'serviceId'
+>;
+
+export async function buildServiceValues(
+  transaction: Transaction,
+  lines: DocumentLine[],
+): Promise<ServiceValues[]> {
+  const currentLines = await unlinkDeletedServices(transaction, lines);
+  return currentLines.map(({ description: name, qty, price, taxRate, serviceId }) => ({
+    name,
+    qty,
+    price,
+    taxRate,
+    serviceId,
+  }));
+}
 
 /**
  * Makes the lines of an accepted quote the event's services, in place of an earlier version's.
@@ -24,10 +44,8 @@ export async function applyQuoteToServices(
 
   const creations: CreateInput<'event-services'>[] = [];
   const updates: UpdateInput<'event-services'>[] = [];
-  for (const line of await unlinkDeletedServices(transaction, quote.lines)) {
-    const { description: name, qty, price, taxRate, serviceId } = line;
-    const values = { name, qty, price, taxRate, serviceId };
-    const earlierLine = unmatchedByName.get(name)?.shift();
+  for (const values of await buildServiceValues(transaction, quote.lines)) {
+    const earlierLine = unmatchedByName.get(values.name)?.shift();
     if (earlierLine) updates.push({ ...values, id: earlierLine.id });
     else creations.push({ ...values, eventId, quoteSeriesId });
   }
