@@ -116,7 +116,7 @@ test('an enquiry sent through the link from Leads appears on the Dashboard', asy
   await renderSyncedApp('/leads');
   await chooseMenuAction('Enquiry form');
   await pressButton('Create link');
-  await pressButton('Share link');
+  await pressButton('Share');
   const [url] = ports.textSharing.shareText.mock.lastCall;
   const { submitForm } = await openEnquiryForm({ url });
   await submitForm({ name: 'Lena Fischer', email: 'lena@example.com' });

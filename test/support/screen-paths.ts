@@ -4,6 +4,8 @@ import { PHOTO_FILE } from '../../server/test/support/sample-files.ts';
 
 const ROUTES_DIRECTORY = new URL('../../client/src/app/(app)', import.meta.url);
 
+export const SIGNED_OUT_PATHS = ['/sign-up', '/forgot-password', '/reset-password', '/not-a-page'];
+
 const EVENT_TAB_KEYS = [
   'checklist',
   'guests',
@@ -51,4 +53,27 @@ export async function listScreenPaths({ owner, eventIds, leadIds }) {
     ...(await Promise.all(listRoutePatterns().map(resolvePattern))),
     ...EVENT_TAB_KEYS.map((key) => `/events/${eventId}?tab=${key}`),
   ];
+}
+
+/** Returns the address of one page of each kind that opens without an account. */
+export async function listPublicPageUrls({ owner, eventIds }) {
+  const findRecordId = async (entityName, isMatch) =>
+    (await owner.listRecords(entityName)).find(isMatch).id;
+  const subjects = [
+    { kind: 'enquiry' },
+    { kind: 'run-sheet', targetId: eventIds.wedding },
+    {
+      kind: 'rsvp',
+      targetId: await findRecordId('guests', ({ eventId }) => eventId === eventIds.wedding),
+    },
+    { kind: 'quote', targetId: await findRecordId('quotes', ({ status }) => status === 'sent') },
+    {
+      kind: 'invoice',
+      targetId: await findRecordId('invoices', ({ status }) => status !== 'draft'),
+    },
+  ];
+  const links = await Promise.all(
+    subjects.map((subject) => owner.call('POST', '/v1/links', subject)),
+  );
+  return [...links.map((link) => link.url), `${owner.url}/s/quote/withdrawn`];
 }

@@ -9,10 +9,17 @@ function getInitials(name: string): string {
   return [initials[0], initials.length > 1 ? initials.at(-1) : ''].join('').toUpperCase();
 }
 
-export function Avatar({ name, size = 28 }: { name: string; size?: number }): ReactNode {
+interface AvatarProps {
+  name: string;
+  /** The accessible name; `name` by default. */
+  label?: string;
+  size?: number;
+}
+
+export function Avatar({ name, label = name, size = 28 }: AvatarProps): ReactNode {
   const styles = useStyles();
   return (
-    <View role="img" aria-label={name} style={[styles.avatar, { width: size, height: size }]}>
+    <View role="img" aria-label={label} style={[styles.avatar, { width: size, height: size }]}>
       <Text
         variant="label"
         tone="primary"

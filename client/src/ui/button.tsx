@@ -98,9 +98,10 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: RADIUS.button,
     borderColor: colors.outlineVariant,
     minWidth: MIN_TARGET_SIZE,
+    maxWidth: '100%',
   },
   content: { minHeight: MIN_TARGET_SIZE },
-  label: { fontSize: 15, fontWeight: '600' },
+  label: { flexShrink: 1, fontSize: 15, fontWeight: '600' },
   paddedLabel: { marginHorizontal: 16 },
   labelAfterIcon: { marginLeft: 22, marginRight: 16 },
   iconButton: {

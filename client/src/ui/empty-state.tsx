@@ -13,6 +13,8 @@ interface EmptyStateProps {
   message: string;
   /** The first is the primary one. */
   actions?: (Action | false)[];
+  /** Makes `title` the heading of a page that has no screen header. */
+  isPageHeading?: boolean;
 }
 
 export function EmptyState({
@@ -20,6 +22,7 @@ export function EmptyState({
   title,
   message,
   actions = [],
+  isPageHeading,
 }: EmptyStateProps): ReactNode {
   const { colors } = useAppTheme();
   const styles = useStyles();
@@ -28,7 +31,7 @@ export function EmptyState({
       <View style={styles.icon}>
         <Icon size={26} color={colors.primary} />
       </View>
-      <Text variant="heading" style={styles.centered}>
+      <Text variant="heading" role={isPageHeading ? 'heading' : undefined} style={styles.centered}>
         {title}
       </Text>
       <Text tone="muted" style={styles.centered}>

@@ -33,7 +33,7 @@ export function SegmentedControl<Value>({
               onPress={() => onChange(option.value)}
               style={styles.target}
             >
-              <Text variant="strong" style={isSelected && styles.selectedLabel}>
+              <Text variant="strong" numberOfLines={1} style={isSelected && styles.selectedLabel}>
                 {option.label}
               </Text>
             </Touchable>
@@ -45,8 +45,9 @@ export function SegmentedControl<Value>({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  group: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, maxWidth: '100%' },
   segment: {
+    maxWidth: '100%',
     borderRadius: RADIUS.button,
     borderWidth: 1,
     borderColor: colors.outlineVariant,

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Bar } from './bar.tsx';
 import { Card } from './card.tsx';
+import { useIsWide } from './layout.ts';
 import { Text } from './text.tsx';
 import { type Tone, useAppTheme } from './theme.ts';
 import { Touchable } from './touchable.tsx';
@@ -18,12 +19,13 @@ interface StatTileProps {
 
 export function StatTile({ label, value, tone, progress, onPress }: StatTileProps): ReactNode {
   const { tones } = useAppTheme();
+  const isWide = useIsWide();
   const content = (
     <>
-      <Text variant="secondary" numberOfLines={1}>
+      <Text variant="secondary" numberOfLines={2}>
         {label}
       </Text>
-      <Text variant="figure" tone={tone} isTabular>
+      <Text variant="figure" tone={tone} isTabular style={!isWide && styles.phoneFigure}>
         {[value].flat().join('\n')}
       </Text>
       {progress !== undefined && <Bar fraction={progress} color={tone && tones[tone].text} />}
@@ -49,6 +51,8 @@ export function StatRow({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  tile: { flexGrow: 1, minWidth: 92 },
+  // Three tiles of five-digit amounts fill one row of a 360 px phone.
+  tile: { flexGrow: 1, minWidth: 104, maxWidth: '100%' },
+  phoneFigure: { fontSize: 18, lineHeight: 24 },
   content: { flexGrow: 1, paddingVertical: 12, paddingHorizontal: 10, gap: 2 },
 });

@@ -7,6 +7,7 @@ import { createStyles, MIN_TARGET_SIZE } from './theme.ts';
 import { Touchable } from './touchable.tsx';
 
 const TAB_PADDING = 10;
+const MAX_TAB_WIDTH = 320;
 /** How much of the preceding tab stays visible when the strip scrolls to the selected one. */
 const SCROLL_MARGIN = 72;
 
@@ -51,7 +52,11 @@ export function TabStrip<Value extends string>({
             }
             style={styles.tab}
           >
-            <Text variant="strong" tone={tab.value === value ? 'primary' : 'muted'}>
+            <Text
+              variant="strong"
+              tone={tab.value === value ? 'primary' : 'muted'}
+              numberOfLines={1}
+            >
               {tab.label}
             </Text>
             {tab.value === value && <View style={styles.indicator} />}
@@ -67,6 +72,7 @@ const useStyles = createStyles(({ colors }) => ({
   tab: {
     minHeight: MIN_TARGET_SIZE,
     minWidth: MIN_TARGET_SIZE,
+    maxWidth: MAX_TAB_WIDTH,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: TAB_PADDING,

@@ -2,8 +2,12 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { type AppTheme, FONT_FAMILY, type Tone, useAppTheme } from './theme.ts';
 
+/** Like the platforms' own titles, a screen's title grows less than its body text. */
+const MAX_TITLE_FONT_SCALE = 1.4;
+
 const styles = StyleSheet.create({
-  base: { fontFamily: FONT_FAMILY },
+  // A right-to-left name would otherwise align to the right of a left-to-right row.
+  base: { fontFamily: FONT_FAMILY, textAlign: 'left' },
   tabular: { fontVariant: ['tabular-nums'] },
 });
 
@@ -34,6 +38,7 @@ export function Text({ variant = 'body', tone, isTabular, style, ...props }: Pro
   const color = getColor(useAppTheme(), tone ?? (variant === 'secondary' ? 'muted' : undefined));
   return (
     <NativeText
+      maxFontSizeMultiplier={variant === 'title' ? MAX_TITLE_FONT_SCALE : undefined}
       {...props}
       style={[styles.base, variantStyles[variant], isTabular && styles.tabular, { color }, style]}
     />

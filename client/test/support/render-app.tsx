@@ -1,11 +1,15 @@
 import { join } from 'node:path';
 import { configure, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
 import { ClientProvider } from '../../src/data/client-context.tsx';
 import { createClient } from '../../src/data/client.ts';
 import { createDevice } from './test-server.ts';
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// React Native's Jest preset reports a `fontScale` of 2, which selects the large-text layouts.
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 
 // Updates arrive from a real server at any time, so they cannot be wrapped in `act`.
 beforeEach(() => {

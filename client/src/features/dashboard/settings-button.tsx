@@ -11,11 +11,10 @@ export function SettingsButton(): ReactNode {
   const { member } = useViewer();
   return (
     <Touchable
-      aria-label="Your profile and settings"
       onPress={() => router.navigate('/settings')}
       style={{ padding: (MIN_TARGET_SIZE - AVATAR_SIZE) / 2, borderRadius: MIN_TARGET_SIZE / 2 }}
     >
-      <Avatar name={member.displayName} size={AVATAR_SIZE} />
+      <Avatar name={member.displayName} label="Your profile and settings" size={AVATAR_SIZE} />
     </Touchable>
   );
 }

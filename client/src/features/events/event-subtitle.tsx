@@ -1,8 +1,10 @@
 import { formatContactName } from '@crm/domain/entities/contact';
 import { joinDetails } from '@crm/domain/format/labels';
+import { formatZoneName } from '@crm/domain/rules/run-sheet';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useRecord } from '../../data/record-queries.ts';
+import { useViewer } from '../../data/viewer.ts';
 import { useToday } from '../../ui/clock.ts';
 import { formatDaysFromToday } from '../../ui/date-format.ts';
 import { openRecord } from '../../ui/navigation.ts';
@@ -14,15 +16,20 @@ import { formatEventDates } from './event-row.tsx';
 import type { EventTabProps } from './event-tab.ts';
 
 export function EventSubtitle({ event }: EventTabProps): ReactNode {
+  const { workspace } = useViewer();
   const today = useToday();
   const contact = useRecord('contacts', event.clientContactId);
-  const { firstDay, status } = event;
+  const { firstDay, status, timeZone } = event;
   const isUpcoming = firstDay !== null && firstDay >= today && status !== 'cancelled';
 
   return (
     <Row gap={4} style={styles.row}>
       <Text variant="secondary">
-        {joinDetails(formatEventDates(event), isUpcoming && formatDaysFromToday(firstDay, today))}
+        {joinDetails(
+          formatEventDates(event),
+          isUpcoming && formatDaysFromToday(firstDay, today),
+          timeZone !== workspace.timeZone && formatZoneName(timeZone),
+        )}
         {contact && ' ·'}
       </Text>
       {contact && (

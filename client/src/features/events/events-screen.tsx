@@ -25,6 +25,7 @@ export const CREATE_EVENT_ACTION = createAddAction('Create event', 'events');
 const TEMPLATES_ACTION = {
   label: 'Templates',
   icon: LayoutTemplate,
+  isInfrequent: true,
   onPress: (): void => router.push('/events/templates'),
 };
 
@@ -82,9 +83,9 @@ export function EventsScreen(): ReactNode {
             <EmptyState
               icon={CalendarHeart}
               title="No events here"
-              message="Convert a Won lead, or start an event from scratch or a template."
+              message="Convert a Won lead, or create an event from scratch or a template."
               actions={[
-                { ...CREATE_EVENT_ACTION, label: 'Start an event' },
+                { ...CREATE_EVENT_ACTION, label: 'Create an event' },
                 { ...TEMPLATES_ACTION, label: 'See templates' },
               ]}
             />

@@ -7,6 +7,7 @@ import { makeOptional } from '@crm/domain/schema/field';
 import { nameField } from '@crm/domain/schema/field-types';
 import type { RecordOf } from '@crm/domain/schema/registry';
 import { router, useLocalSearchParams } from 'expo-router';
+import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import { type ReactNode, useState } from 'react';
 import { useClient } from '../../data/client-context.tsx';
 import { ConnectionError } from '../../data/transport.ts';
@@ -17,6 +18,7 @@ import { TextField } from '../../ui/form/text-field.tsx';
 import { useForm, useFormValue } from '../../ui/form/use-form.ts';
 import { useNewRecordId } from '../../ui/form/use-record-form.ts';
 import { RecordLoader } from '../../ui/screen/record-loader.tsx';
+import { Row } from '../../ui/stack.tsx';
 import { pickTemplate, TemplateField } from '../templates/template-field.tsx';
 import { createEvent, type NewEventValues } from './create-event.ts';
 import { EventFields } from './event-fields.tsx';
@@ -63,21 +65,9 @@ export function NewEventForm({ lead }: { lead?: RecordOf<'leads'> }): ReactNode 
       form={form}
       submitLabel="Create event"
       backPath={lead ? `/leads/${lead.id}` : '/events'}
-      accessory={
-        !hasTemplate && (
-          <Button
-            label="Use template"
-            variant="text"
-            isDisabled={isTemplateLocked}
-            onPress={() =>
-              pickTemplate(null, (templateId) => form.setValue('templateId', templateId))
-            }
-          />
-        )
-      }
       onSaved={(event) => router.replace(`/events/${event.id}`)}
     >
-      {hasTemplate && (
+      {hasTemplate ? (
         <TemplateField
           form={form}
           name="templateId"
@@ -85,6 +75,17 @@ export function NewEventForm({ lead }: { lead?: RecordOf<'leads'> }): ReactNode 
           eventCurrency={currency}
           isDisabled={isTemplateLocked}
         />
+      ) : (
+        <Row>
+          <Button
+            label="Use template"
+            icon={LayoutTemplate}
+            isDisabled={isTemplateLocked}
+            onPress={() =>
+              pickTemplate(null, (templateId) => form.setValue('templateId', templateId))
+            }
+          />
+        </Row>
       )}
       <TextField form={form} name="name" label="Event name" autoFocus={!lead} />
       <DateField form={form} name="firstDay" label="First day" isClearable />

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../ui/button.tsx';
 import { chooseOption } from '../../ui/dialogs/choose-option.tsx';
 import { ChoiceField } from '../../ui/form/choice-field.tsx';
@@ -31,7 +32,7 @@ export function OriginalAmountFields({
 
   if (currency === null) {
     return (
-      <Row>
+      <Row style={styles.buttonRow}>
         <Button label="Paid in another currency" variant="text" onPress={chooseCurrency} />
       </Row>
     );
@@ -42,9 +43,14 @@ export function OriginalAmountFields({
         <MoneyField form={form} name="originalAmount" label="Original amount" currency={currency} />
         <ChoiceField form={form} name="originalCurrency" label="Paid in" options={options} />
       </FieldRow>
-      <Row>
+      <Row style={styles.buttonRow}>
         <Button label="Remove original amount" variant="text" onPress={clearOriginalAmount} />
       </Row>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  // Aligns a text button's label, not its touch target, with the fields.
+  buttonRow: { marginLeft: -12 },
+});

@@ -11,6 +11,7 @@ export function createImportAction(
   return {
     label: 'Import',
     icon: FileUp,
+    isInfrequent: true,
     needsConnection: true,
     onPress: () => router.push({ pathname: `/imports/${entityName}`, params }),
   };

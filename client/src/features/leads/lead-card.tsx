@@ -1,7 +1,7 @@
 import { formatContactName } from '@crm/domain/entities/contact';
 import { isClosedStage } from '@crm/domain/entities/lead';
 import { formatMoney } from '@crm/domain/format/money';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useClient, useIsOnline } from '../../data/client-context.tsx';
@@ -67,7 +67,7 @@ export function LeadCard({ lead }: { lead: LeadSummary }): ReactNode {
         <View style={styles.menu}>
           <IconButton
             label={`Move ${lead.title}`}
-            icon={Ellipsis}
+            icon={EllipsisVertical}
             color={colors.onSurfaceVariant}
             needsConnection
             onPress={chooseStage}

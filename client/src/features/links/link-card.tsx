@@ -43,7 +43,7 @@ function LinkControls({
   const { member } = useViewer();
   const { shareText, copyText } = useTextSharing();
   const mainAction = createMainAction?.(link.url) ?? {
-    label: 'Share link',
+    label: 'Share',
     icon: Share2,
     onPress: (): unknown => shareText(link.url),
   };

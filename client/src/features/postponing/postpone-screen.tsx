@@ -17,7 +17,7 @@ import { moveEvent } from './move-event.ts';
 import { MovePreview } from './move-preview.tsx';
 
 function describeDistance(firstDay: string, dayCount: number): string {
-  if (dayCount === 0) return `The event now starts on ${formatLongDate(firstDay)}.`;
+  if (dayCount === 0) return `At present, the event starts on ${formatLongDate(firstDay)}.`;
   const direction = dayCount > 0 ? 'after' : 'before';
   return `${formatCount(Math.abs(dayCount), 'day')} ${direction} ${formatLongDate(firstDay)}.`;
 }

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { CardList } from '../../ui/card.tsx';
 import { formatLongDate, formatTime } from '../../ui/date-format.ts';
 import { EmptyNote } from '../../ui/empty-state.tsx';
+import { useIsLargeText } from '../../ui/layout.ts';
 import { ListRow } from '../../ui/list/list-row.tsx';
 import { MenuButton } from '../../ui/menu-button.tsx';
 import { openEditForm } from '../../ui/navigation.ts';
@@ -18,20 +19,28 @@ import { FunctionButtons } from './function-buttons.tsx';
 
 function FunctionRow({ eventFunction }: { eventFunction: RecordOf<'functions'> }): ReactNode {
   const { id, title, startTime, endTime, endsNextDay, venue, guestCount } = eventFunction;
+  const isLargeText = useIsLargeText();
+  const startText = formatTime(startTime);
+  const endText = `${formatTime(endTime)}${endsNextDay ? ' +1' : ''}`;
   return (
     <ListRow
       title={title}
-      subtitle={joinDetails(venue, guestCount > 0 && formatCount(guestCount, 'guest'))}
+      subtitle={joinDetails(
+        isLargeText && `${startText} – ${endText}`,
+        venue,
+        guestCount > 0 && formatCount(guestCount, 'guest'),
+      )}
       leading={
-        <View style={{ minWidth: 80 }}>
-          <Text variant="strong" isTabular>
-            {formatTime(startTime)}
-          </Text>
-          <Text variant="secondary" isTabular>
-            {formatTime(endTime)}
-            {endsNextDay && ' +1'}
-          </Text>
-        </View>
+        !isLargeText && (
+          <View style={{ minWidth: 80 }}>
+            <Text variant="strong" isTabular>
+              {startText}
+            </Text>
+            <Text variant="secondary" isTabular>
+              {endText}
+            </Text>
+          </View>
+        )
       }
       trailingControl={<FunctionButtons id={id} title={title} />}
       onPress={() => openEditForm('functions', id)}

@@ -11,7 +11,7 @@ export function SidebarSearchButton(): ReactNode {
   const styles = useStyles();
   const { colors } = useAppTheme();
   return (
-    <Touchable aria-label="Search everything" onPress={openSearch} style={styles.button}>
+    <Touchable onPress={openSearch} style={styles.button}>
       <Search size={20} color={colors.onSurfaceVariant} />
       <Fill>
         <Text tone="muted">Search</Text>

@@ -42,6 +42,7 @@ export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactNode {
     <ThemeProvider>
       <CenteredPage>
         <EmptyState
+          isPageHeading
           icon={TriangleAlert}
           title="Something went wrong"
           message="Everything that you saved is safe."
@@ -60,6 +61,7 @@ export function NotFoundScreen(): ReactNode {
     <ThemeProvider>
       <CenteredPage>
         <EmptyState
+          isPageHeading
           icon={Compass}
           title="There is no page at this address"
           message="The link may be old or mistyped."

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useToday } from '../clock.ts';
 import { fromDeviceTime, getDeviceDate, getDeviceTime } from '../device-time.ts';
+import { useFontScale } from '../layout.ts';
 import { Row } from '../stack.tsx';
 import { InputBox } from '../text-input.tsx';
 import { FieldFrame, type FieldProps, useField } from './field-frame.tsx';
@@ -82,7 +83,9 @@ export function InstantField<V>({
   onChange,
 }: DateTimeFieldProps<V>): ReactNode {
   const today = useToday();
+  const fontScale = useFontScale();
   const { value, setValue, error } = useField<string>(form, name);
+  const hasClearButton = isClearable && value !== null;
   // The parts are kept separately, so that retyping one does not erase the other.
   const [enteredParts, setEnteredParts] = useState(() => splitInstant(value));
   const { date, time } = enteredParts.instant === value ? enteredParts : splitInstant(value);
@@ -97,7 +100,7 @@ export function InstantField<V>({
   return (
     <FieldFrame label={label} hint={hint} error={error}>
       <Row style={{ flexWrap: 'wrap' }}>
-        <View style={{ flexGrow: 3, flexBasis: 156 }}>
+        <View style={{ flexGrow: 3, flexBasis: 156 * fontScale }}>
           <InputBox hasError={error !== undefined}>
             <FormDateTimeInput
               form={form}
@@ -109,7 +112,7 @@ export function InstantField<V>({
             />
           </InputBox>
         </View>
-        <Row gap={0} style={{ flexGrow: 2, flexBasis: isClearable && value !== null ? 176 : 132 }}>
+        <Row gap={0} style={{ flexGrow: 2, flexBasis: (hasClearButton ? 176 : 132) * fontScale }}>
           <View style={{ flex: 1 }}>
             <InputBox hasError={error !== undefined}>
               <FormDateTimeInput
@@ -122,9 +125,7 @@ export function InstantField<V>({
               />
             </InputBox>
           </View>
-          {isClearable && value !== null && (
-            <ClearButton label={label} onPress={() => setParts(null, null)} />
-          )}
+          {hasClearButton && <ClearButton label={label} onPress={() => setParts(null, null)} />}
         </Row>
       </Row>
     </FieldFrame>

@@ -2,7 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Fill } from '../stack.tsx';
+import { useIsLargeText } from '../layout.ts';
+import { Fill, Row } from '../stack.tsx';
 import { Text } from '../text.tsx';
 import { useAppTheme } from '../theme.ts';
 import { runAction } from '../toast.tsx';
@@ -56,21 +57,24 @@ export function ListRow({
   ...frameProps
 }: ListRowProps): ReactNode {
   const { colors } = useAppTheme();
+  const isLargeText = useIsLargeText();
+  const maxLineCount = isLargeText ? 4 : 2;
   return (
     <RowFrame {...frameProps}>
       {Icon && <Icon size={20} color={colors.onSurfaceVariant} />}
       {leading}
       <Fill>
-        <Text variant="strong" numberOfLines={2}>
+        <Text variant="strong" numberOfLines={maxLineCount}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="secondary" numberOfLines={2}>
+          <Text variant="secondary" numberOfLines={maxLineCount}>
             {subtitle}
           </Text>
         ) : null}
+        {isLargeText && trailing && <Row style={styles.stackedTrailing}>{trailing}</Row>}
       </Fill>
-      {trailing}
+      {!isLargeText && trailing}
       {hasChevron && <ChevronRight size={18} color={colors.onSurfaceVariant} />}
     </RowFrame>
   );
@@ -86,9 +90,13 @@ export function DetailRow({
     <RowFrame {...frameProps}>
       <Fill>
         <Text variant="secondary">{label}</Text>
-        <Text tone={frameProps.onPress ? 'primary' : undefined} selectable={!frameProps.onPress}>
-          {value}
-        </Text>
+        {frameProps.onPress ? (
+          <Text tone="primary" numberOfLines={3}>
+            {value}
+          </Text>
+        ) : (
+          <Text selectable>{value}</Text>
+        )}
       </Fill>
     </RowFrame>
   );
@@ -106,5 +114,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
     paddingVertical: 10,
   },
+  stackedTrailing: { marginTop: 4 },
   contentAfterControl: { paddingLeft: 4 },
 });

@@ -13,7 +13,11 @@ import { Text } from '../text.tsx';
 /** Buttons that would leave the title less room than this wrap onto a row of their own. */
 const MIN_WIDE_TITLE_WIDTH = 280;
 
-export type IconAction = Action & { icon: LucideIcon };
+export interface IconAction extends Action {
+  icon: LucideIcon;
+  /** On a phone, a header lists the action in its menu instead of showing its icon. */
+  isInfrequent?: boolean;
+}
 
 export interface ScreenHeaderProps {
   title: string;
@@ -53,10 +57,17 @@ export function ScreenHeader({
   // A record's name can be long, so on a phone it gets a row of its own.
   const hasOwnTitleRow = !isWide && backPath !== undefined && Boolean(badge ?? subtitle);
   const isPhoneTab = !isWide && backPath === undefined;
+  const shownActions = actions.filter((action) => action !== false);
+  const isInMenu = (action: IconAction): boolean => !isWide && action.isInfrequent === true;
+  const buttonActions = shownActions.filter((action) => !isInMenu(action));
 
   const titleBlock = (
     <>
-      {overline && <Text variant="secondary">{overline}</Text>}
+      {overline && (
+        <Text variant="secondary" numberOfLines={1}>
+          {overline}
+        </Text>
+      )}
       <Row style={hasOwnTitleRow && styles.spreadRow}>
         <Text variant="title" role="heading" numberOfLines={2} style={styles.title}>
           {title}
@@ -89,9 +100,11 @@ export function ScreenHeader({
             <IconButton label="Search everything" icon={Search} onPress={openSearch} />
           )}
           {leadingAccessory}
-          {actions.map((action) => action && <ActionButton key={action.label} {...action} />)}
+          {buttonActions.map((action) => (
+            <ActionButton key={action.label} {...action} />
+          ))}
           {isWide && primaryAction && <Button {...primaryAction} variant="primary" />}
-          <MenuButton title={title} actions={menuActions} />
+          <MenuButton title={title} actions={[...shownActions.filter(isInMenu), ...menuActions]} />
           {accessory}
         </Row>
       </Row>
@@ -107,6 +120,6 @@ const styles = StyleSheet.create({
   backButton: { marginLeft: -10 },
   iconButtons: { marginRight: -10 },
   spreadRow: { justifyContent: 'space-between' },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
   subtitle: { marginTop: 4 },
 });
