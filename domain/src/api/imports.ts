@@ -1,7 +1,8 @@
 import * as v from 'valibot';
+import { MEGABYTE } from '../format/file-size.ts';
 import { idField, regionField } from '../schema/field-types.ts';
 
-export const MAX_IMPORT_BYTES = 10 * 1024 * 1024;
+export const MAX_IMPORT_BYTES = 10 * MEGABYTE;
 export const MAX_IMPORT_ROWS = 50_000;
 
 const PERSON_FIELD_LABELS = {

@@ -1,5 +1,6 @@
 import { ApiError, createFieldError } from '@crm/domain/api/errors';
 import type { ImportQuestion } from '@crm/domain/api/imports';
+import { MEGABYTE } from '@crm/domain/format/file-size';
 import { Unzip, UnzipInflate, zipSync } from 'fflate';
 import readXlsxFile, { type Sheet } from 'read-excel-file/node';
 import { appendRow, type Cell, type TableRow } from './table.ts';
@@ -30,7 +31,7 @@ function unpackWorkbook(bytes: Uint8Array): Map<string, Buffer> {
 
   for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
     unzip.push(bytes.subarray(offset, offset + CHUNK_BYTES), offset + CHUNK_BYTES >= bytes.length);
-    if (Math.max(declaredBytes, inflatedBytes) > MAX_UNPACKED_MB * 1024 * 1024) {
+    if (Math.max(declaredBytes, inflatedBytes) > MAX_UNPACKED_MB * MEGABYTE) {
       throw new ApiError(
         'too_large',
         `This workbook unpacks to more than ${MAX_UNPACKED_MB} MB. Save the sheet that you need as CSV UTF-8.`,
