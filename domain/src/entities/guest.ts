@@ -20,7 +20,7 @@ import { addDefault, type Field, makeOptional } from '../schema/field.ts';
 export const RSVP_VALUES = ['pending', 'yes', 'no'] as const;
 export type Rsvp = (typeof RSVP_VALUES)[number];
 
-export const MAX_LABEL_COUNT = 30;
+const MAX_LABEL_COUNT = 30;
 
 export const rsvpField: Field<Rsvp> = addDefault(defineEnum(RSVP_VALUES), 'pending');
 

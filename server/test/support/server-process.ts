@@ -13,7 +13,7 @@ const { scripts } = JSON.parse(readFileSync(join(ROOT_DIRECTORY, 'package.json')
 const START_ARGUMENTS = scripts.start.split(' ').slice(1);
 
 /** The command of `npm start` in a child process, with a temporary data directory. */
-export class ServerProcess {
+class ServerProcess {
   url = '';
   /** Pass this to `startServerProcess` for a second process on the same data. */
   environment;
