@@ -59,6 +59,37 @@ describe('create', () => {
   });
 });
 
+describe('field rules', () => {
+  const sendNote = (length) =>
+    owner.send('POST', '/v1/companies', { name: 'Northwind', notes: 'x'.repeat(length) });
+
+  test('notes hold 20,000 characters', async () => {
+    assert.equal((await sendNote(20_000)).status, 201);
+  });
+
+  test('longer notes are refused', async () => {
+    assertError(await sendNote(20_001), 400, 'invalid');
+  });
+
+  test('a contact needs a first or a last name', async () => {
+    const { body } = await owner.send('POST', '/v1/contacts', { email: 'rao@example.com' });
+    assert.deepEqual(Object.keys(body.error.fields), ['firstName']);
+  });
+
+  test("a task's reminder needs a due time", async () => {
+    const { id } = await createValidRecord(owner, 'tasks');
+    const { body } = await owner.send('PATCH', `/v1/tasks/${id}`, { reminderMinutes: 5 });
+    assert.deepEqual(Object.keys(body.error.fields), ['reminderMinutes']);
+  });
+
+  test("an event defaults to its creator and the workspace's time zone", async () => {
+    assert.partialDeepStrictEqual(await teammate.createRecord('events', { name: 'Gala' }), {
+      ownerId: teammate.member.id,
+      timeZone: owner.workspace.timeZone,
+    });
+  });
+});
+
 describe('update', () => {
   test('concurrent edits of different fields are both kept', async () => {
     const { id } = await createValidRecord(owner, 'leads');
@@ -121,6 +152,17 @@ describe('delete', () => {
     const lead = await owner.createRecord('leads', { title: 'Gala', contactId: contact.id });
     await owner.deleteRecord('contacts', contact.id);
     assert.equal((await owner.getRecord('leads', lead.id)).contactId, null);
+  });
+
+  test('an expense keeps its amount when its vendor is deleted', async () => {
+    const vendor = await createValidRecord(owner, 'vendors');
+    const { id, amount } = await createValidRecord(owner, 'expenses');
+    await owner.updateRecord('expenses', id, { vendorId: vendor.id });
+    await owner.deleteRecord('vendors', vendor.id);
+    assert.partialDeepStrictEqual(await owner.getRecord('expenses', id), {
+      vendorId: null,
+      amount,
+    });
   });
 
   test('a repeated delete succeeds', async () => {
