@@ -81,3 +81,16 @@ test('a converted lead stays Won', async () => {
     'conflict',
   );
 });
+
+test('a lead can be reopened once its event is deleted', async () => {
+  const lead = await createLead({ stage: 'won' });
+  await owner.deleteRecord('events', (await convertLead(lead)).body.id);
+  assert.equal((await owner.updateRecord('leads', lead.id, { stage: 'new' })).stage, 'new');
+});
+
+test('deleting a converted lead keeps its event', async () => {
+  const lead = await createLead({ stage: 'won' });
+  const { body: event } = await convertLead(lead);
+  await owner.deleteRecord('leads', lead.id);
+  assert.equal((await owner.getRecord('events', event.id)).leadId, null);
+});
