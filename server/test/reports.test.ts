@@ -12,8 +12,8 @@ beforeEach(async () => {
   server.clock.setTime('2027-03-15T12:00:00Z');
 });
 
-const getMarchReport = (client = owner) =>
-  client.call('GET', '/v1/reports?from=2027-03-01&to=2027-03-31');
+const MARCH_REPORT_PATH = '/v1/reports?from=2027-03-01&to=2027-03-31';
+const getMarchReport = (client = owner) => client.call('GET', MARCH_REPORT_PATH);
 
 async function createEvent({
   revenue = 500_000,
@@ -87,6 +87,30 @@ test("a Member's report covers only what they own", async () => {
     (await getMarchReport(teammate)).events.map((event) => event.id),
     [ownedEventId],
   );
+});
+
+test('the Owner can narrow the report to one member', async () => {
+  const { member } = await owner.inviteMember();
+  await createEvent();
+  const ownedEventId = await createEvent({ ownerId: member.id });
+  const { events } = await owner.call('GET', `${MARCH_REPORT_PATH}&ownerId=${member.id}`);
+  assert.deepEqual(
+    events.map((event) => event.id),
+    [ownedEventId],
+  );
+});
+
+test('a lead created earlier counts in the conversion rate, but not in the stages', async () => {
+  server.clock.setTime('2027-02-15T12:00:00Z');
+  const lead = await owner.createRecord('leads', { title: 'Gala' });
+  server.clock.setTime('2027-03-15T12:00:00Z');
+  await owner.updateRecord('leads', lead.id, { stage: 'won' });
+  assert.partialDeepStrictEqual(await getMarchReport(), { conversionRate: 1, stages: { won: 0 } });
+});
+
+test('a budget is not revenue', async () => {
+  await createEvent({ revenue: 0, budget: 900_000 });
+  assert.equal((await getMarchReport()).totals[0].revenue, 0);
 });
 
 test('an event with the same id in another workspace shares no amounts', async () => {
