@@ -19,6 +19,7 @@ import {
   submitAnswer,
 } from './support/documents.ts';
 import { startMailTestServer } from './support/mail-test-server.ts';
+import { readPdfText } from './support/pdf-text.ts';
 import { buildPng, PDF_FILE, PHOTO_FILE } from './support/sample-files.ts';
 
 const server = await startMailTestServer();
@@ -30,6 +31,22 @@ async function readPage(kind, document) {
 }
 
 describe('pages and PDFs', () => {
+  test('a PDF has a glyph for the rupee sign and for every script', async () => {
+    const contact = await owner.createRecord('contacts', { firstName: 'Łucja', lastName: 'Żmuda' });
+    const event = await owner.createRecord('events', {
+      name: 'Wedding',
+      currency: 'INR',
+      clientContactId: contact.id,
+    });
+    const lines = [{ description: 'मेहंदी 装饰', price: 100 }];
+    const { id } = await createIssuedInvoice(owner, { eventId: event.id, lines });
+    const text = await readPdfText((await owner.send('GET', `/v1/invoices/${id}/pdf`)).bytes);
+    const missingCharacters = Array.from('₹ Łucja Żmuda मेहंदी 装饰').filter(
+      (character) => !text.includes(character),
+    );
+    assert.deepEqual(missingCharacters, []);
+  });
+
   test('a draft has no link', async () => {
     const { id: targetId } = await createDraftQuote(owner);
     assertError(
