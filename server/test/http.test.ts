@@ -94,3 +94,13 @@ test("a logged error keeps its code and location, but not the user's data", () =
   assert.match(line, /"code":"22P02".*http\.test\.ts/);
   assert.doesNotMatch(line, /asha/);
 });
+
+test('health is 200 without a token', async () => {
+  assert.equal((await server.anonymous.send('GET', '/v1/health')).status, 200);
+});
+
+test('health is 503 without a database', async () => {
+  const { database, anonymous } = await startTestServer();
+  await database.close();
+  assertError(await anonymous.send('GET', '/v1/health'), 503, 'unavailable');
+});
