@@ -92,7 +92,56 @@ describe('tasks', () => {
   });
 });
 
+describe('the offer to close open tasks', () => {
+  const waitUntilDone = ({ id }) =>
+    waitFor(async () => expect((await owner.getRecord('tasks', id)).status).toBe('done'));
+
+  test('follows losing a lead', async () => {
+    const task = await createTask('Book the band');
+    await renderApp(owner, `/leads/${lead.id}`);
+    await pressButton('Move stage');
+    await pressButton('Lost');
+    await fillFields({ Reason: 'Date taken' });
+    await pressButton('Mark as Lost');
+    await pressButton('Close tasks');
+
+    await waitUntilDone(task);
+  });
+
+  test('follows cancelling an event', async () => {
+    const event = await createEvent('Summit', FUTURE_DATE);
+    const task = await createTask('Book the band', { parentType: 'event', parentId: event.id });
+    await renderApp(owner, `/events/${event.id}`);
+    await pickOption('Status', 'Cancelled');
+    await pressButton('Close tasks');
+
+    await waitUntilDone(task);
+  });
+});
+
 describe('dashboard', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  test('a Won or Lost lead raises no follow-up', async () => {
+    const values = { title: 'Closed', followUpAt: PAST_INSTANT };
+    await owner.createRecord('leads', { ...values, stage: 'won' });
+    await owner.createRecord('leads', { ...values, stage: 'lost', lostReason: 'Date taken' });
+    await owner.createRecord('leads', { ...values, title: 'Still open' });
+    await renderApp(owner);
+    await screen.findByText('Still open');
+
+    expect(screen.queryByText('Closed')).toBeNull();
+  });
+
+  test('today rolls over while the app is open', async () => {
+    await createAppointment('Tasting', '14:00', '15:00');
+    await renderApp(owner);
+    await screen.findByText('No appointments today.');
+    jest.spyOn(Date, 'now').mockReturnValue(Date.parse(fromDeviceTime(FUTURE_DATE, '00:00')));
+
+    expect(await screen.findByText('Tasting')).toBeOnTheScreen();
+  });
+
   test('a task completed in place can be undone', async () => {
     const task = await createTask('Book the band', { dueAt: PAST_INSTANT });
     await renderApp(owner);
