@@ -153,3 +153,19 @@ test("after Keep for the day, an event's file opens offline", async () => {
   await openAttachment('plan.pdf');
   expect(await screen.findByLabelText('plan.pdf')).toBeOnTheScreen();
 });
+
+test('an Office document has no preview, but can be downloaded', async () => {
+  const owner = await createOwner();
+  const lead = await createValidRecord(owner, 'leads');
+  const file = {
+    fileName: 'menu.rtf',
+    mimeType: 'application/rtf',
+    bytes: Buffer.from('{\\rtf1}'),
+  };
+  const { id } = await createAttachment(owner, { parentType: 'lead', parentId: lead.id }, file);
+  const { ports } = await renderApp(owner, `/attachments/${id}`);
+  await screen.findByText('This file has no preview');
+  await pressButton('Download / Share');
+
+  await waitFor(() => expect(ports.files.sharedFiles).toEqual([file]));
+});
