@@ -1,6 +1,6 @@
 import { MILLISECONDS_PER_MINUTE } from '@crm/domain/rules/durations';
 import { useSyncExternalStore } from 'react';
-import { getDeviceToday } from './device-time.ts';
+import { getDeviceDate } from './device-time.ts';
 
 const TICK_INTERVAL_MS = 1000;
 
@@ -30,5 +30,5 @@ export function useNow(): string {
 
 /** The device's date. It rolls over at midnight while the app is open. */
 export function useToday(): string {
-  return useSyncExternalStore(subscribeToClock, getDeviceToday);
+  return useSyncExternalStore(subscribeToClock, () => getDeviceDate(getCurrentMinute()));
 }
