@@ -57,7 +57,7 @@ const ACTIVITIES: [leadKey: LeadKey, type: ActivityType, dayOffset: number, body
   ['tradeStand', 'email', -9, 'It falls on the Rao–Ellis weekend.'],
 ];
 
-/** Team members take the leads in turn. Each lead starts as New, so its timeline shows a move. */
+/** Owners are assigned round-robin. Each lead starts as New, so its timeline shows a move. */
 export async function createLeads(
   { owner, members }: Team,
   contactLinks: ContactLinks,

@@ -14,7 +14,7 @@ interface FairQueueOptions {
 
 type RunQueued = <Result>(workspaceId: string, task: () => Promise<Result>) => Promise<Result>;
 
-/** A workspace has at most `concurrency` tasks in the shared queue, so workspaces take turns. */
+/** A workspace has at most `concurrency` tasks in the shared queue, so none can starve the others. */
 export function createFairQueue({
   concurrency,
   maxTaskCount,

@@ -74,7 +74,7 @@ describe('service lines', () => {
     );
   });
 
-  test("catalog prices keep their face value when the workspace's currency changes", async () => {
+  test("catalog prices keep their value in major units when the workspace's currency changes", async () => {
     const otherOwner = await server.signUpOwner();
     const service = await createValidRecord(otherOwner, 'services');
     await otherOwner.call('PATCH', '/v1/workspace', { currency: 'KWD' });

@@ -1,4 +1,4 @@
-/** Gives the page a stand-in camera that films the PNG in `imageBytes`. */
+/** Gives the page a fake camera that streams the PNG in `imageBytes`. */
 export function showImageToCamera(page, imageBytes) {
   return page.evaluate(
     async (bytes) => {

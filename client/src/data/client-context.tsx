@@ -17,7 +17,7 @@ export function ClientProvider({
 }): ReactNode {
   useEffect(() => {
     void restoreSession(client);
-    // A suspended app's held request is usually dead by the time it resumes.
+    // A suspended app's held request has usually lost its connection by the time it resumes.
     const subscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'active') client.sync.reconnect();
     });

@@ -33,7 +33,7 @@ export class TestTransport {
   async send(request) {
     if (this.#isOffline || request.signal?.aborted) throw new ConnectionError();
     this.requestLog.push(`${request.method} ${request.path}`);
-    const response = await this.#exchange(request).catch(() => {
+    const response = await this.#sendOverHttp(request).catch(() => {
       throw new ConnectionError();
     });
     if (request.method !== 'GET' && this.dropsNextWriteResponse) {
@@ -43,7 +43,7 @@ export class TestTransport {
     return response;
   }
 
-  async #exchange({ method, path, headers, body, isBinaryResponse, onProgress, signal }) {
+  async #sendOverHttp({ method, path, headers, body, isBinaryResponse, onProgress, signal }) {
     const response = await new Promise((resolve, reject) => {
       const request = sendHttpRequest(
         this.#serverUrl + path,

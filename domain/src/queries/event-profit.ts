@@ -49,7 +49,7 @@ export async function listEventProfits(
 
   const events = rows.map((row): EventProfit => {
     const { id, name, status, currency } = row;
-    // A cancelled event earns nothing, but what was spent on it stays spent.
+    // A cancelled event has no revenue, but its expenses still count.
     const revenue = status === 'cancelled' ? 0 : (row.serviceTotal ?? 0);
     const expenses = row.expenseTotal ?? 0;
     const date = row.firstDay ?? getZonedDate(row.createdAt, timeZone);

@@ -24,7 +24,7 @@ export interface PayableFilter {
   dueBy?: string;
 }
 
-/** Sorted by due date. A cancelled event's services count for nothing, and so neither do their costs. */
+/** Sorted by due date. A cancelled event's services and their costs are excluded. */
 export function listPayables(
   db: Reader,
   { eventId, vendorId, ownerId, dueBy }: PayableFilter,

@@ -24,7 +24,7 @@ function toUntyped(db: Kysely<ServerTables>): Kysely<UntypedTables> {
 }
 
 /** Caches one statement per combination of arguments. */
-function memoize<Args extends (string | number)[], Result>(
+function memoizeFactory<Args extends (string | number)[], Result>(
   create: (...args: Args) => Result,
 ): (...args: Args) => Result {
   const cache = new Map<string, Result>();
@@ -53,14 +53,14 @@ function castLimit(limit: Expression<unknown>): RawBuilder<number> {
   return sql`cast(${limit} as integer)`;
 }
 
-export const getFindStatement = memoize((entityName: EntityName) =>
+export const getFindStatement = memoizeFactory((entityName: EntityName) =>
   defineStatement<{ workspaceId: string; id: string }, AnyRecord>((db, bind) =>
     selectRecords(db, entityName, bind('workspaceId')).where('id', '=', bind('id')),
   ),
 );
 
 /** Takes `workspaceId`, `after`, `limit`, and one parameter for each of `filterNames`. */
-export const getListStatement = memoize((entityName: EntityName, ...filterNames: string[]) =>
+export const getListStatement = memoizeFactory((entityName: EntityName, ...filterNames: string[]) =>
   defineStatement<Record<string, unknown>, AnyRecord>((db, bind) => {
     let query = selectRecords(db, entityName, bind('workspaceId'));
     for (const name of filterNames) query = query.where(name, '=', bind(name));
@@ -71,7 +71,7 @@ export const getListStatement = memoize((entityName: EntityName, ...filterNames:
   }),
 );
 
-export const getChangedStatement = memoize((entityName: EntityName) =>
+export const getChangedStatement = memoizeFactory((entityName: EntityName) =>
   defineStatement<
     ChangeRange & { workspaceId: string; limit: number },
     AnyRecord & { changeNumber: number }
@@ -86,7 +86,7 @@ export const getChangedStatement = memoize((entityName: EntityName) =>
 );
 
 /** Takes a flat list of values: for each row, its columns and then its change number. */
-export const getUpsertStatement = memoize(
+export const getUpsertStatement = memoizeFactory(
   (entityName: EntityName, rowCount: number): Statement<unknown[], unknown> => {
     const columnNames = [...listColumns(entityName).map((column) => column.name), 'changeNumber'];
     const constantColumns = new Set(['id', 'workspaceId', 'createdBy', 'createdAt']);

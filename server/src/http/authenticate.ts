@@ -29,7 +29,7 @@ export function createUnauthenticatedError(): ApiError {
 }
 
 /** The session is read on every request, so that signing out and removal take effect at once. */
-export async function assertSessionActive(
+export async function requireActiveSession(
   { database }: Services,
   sessionId: string,
   connection: Connection = database.reader,
@@ -46,5 +46,5 @@ export function authenticateRequest(
   const token = /^Bearer (.+)$/i.exec(authorization ?? '')?.[1];
   const sessionId = token && verifyAccessToken(services.signingKey, token, services.clock.now());
   if (!sessionId) throw createUnauthenticatedError();
-  return assertSessionActive(services, sessionId);
+  return requireActiveSession(services, sessionId);
 }

@@ -8,7 +8,7 @@ import { Store } from '../database/store.ts';
 import type { Transaction } from '../records/transaction.ts';
 import { writeWorkspace } from '../records/write-workspace.ts';
 import type { Services } from '../services.ts';
-import { assertSessionActive, authenticateRequest, type Session } from './authenticate.ts';
+import { requireActiveSession, authenticateRequest, type Session } from './authenticate.ts';
 import { readJsonObject } from './request-body.ts';
 import { assertWithinRequestRate } from './request-rate.ts';
 import { parseInput } from './request-schemas.ts';
@@ -121,7 +121,7 @@ export function defineRoute<Query, Body>(
         write: (work) =>
           writeWorkspace(services, { workspaceId, member }, async (transaction) => {
             // The session may have ended while the body was arriving or the write was queued.
-            await assertSessionActive(services, session.id, transaction.connection);
+            await requireActiveSession(services, session.id, transaction.connection);
             transaction.commitCallbacks.push((changeNumber) => {
               http.env.outgoing.setHeader(CHANGE_NUMBER_HEADER, changeNumber);
             });

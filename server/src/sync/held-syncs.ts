@@ -1,5 +1,5 @@
 import { MAX_SYNC_WAIT_SECONDS, type SyncPage } from '@crm/domain/api/sync';
-import { assertSessionActive } from '../http/authenticate.ts';
+import { requireActiveSession } from '../http/authenticate.ts';
 import { RateLimitError } from '../http/rate-limit-error.ts';
 import type { MemberRequest } from '../http/route.ts';
 import { readSyncPage } from './read-page.ts';
@@ -51,7 +51,7 @@ export async function waitForPage(request: SyncRequest): Promise<SyncPage> {
       await wakeUp.promise;
       wakeUp = Promise.withResolvers();
       page = await readSyncPage(store, query.since, query.limit).finally(() =>
-        assertSessionActive(services, session.id),
+        requireActiveSession(services, session.id),
       );
     }
     return page;

@@ -3,7 +3,7 @@ import { connect, createServer } from 'node:net';
 import { pipeline } from 'node:stream';
 import { after } from 'node:test';
 
-/** Stands between a server and its PostgreSQL database, so that a test can break the network. */
+/** A TCP proxy for the PostgreSQL connection, with which a test simulates network failures. */
 export async function startDatabaseProxy(databaseUrl) {
   const url = new URL(databaseUrl);
   const target = { host: url.hostname, port: Number(url.port || 5432) };

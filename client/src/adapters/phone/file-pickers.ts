@@ -68,7 +68,7 @@ export async function takePhoto(): Promise<LocalFile[] | 'denied'> {
 }
 
 /**
- * `getPendingResultAsync` does not serve: Expo saves its state only in `onDestroy`, which a killed
+ * `getPendingResultAsync` is unusable here: Expo saves its state only in `onDestroy`, which a killed
  * process never reaches. The camera's output file survives; it is empty if no photo was taken.
  */
 export async function findPhotosTakenSince(timestamp: number): Promise<LocalFile[]> {

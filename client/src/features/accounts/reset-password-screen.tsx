@@ -23,7 +23,7 @@ export function ResetPasswordScreen(): ReactNode {
       const body = { ...credentials, code };
       await client.api.sendAnonymously({ method: 'POST', path: '/v1/auth/reset-password', body });
       if (client.api.credentials) await endSession(client, 'expired');
-      // The code is spent, so a failed sign-in leads to the sign-in screen instead of a retry here.
+      // The code is consumed, so a failed sign-in leads to the sign-in screen instead of a retry here.
       await startSession(client, 'sign-in', credentials).catch(() => null);
     },
   });

@@ -15,7 +15,7 @@ import { useClient, useIsOnline } from '../../data/client-context.tsx';
 import { RADIUS, type Tone, useAppTheme } from '../../ui/theme.ts';
 import type { Attachment } from './attachment-queries.ts';
 
-/** A larger image gets its thumbnail once it has been opened, to spare mobile data. */
+/** A larger image gets its thumbnail once it has been opened, to save mobile data. */
 const MAX_AUTOMATIC_DOWNLOAD_BYTES = 5 * MEGABYTE;
 
 const APPEARANCE_BY_KIND: Record<FileKind, { icon: LucideIcon; tone: Tone }> = {

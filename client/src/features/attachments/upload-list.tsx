@@ -27,12 +27,12 @@ export function useUploads(parentId?: string): QueuedUpload[] {
     items.map(({ upload }) => upload.id),
   );
   const savedIds = new Set(savedAttachments?.map(({ id }) => id));
-  const needlessRetry = items.find(
+  const alreadySavedItem = items.find(
     ({ upload, progress }) => progress === null && savedIds.has(upload.id),
   );
   useEffect(() => {
-    if (needlessRetry) runAction(() => uploads.removeUpload(needlessRetry.upload));
-  }, [needlessRetry, uploads]);
+    if (alreadySavedItem) runAction(() => uploads.removeUpload(alreadySavedItem.upload));
+  }, [alreadySavedItem, uploads]);
   return items.filter(({ upload }) => !savedIds.has(upload.id));
 }
 

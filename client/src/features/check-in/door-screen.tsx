@@ -55,7 +55,7 @@ function DoorView({ event, eventFunction }: FunctionProps): ReactNode {
     setCurrentGuest(guestId ? { id: guestId, source: 'pass' } : null);
   }
 
-  /** Leaves the party and its table on screen, and readies the field for the next in the queue. */
+  /** Leaves the party and its table on screen, and focuses the search field for the next guest. */
   function handleCheckIn([firstGuest]: Attendee[]): void {
     const guest = searchText === '' ? currentGuest : firstGuest;
     if (!guest) return;

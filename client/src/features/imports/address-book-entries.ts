@@ -50,7 +50,7 @@ function escapeValue(text: string | null): string {
   return (text ?? '').replace(/[\\;,]/g, '\\$&').replace(/[\s\uFFFD]+/g, ' ');
 }
 
-/** Contacts travel as vCards, so the server's phone and duplicate rules apply to them unchanged. */
+/** Contacts are sent as vCards, so the server's phone and duplicate rules apply to them unchanged. */
 export function formatVCards(contacts: AddressBookContact[]): string {
   const lines = contacts.flatMap(({ name, company, phones, emails }) => [
     'BEGIN:VCARD',

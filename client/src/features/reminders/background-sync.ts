@@ -12,7 +12,7 @@ export async function runBackgroundSync(client: Client): Promise<boolean> {
   // Android can unmount the screens, which stops the loop, and keep the process for this task.
   if (isSignedIn) client.sync.start();
   const isCurrent = !isSignedIn || (await client.sync.waitUntilCurrent(SYNC_TIMEOUT_MS));
-  // Also offline: reminders that have fired make room for later ones.
+  // Also offline: reminders that have fired free their slots for later ones.
   await getReminderScheduler(client).reconcileSchedule();
   return isCurrent;
 }

@@ -17,7 +17,7 @@ import { EventStatusBadge } from '../events/event-row.tsx';
 /** Per currency. The table lists every event. */
 const MAX_CHARTED_EVENTS = 8;
 
-function getLongerBar({ revenue, expenses }: EventProfit): number {
+function getLargerAmount({ revenue, expenses }: EventProfit): number {
   return Math.max(revenue, expenses);
 }
 
@@ -34,9 +34,9 @@ function LegendItem({ label, color }: { label: string; color: string }): ReactNo
 function CurrencyChart({ events }: { events: EventProfit[] }): ReactNode {
   const { colors } = useAppTheme();
   const largestEvents = [...events]
-    .sort((left, right) => getLongerBar(right) - getLongerBar(left))
+    .sort((left, right) => getLargerAmount(right) - getLargerAmount(left))
     .slice(0, MAX_CHARTED_EVENTS);
-  const scale = Math.max(1, ...largestEvents.map(getLongerBar));
+  const scale = Math.max(1, ...largestEvents.map(getLargerAmount));
   return (
     <Card style={{ paddingVertical: 4 }}>
       {largestEvents.map(({ id, name, status, currency, revenue, expenses, profit }) => (

@@ -16,7 +16,7 @@ import { runMaintenanceTransaction } from './connection.ts';
 
 const ROWS_PER_STATEMENT = 500;
 
-/** Rows travel as JSON, so that their values are copied as stored instead of being decoded. */
+/** Rows are transferred as JSON, so that their values are copied as stored instead of being decoded. */
 async function exportTable(
   source: Connection,
   target: Connection,

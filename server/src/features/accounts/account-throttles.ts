@@ -37,7 +37,7 @@ export interface AccountAttempt {
   client: ClientInfo;
 }
 
-export async function rememberAddress(
+export async function saveKnownAddress(
   { connection, workspaceId, now }: Transaction,
   authUid: string,
   { addressHash }: ClientInfo,
@@ -75,7 +75,7 @@ export function getAccountAddressThrottle({ action, email, client }: AccountAtte
 
 /**
  * An address from which the account has signed in is exempt from the two shared throttles, so
- * neither strangers elsewhere nor a colleague's mistakes can lock its owner out.
+ * neither an attacker elsewhere nor a colleague's failed attempts can lock its owner out.
  */
 export async function listAccountThrottles(
   services: Services,

@@ -12,7 +12,7 @@ import { verifyGuess } from '../throttles/verify-guess.ts';
 import {
   getAccountAddressThrottle,
   listAccountThrottles,
-  rememberAddress,
+  saveKnownAddress,
 } from './account-throttles.ts';
 import { type ClientInfo, getClientInfo } from './client-info.ts';
 import { findAccount, setPassword } from './credentials.ts';
@@ -36,7 +36,7 @@ function createWrongCodeError(): ApiError {
 
 /**
  * A throttled request sends a mail only when the account has no recent one. The mailbox therefore
- * holds a working link after any request, even if strangers have exhausted the throttles.
+ * holds a working link after any request, even if an attacker has exhausted the throttles.
  */
 async function sendResetMail(
   services: Services,
@@ -117,7 +117,7 @@ export const resetPasswordRoute: Route = definePublicRoute({
       if (!(await consumeResetCode(transaction, account, code))) throw createWrongCodeError();
       await setPassword(transaction, account, { passwordHash, keptSessionId: null });
       // The next step is a sign-in, which earlier wrong passwords must not block.
-      await rememberAddress(transaction, account.authUid, client);
+      await saveKnownAddress(transaction, account.authUid, client);
       await resetThrottle(
         transaction,
         getAccountAddressThrottle({ action: 'sign-in', email, client }),

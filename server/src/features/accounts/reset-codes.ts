@@ -11,7 +11,7 @@ import type { Account } from './sessions.ts';
 
 const MAX_FAILURE_COUNT = 5;
 const CODE_LIFETIME_MS = RESET_CODE_LIFETIME_MINUTES * MILLISECONDS_PER_MINUTE;
-/** 130 bits cannot be guessed, so a link's code needs no throttle that a stranger could exhaust. */
+/** 130 bits cannot be guessed, so a link's code needs no throttle that an attacker could exhaust. */
 const LINK_CODE_LENGTH = 26;
 
 function hashCode(
@@ -22,7 +22,7 @@ function hashCode(
   return createSignature(signingKey, `reset-code.${account.authUid}.${normalizeCode(code)}`);
 }
 
-/** An account has one code per client address, so a stranger's request does not replace its owner's. */
+/** An account has one code per client address, so an attacker's request cannot replace the user's. */
 export async function mailResetCode(
   transaction: Transaction,
   account: Account,

@@ -7,7 +7,7 @@ import { createAccessToken } from '../../http/access-token.ts';
 import type { Transaction } from '../../records/transaction.ts';
 import type { Services } from '../../services.ts';
 import { createSignature, isValidSignature } from '../../signature.ts';
-import { rememberAddress } from './account-throttles.ts';
+import { saveKnownAddress } from './account-throttles.ts';
 import type { ClientInfo } from './client-info.ts';
 
 const SESSION_IDLE_TIMEOUT_MS = 180 * MILLISECONDS_PER_DAY;
@@ -49,7 +49,7 @@ export async function startSession(
     refreshedAt: now,
   };
   await connection.db.insertInto('sessions').values(session).execute();
-  await rememberAddress(transaction, authUid, client);
+  await saveKnownAddress(transaction, authUid, client);
   return createTokens(services, session);
 }
 
@@ -70,7 +70,7 @@ export async function endMemberSessions(
     .execute();
 }
 
-/** A held sync checks its session when it wakes, so a device whose session ended learns at once. */
+/** An interrupted sync checks its session again, so a signed-out device gets its 401 at once. */
 export function interruptHeldSyncs({ database }: Services, workspaceId: string): void {
   database.publishChange(workspaceId);
 }

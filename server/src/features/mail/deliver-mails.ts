@@ -6,7 +6,7 @@ import { decryptMail } from './mail-encryption.ts';
 import { renderMail } from './render-mail.ts';
 
 const MAX_CONCURRENT_SENDS = 4;
-/** Longer than the SMTP timeouts. A mail whose process died is due again after it. */
+/** Longer than the SMTP timeouts. A mail whose process crashed is due again after it. */
 const CLAIM_TIMEOUT_MS = 2 * MILLISECONDS_PER_MINUTE;
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 5 * MILLISECONDS_PER_MINUTE;
@@ -24,7 +24,7 @@ async function claimDueMails(
     .select('id')
     .where('queueName', '=', queueName)
     .where('nextAttemptAt', '<=', now)
-    // A single mail has index 0, so it overtakes what is left of a large batch.
+    // A single mail has index 0, so it is sent before the rest of a large batch.
     .orderBy('batchIndex')
     .orderBy('nextAttemptAt')
     .limit(MAX_CONCURRENT_SENDS)

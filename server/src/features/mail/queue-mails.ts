@@ -14,7 +14,7 @@ import { interruptPollDelays } from './mail-job.ts';
 import type { Mail } from './render-mail.ts';
 
 const DAILY_MAIL_LIMIT = 20_000;
-/** Members' addresses are unverified, so this bounds what a stranger's workspace can send. */
+/** Members' addresses are unverified, so this bounds what an untrusted workspace can send. */
 const MEMBERS_ONLY_DAILY_MAIL_LIMIT = 500;
 const RETRY_PERIOD_MS = 30 * MILLISECONDS_PER_DAY;
 

@@ -9,7 +9,7 @@ import { formatLongDate } from '../../format-date.ts';
 export interface RunSheetView {
   event: RecordOf<'events'>;
   heading: string;
-  /** Shown above the cues when they should not be taken at face value, or there are none. */
+  /** Shown above the cues when the event is cancelled, or there are none. */
   notice: string | null;
   functions: RunSheetFunction[];
 }

@@ -20,7 +20,7 @@ export interface Throttle {
   message?: string;
 }
 
-/** A `Transaction` is one. */
+/** `Transaction` satisfies this interface. */
 export interface ThrottleContext {
   services: Pick<Services, 'signingKey' | 'clock'>;
   connection: Connection;

@@ -5,7 +5,7 @@ import type { Services } from '../../services.ts';
 import { assertCurrentOwner } from '../members/owner-guard.ts';
 import { releaseFirstWorkspace } from './first-workspace.ts';
 
-/** The tables come from the database's own catalog, so that no later table can be forgotten. */
+/** The tables come from the database's own catalog, so that tables added later are included. */
 export async function deleteWorkspaceRows(transaction: Transaction): Promise<void> {
   assertCurrentOwner(transaction);
   const { workspaceId } = transaction;

@@ -1,5 +1,5 @@
 // The first workspace is the operator's own. Its id is stored rather than derived from creation
-// times, so that a stranger's workspace does not inherit its rights when it is deleted.
+// times, so that an untrusted workspace does not inherit its rights when it is deleted.
 import type { Store } from '../../database/store.ts';
 
 const STATE_NAME = 'first-workspace-id';

@@ -4,7 +4,7 @@ import type { Change } from '../../records/hooks.ts';
 import type { Transaction } from '../../records/transaction.ts';
 
 /**
- * Catalog prices are in the workspace's currency. When that changes they keep their face value:
+ * Catalog prices are in the workspace's currency. When that changes they keep their value in major units:
  * without this, 100.00 USD (10000) would read as 10,000 JPY.
  */
 export async function rescaleCatalog(

@@ -28,7 +28,7 @@ async function listAttachments(scope: ExportScope): Promise<AttachmentEntries> {
     for (const attachment of attachments) {
       const parentEntity = ENTITY_BY_PARENT_TYPE[attachment.parentType];
       const parent = await scope.store.findRecord(parentEntity, attachment.parentId);
-      // A parent that was deleted during the export took its attachments with it.
+      // The parent was deleted during the export, and so were its attachments.
       if (!parent) continue;
       entries.addAttachment(
         attachment,

@@ -12,7 +12,7 @@ const ENTITY_BY_CHARACTER: Record<string, string> = {
   '>': '&gt;',
   '"': '&quot;',
 };
-/** Markup, what XML cannot hold, and an underscore that would read as the start of an escape. */
+/** Markup, what XML cannot hold, and an underscore that would be parsed as the start of an escape. */
 const ESCAPED_CHARACTER = /[&<>"\uFFFE\uFFFF]|(?![\t\n])\p{Cc}|_(?=x\p{AHex}{4})/gu;
 
 const DATE_FORMAT = 'd mmm yyyy';

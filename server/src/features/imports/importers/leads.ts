@@ -40,7 +40,7 @@ function readCurrency(row: LeadRow): string {
   return currencies[0];
 }
 
-/** Either date stands in for the other, so that an old lead does not count in this month. */
+/** Each date defaults to the other, so that an old lead does not count in this month. */
 function readHistory(
   row: LeadRow,
   stage: LeadStage,

@@ -46,14 +46,14 @@ export function listDateOrders(cell: Cell): DateOrder[] {
   return (['dmy', 'mdy'] as const).filter((order) => isCalendarDate(readYearLast(match, order)));
 }
 
-function fromTimestamp(timestamp: number): ParsedDate {
+function parseTimestamp(timestamp: number): ParsedDate {
   // Serial numbers carry floating-point error, so 20:09 can arrive as 20:08:59.999.
   const text = new Date(Math.round(timestamp / 1000) * 1000).toISOString();
   const time = text.includes('T00:00:00') ? null : text.slice(11, 16);
   return { date: text.slice(0, 10), time, instant: null };
 }
 
-function fromComponents(components: ParsedComponents): ParsedDate {
+function readComponents(components: ParsedComponents): ParsedDate {
   const getDigits = (name: 'year' | 'month' | 'day' | 'hour' | 'minute'): string =>
     String(components.get(name)).padStart(2, '0');
   const hasTime = components.isCertain('hour');
@@ -72,7 +72,7 @@ function parseDateText(text: string): ParsedDate | null {
     if (!result || result.end || /\d/.test(text.replace(result.text, ''))) continue;
     const { start } = result;
     if (start.isCertain('year') && start.isCertain('month') && start.isCertain('day')) {
-      return fromComponents(start);
+      return readComponents(start);
     }
   }
   return null;
@@ -93,11 +93,11 @@ function findNumericDate(text: string, order: DateOrder): { date: string; rest: 
 }
 
 function parseCell(cell: Cell, order: DateOrder): ParsedDate | null {
-  if (cell instanceof Date) return fromTimestamp(cell.getTime());
+  if (cell instanceof Date) return parseTimestamp(cell.getTime());
   const text = String(cell).normalize('NFKC').replace(/\s/g, ' ');
   if (text.length > MAX_TEXT_LENGTH || !/\d/.test(text)) return null;
   if (SERIAL_NUMBER.test(text)) {
-    return fromTimestamp(SERIAL_EPOCH + Number(text.replace(',', '.')) * MILLISECONDS_PER_DAY);
+    return parseTimestamp(SERIAL_EPOCH + Number(text.replace(',', '.')) * MILLISECONDS_PER_DAY);
   }
   // Numeric dates are resolved here, because chrono silently swaps an impossible day and month.
   const numeric = findNumericDate(text, order);
@@ -120,11 +120,11 @@ export function parseDate(cell: Cell, order: DateOrder | undefined): ParsedDate 
 
 /** Returns `HH:MM`. A workbook stores a time as a Date, or as a fraction of a day. */
 export function parseTime(cell: Cell): string | null {
-  if (cell instanceof Date) return fromTimestamp(cell.getTime()).time ?? '00:00';
+  if (cell instanceof Date) return parseTimestamp(cell.getTime()).time ?? '00:00';
   if (typeof cell === 'number') {
     return cell >= 0 && cell < 1 ? parseTime(new Date(cell * MILLISECONDS_PER_DAY)) : null;
   }
   const text = cell.replace(/^(\d\d)[.h](\d\d)$/, '$1:$2');
   const [result] = text.length > MAX_TEXT_LENGTH ? [] : en.strict.parse(text);
-  return result && !result.end ? fromComponents(result.start).time : null;
+  return result && !result.end ? readComponents(result.start).time : null;
 }
