@@ -31,8 +31,8 @@ export interface RouteDeclaration<Query = unknown, Body = unknown> {
   query?: v.GenericSchema<unknown, Query>;
   /** The JSON body. Without this schema, the handler may read the body itself. */
   body?: v.GenericSchema<unknown, Body>;
-  /** Replaces `body` in the OpenAPI document, when validation happens in the transaction. */
-  documentedBody?: v.GenericSchema;
+  /** Replaces `body` in the OpenAPI document: a schema that is validated later, or a media type. */
+  documentedBody?: v.GenericSchema | string;
   maxBodyBytes?: number;
   /** For each success status: a JSON schema, a media type, or null for no body. */
   responses: Record<number, v.GenericSchema | string | null>;

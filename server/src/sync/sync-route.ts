@@ -25,6 +25,7 @@ export const syncRoute: Route = defineRoute({
       tombstones: v.array(v.object({ entity: v.string(), id: v.string() })),
       cursor: v.string(),
       more: v.boolean(),
+      position: v.number(),
       progress: v.nullable(v.number()),
     }),
   },

@@ -56,6 +56,7 @@ export const uploadRoute: Route = definePublicRoute({
   path: '/v1/uploads/:workspaceId/:blobKey',
   summary: "Upload a file's bytes to a signed URL",
   query: signatureQuerySchema,
+  documentedBody: 'application/octet-stream',
   responses: { 204: null },
   async handle(request) {
     assertSignedUrl(request);

@@ -90,6 +90,7 @@ export function createImportRoute(entityName: ImportEntityName): Route {
     path: `/v1/imports/${entityName}`,
     summary: `Import ${getEntity(entityName).label.plural} from the file in the request body`,
     query: importOptionsSchema,
+    documentedBody: 'application/octet-stream',
     responses: { 200: importResultSchema },
     async handle(request) {
       requireWriter(request.session, entityName);
