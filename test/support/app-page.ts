@@ -1,5 +1,3 @@
-import { expect } from '@playwright/test';
-
 const PHONE_TABS = ['Dashboard', 'Leads', 'Events', 'Contacts', 'Tasks', 'More'];
 
 /** Drives the app by accessible names. Screens in the background never match. */
@@ -93,6 +91,6 @@ export class AppPage {
     const credentials = JSON.stringify({ memberId: member.id, token, refreshToken });
     await this.page.evaluate((value) => localStorage.setItem('credentials', value), credentials);
     await this.page.goto(url + path);
-    await expect(this.page.getByRole('navigation')).toBeVisible();
+    await this.page.getByRole('navigation').waitFor();
   }
 }
