@@ -1,6 +1,7 @@
 import { formatGuestPass } from '@crm/domain/rules/guest-pass';
 import { getZonedDate } from '@crm/domain/rules/time-zone';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { createGuestList } from '../../server/test/support/guest-list.ts';
 import { fillFields, findButton, pressButton, renderApp } from './support/render-app.tsx';
 import { createOwner } from './support/test-server.ts';
@@ -131,6 +132,17 @@ describe('door', () => {
     await pressButton('Open Settings');
 
     expect(ports.qrScanner.openSettings).toHaveBeenCalled();
+  });
+
+  test('the camera restarts on return from the settings', async () => {
+    await renderDinner('check-in');
+    await pressButton('Scan pass');
+    await fireCameraEvent('failure', 'denied');
+    await pressButton('Open Settings');
+    const [, handleAppState] = jest.mocked(AppState).addEventListener.mock.lastCall;
+    await act(async () => handleAppState('active'));
+
+    expect(await screen.findByLabelText('Camera')).toBeOnTheScreen();
   });
 
   test('offline, a pass finds its guest, who cannot be checked in', async () => {

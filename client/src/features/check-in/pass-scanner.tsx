@@ -1,7 +1,7 @@
 import { parseGuestPass } from '@crm/domain/rules/guest-pass';
 import { useIsFocused } from 'expo-router';
 import { type ReactNode, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AppState, StyleSheet, View } from 'react-native';
 import { useClient } from '../../data/client-context.tsx';
 import type { CameraFailure } from '../../data/qr-scanner.ts';
 import { Notice } from '../../ui/notice.tsx';
@@ -11,16 +11,44 @@ import { showToast } from '../../ui/toast.tsx';
 /** A code counts as presented again only after it has been out of view for this long. */
 const RESCAN_DELAY_MS = 3000;
 
-function FailureNotice({ failure }: { failure: CameraFailure }): ReactNode {
+/**
+ * Resolves when the app is active again. Retrying on every return to the foreground would loop on
+ * Android, where a permission request itself pauses the app.
+ */
+async function visitSettings(openSettings: () => Promise<void>): Promise<void> {
+  await openSettings();
+  await new Promise<void>((resolve) => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState !== 'active') return;
+      subscription.remove();
+      resolve();
+    });
+  });
+}
+
+function FailureNotice({
+  failure,
+  onRetry,
+}: {
+  failure: CameraFailure;
+  onRetry: () => void;
+}): ReactNode {
   const { openSettings } = useClient().ports.qrScanner;
-  if (failure === 'unavailable')
-    return <Notice tone="warning" message="The camera could not start. Search by name instead." />;
+  const retryAction = { label: 'Try again', onPress: onRetry };
+  if (failure === 'unavailable') {
+    const message = 'The camera could not start. Search by name instead.';
+    return <Notice tone="warning" message={message} action={retryAction} />;
+  }
   const settingsName = openSettings ? 'Settings' : 'this site’s settings in your browser';
   return (
     <Notice
       tone="warning"
       message={`To scan passes, allow the camera in ${settingsName}. You can still search by name.`}
-      action={openSettings ? { label: 'Open Settings', onPress: openSettings } : undefined}
+      action={
+        openSettings
+          ? { label: 'Open Settings', onPress: () => visitSettings(openSettings).then(onRetry) }
+          : retryAction
+      }
     />
   );
 }
@@ -41,7 +69,7 @@ export function PassScanner({ onScan }: { onScan: (guestId: string) => void }): 
     else showToast('That code is not a guest’s pass.');
   }
 
-  if (failure) return <FailureNotice failure={failure} />;
+  if (failure) return <FailureNotice failure={failure} onRetry={() => setFailure(null)} />;
   return (
     <View style={styles.preview}>
       {isFocused && <Camera onScan={handleScan} onFailure={setFailure} />}
