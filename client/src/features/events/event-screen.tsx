@@ -11,6 +11,7 @@ import { View } from 'react-native';
 import { useClient } from '../../data/client-context.tsx';
 import { useOptimisticRow } from '../../data/optimistic-updates.ts';
 import { BadgeButton } from '../../ui/badge-button.tsx';
+import { useIsWide } from '../../ui/layout.ts';
 import type { MenuAction } from '../../ui/menu-button.tsx';
 import { goBack, openRecord } from '../../ui/navigation.ts';
 import { createEditAction, useDeleteAction } from '../../ui/record-actions.ts';
@@ -92,6 +93,7 @@ function StatusButton({ event }: { event: RecordOf<'events'> }): ReactNode {
 
 function EventView({ storedEvent }: { storedEvent: RecordOf<'events'> }): ReactNode {
   const client = useClient();
+  const isWide = useIsWide();
   const event = useOptimisticRow(storedEvent);
   const eventMenuActions = useEventMenuActions(event);
   const params = useLocalSearchParams<{ tab?: string }>();
@@ -107,6 +109,7 @@ function EventView({ storedEvent }: { storedEvent: RecordOf<'events'> }): ReactN
   const showsDetails = height >= MIN_HEIGHT_FOR_DETAILS;
   const tabMenuActions = showsDetails ? menuActions : [primaryAction, ...actions, ...menuActions];
   const showsTiles = tab === EVENT_TABS[0] ? showsDetails : height >= MIN_HEIGHT_FOR_TILES;
+  const tiles = <ProgressTiles event={event} onSelectTab={selectTab} />;
 
   return (
     <View style={{ flex: 1 }} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
@@ -119,8 +122,11 @@ function EventView({ storedEvent }: { storedEvent: RecordOf<'events'> }): ReactN
         actions={showsDetails ? actions : []}
         menuActions={[...tabMenuActions, ...eventMenuActions]}
       >
-        {showsTiles && <ProgressTiles event={event} onSelectTab={selectTab} />}
+        {showsTiles && !isWide && tiles}
         <TabStrip tabs={TAB_OPTIONS} value={tab.key} onChange={selectTab} />
+        {showsTiles && isWide && !tab.hasOwnCounts && (
+          <View style={{ paddingTop: 8 }}>{tiles}</View>
+        )}
         <tab.Content event={event} />
       </Screen>
     </View>

@@ -71,7 +71,7 @@ function GuestSummary({
   const eventFunction = functions.find(({ id }) => id === functionId);
   const { counts } = eventFunction ?? overview;
   return (
-    <Column gap={2}>
+    <Row gap={24} style={{ flexWrap: 'wrap', rowGap: 2 }}>
       <Text variant="secondary">
         {joinDetails(
           eventFunction
@@ -88,7 +88,7 @@ function GuestSummary({
           Everyone is invited to every function. Select guests to change that.
         </Text>
       )}
-    </Column>
+    </Row>
   );
 }
 
@@ -99,6 +99,8 @@ interface GuestFiltersProps {
   onStartSelecting: () => void;
   /** Offered while `filter` narrows the list. */
   exportAction: IconAction;
+  /** Shown beside the search. It stays mounted, and so focused, when the first guest is added. */
+  quickEntry: ReactNode;
 }
 
 export function GuestFilters({
@@ -107,10 +109,12 @@ export function GuestFilters({
   onChange,
   onStartSelecting,
   exportAction,
+  quickEntry,
 }: GuestFiltersProps): ReactNode {
   const isWide = useIsWide();
   const ToolButton = isWide ? Button : IconButton;
   const groups = listGroups(overview);
+  const hasGuests = overview.counts.all > 0;
   const isFiltered =
     filter.rsvp !== 'all' || [filter.functionId, filter.group, filter.searchText].some(Boolean);
 
@@ -129,21 +133,28 @@ export function GuestFilters({
           onSelect={(functionId) => onChange({ ...filter, functionId })}
         />
       )}
-      <Row gap={isWide ? 8 : 4}>
-        <Fill>
-          <SearchField
-            label="Search guests"
-            value={filter.searchText}
-            onChange={(searchText) => onChange({ ...filter, searchText })}
-          />
-        </Fill>
-        <FilterButton
-          label="Show guests"
-          options={RSVP_FILTER_OPTIONS}
-          value={filter.rsvp}
-          onChange={(rsvp) => onChange({ ...filter, rsvp })}
-        />
-        {groups.length > 0 && <ToolButton label="More filters" icon={Tag} onPress={chooseGroup} />}
+      <Row gap={isWide ? 8 : 4} style={{ alignItems: 'flex-start' }}>
+        {quickEntry && <Fill>{quickEntry}</Fill>}
+        {hasGuests && (
+          <>
+            <Fill>
+              <SearchField
+                label="Search guests"
+                value={filter.searchText}
+                onChange={(searchText) => onChange({ ...filter, searchText })}
+              />
+            </Fill>
+            <FilterButton
+              label="Show guests"
+              options={RSVP_FILTER_OPTIONS}
+              value={filter.rsvp}
+              onChange={(rsvp) => onChange({ ...filter, rsvp })}
+            />
+            {groups.length > 0 && (
+              <ToolButton label="More filters" icon={Tag} onPress={chooseGroup} />
+            )}
+          </>
+        )}
       </Row>
       {filter.group && (
         <Row>
@@ -155,15 +166,17 @@ export function GuestFilters({
           />
         </Row>
       )}
-      <Row>
-        <Fill>
-          <GuestSummary overview={overview} functionId={filter.functionId} />
-        </Fill>
-        {isFiltered && <ToolButton {...exportAction} label="Export these guests" />}
-        {!isWide && (
-          <IconButton label="Select guests" icon={ListChecks} onPress={onStartSelecting} />
-        )}
-      </Row>
+      {hasGuests && (
+        <Row>
+          <Fill>
+            <GuestSummary overview={overview} functionId={filter.functionId} />
+          </Fill>
+          {isFiltered && <ToolButton {...exportAction} label="Export these guests" />}
+          {!isWide && (
+            <IconButton label="Select guests" icon={ListChecks} onPress={onStartSelecting} />
+          )}
+        </Row>
+      )}
     </Column>
   );
 }

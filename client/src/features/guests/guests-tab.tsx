@@ -8,6 +8,7 @@ import { useLiveQuery } from '../../data/use-live-query.ts';
 import { createRecord } from '../../data/writes.ts';
 import { EmptyState, NoMatches } from '../../ui/empty-state.tsx';
 import { QuickEntry } from '../../ui/form/quick-entry.tsx';
+import { useIsWide } from '../../ui/layout.ts';
 import { createAddAction } from '../../ui/record-actions.ts';
 import type { EventTab, EventTabProps } from '../events/event-tab.ts';
 import { createExportAction } from '../exports/export-actions.ts';
@@ -23,6 +24,7 @@ import { useGuestSelection } from './use-guest-selection.ts';
 
 function Guests({ event }: EventTabProps): ReactNode {
   const client = useClient();
+  const isWide = useIsWide();
   const eventId = event.id;
   const [chosenFilter, setFilter] = useState<GuestFilter>({
     eventId,
@@ -44,32 +46,36 @@ function Guests({ event }: EventTabProps): ReactNode {
     listRows: (db, limit) => listGuests(db, filter, limit),
   });
   const hasGuests = overview.counts.all > 0;
+  const selectionBar = selection.ids && (
+    <SelectionBar selection={selection} overview={overview} functionId={filter.functionId} />
+  );
+  const quickEntry = (
+    <QuickEntry
+      label="Add a guest by name"
+      kind="name"
+      isInline={isWide}
+      saveEntry={({ id, text }) => createRecord(client, 'guests', { id, eventId, name: text })}
+    />
+  );
 
   return (
     <>
-      {selection.ids && (
-        <SelectionBar selection={selection} overview={overview} functionId={filter.functionId} />
-      )}
+      {!isWide && selectionBar}
       {/* Hidden rather than unmounted, which would discard its unsaved entries. */}
-      <View style={selection.ids && { display: 'none' }}>
-        <QuickEntry
-          label="Add a guest by name"
-          kind="name"
-          saveEntry={({ id, text }) => createRecord(client, 'guests', { id, eventId, name: text })}
-        />
-      </View>
+      {!isWide && <View style={selection.ids && { display: 'none' }}>{quickEntry}</View>}
       <GuestList
         overview={overview}
         selection={selection}
         filter={filter}
         header={
-          hasGuests && (
+          (hasGuests || isWide) && (
             <GuestFilters
               filter={filter}
               overview={overview}
               onChange={setFilter}
               onStartSelecting={selection.startSelecting}
               exportAction={exportAction}
+              quickEntry={isWide && quickEntry}
             />
           )
         }
@@ -86,6 +92,8 @@ function Guests({ event }: EventTabProps): ReactNode {
           )
         }
       />
+      {/* Below the table, so that ticking a row does not move it. */}
+      {isWide && selectionBar}
     </>
   );
 }
@@ -94,6 +102,7 @@ export const guestsTab: EventTab = {
   key: 'guests',
   label: 'Guests',
   Content: Guests,
+  hasOwnCounts: true,
   getActions: (event, client) => ({
     primaryAction: createAddAction('Add guest', 'guests', { eventId: event.id }),
     actions: [

@@ -11,6 +11,7 @@ import { useContentWidth, useGutter, useIsWide } from '../../ui/layout.ts';
 import { MenuButton } from '../../ui/menu-button.tsx';
 import { Fill, Row } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
+import { createStyles } from '../../ui/theme.ts';
 import { showToast } from '../../ui/toast.tsx';
 import {
   addTag,
@@ -39,6 +40,7 @@ interface SelectionBarProps extends Pick<BulkContext, 'overview' | 'functionId'>
 
 export function SelectionBar({ selection, overview, functionId }: SelectionBarProps): ReactNode {
   const client = useClient();
+  const styles = useStyles();
   const isWide = useIsWide();
   const showsButtons = useContentWidth() >= MIN_WIDTH_FOR_BUTTONS;
   const ids = [...(selection.ids ?? [])];
@@ -69,7 +71,10 @@ export function SelectionBar({ selection, overview, functionId }: SelectionBarPr
   ];
 
   return (
-    <Row gap={isWide ? 8 : 0} style={{ paddingHorizontal: useGutter(), paddingTop: 12 }}>
+    <Row
+      gap={isWide ? 8 : 0}
+      style={[{ paddingHorizontal: useGutter(), paddingTop: 12 }, isWide && styles.footer]}
+    >
       <IconButton label="Stop selecting" icon={X} onPress={selection.stopSelecting} />
       <Fill>
         <Text variant="strong" role="status">
@@ -101,3 +106,12 @@ export function SelectionBar({ selection, overview, functionId }: SelectionBarPr
     </Row>
   );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  footer: {
+    paddingBottom: 12,
+    borderTopWidth: 1,
+    borderColor: colors.outlineVariant,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -19,11 +19,18 @@ interface QuickEntryProps {
   label: string;
   /** `name` capitalises each word and turns autocorrection off. */
   kind?: 'text' | 'name';
+  /** Leaves out the padding, for use inside a toolbar. */
+  isInline?: boolean;
   saveEntry: (entry: Entry) => Promise<unknown>;
 }
 
 /** An input that creates one record per Enter. A failed entry stays below it, ready to retry. */
-export function QuickEntry({ label, kind = 'text', saveEntry }: QuickEntryProps): ReactNode {
+export function QuickEntry({
+  label,
+  kind = 'text',
+  isInline,
+  saveEntry,
+}: QuickEntryProps): ReactNode {
   const client = useClient();
   const isOnline = useIsOnline();
   const { colors } = useAppTheme();
@@ -42,7 +49,7 @@ export function QuickEntry({ label, kind = 'text', saveEntry }: QuickEntryProps)
   }
 
   return (
-    <Column gap={4} style={{ paddingHorizontal: gutter, paddingTop: 12 }}>
+    <Column gap={4} style={!isInline && { paddingHorizontal: gutter, paddingTop: 12 }}>
       <TextInput
         {...KEEP_FOCUS_ON_SUBMIT}
         ref={inputRef}
