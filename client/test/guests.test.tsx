@@ -70,6 +70,30 @@ describe('the guest list', () => {
     expect(guests.map(({ tags }) => tags)).toEqual([['VIP'], ['VIP'], []]);
   });
 
+  test("a selection's answer for a function also reaches a guest without invitations", async () => {
+    await list.invite([list.anil], [list.mehndi]);
+    await renderTab('guests');
+    await pressCheckbox(/^Dinner/);
+    await selectGuest(list.owen);
+    await pressButton('Actions for the selected guests');
+    await pressButton('Set RSVP');
+    await pressButton('Yes');
+    await screen.findByText('Updated 1 answer.');
+
+    expect(await list.getAnswers(list.owen)).toEqual({ Mehndi: 'pending', Dinner: 'yes' });
+  });
+
+  test('the party picker leaves out a party without members', async () => {
+    await owner.createRecord('parties', { eventId: list.eventId, name: 'Sato family' });
+    await renderTab('guests');
+    await selectGuest(list.owen);
+    await pressButton('Actions for the selected guests');
+    await pressButton('Put in a party');
+    await findButton(/^Rao family/);
+
+    expect(screen.queryByText('Sato family')).toBeNull();
+  });
+
   test('the list can be narrowed to a tag', async () => {
     await updateGuest(list.owen, { tags: ['VIP', 'College'] });
     await renderTab('guests');

@@ -60,6 +60,12 @@ describe('one invitation', () => {
     assert.equal((await member.send('POST', `${path}/check-in`)).status, 200);
   });
 
+  test('clearing checkedInAt undoes a check-in', async () => {
+    await owner.call('POST', `${path}/check-in`);
+    const invitation = await member.call('PATCH', path, { checkedInAt: null });
+    assert.partialDeepStrictEqual(invitation, { checkedInAt: null, checkedInBy: null });
+  });
+
   test('another workspace cannot check the guest in', async () => {
     const otherOwner = await server.signUpOwner();
     assertError(await otherOwner.send('POST', `${path}/check-in`), 404, 'not_found');
@@ -75,7 +81,12 @@ describe('several guests', () => {
 
   test('the first check-in leaves everyone else invited', async () => {
     await sendGuests('check-in', [list.anil]);
-    assert.deepEqual(await list.getAnswers(list.owen), { Mehndi: 'pending', Dinner: 'pending' });
+    assert.equal((await sendGuests('check-in', [list.owen])).status, 200);
+  });
+
+  test('the first check-in creates no invitations for the other guests', async () => {
+    await sendGuests('check-in', [list.anil]);
+    assert.deepEqual(await list.getAnswers(list.owen), {});
   });
 
   test('a guest who is already in is reported, and the rest of the party is checked in', async () => {
@@ -116,6 +127,12 @@ describe('several guests', () => {
     await sendGuests('undo-check-in', [list.anil, list.owen]);
     assert.deepEqual(await listArrivedIds(), new Set([list.sunita.id]));
   });
+});
+
+test('the attendance export lists both the guests who arrived and those who did not', async () => {
+  await sendGuests('check-in', [list.anil]);
+  const csv = await owner.call('GET', `/v1/functions/${list.dinner.id}/attendance`);
+  assert.match(csv, /Anil Rao,.*,Jon Okafor\r\nOwen Ellis,,,,Pending,,,\r\nSunita Rao/);
 });
 
 describe('walk-ins', () => {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { beforeEach, describe, test } from 'node:test';
+import { listCountedFunctions } from '@crm/domain/queries/head-counts';
 import { selectInvitedGuests } from '@crm/domain/queries/invitations';
 import { Store } from '../src/database/store.ts';
 import { assertError } from './support/api-client.ts';
@@ -73,8 +74,8 @@ describe('who is invited', () => {
 
   test('a new guest is invited while everyone is invited to everything', async () => {
     await list.invite([list.anil], [list.mehndi]);
-    const guest = await list.createGuest('Hana Sato', { rsvp: 'yes' });
-    assert.deepEqual(await list.getAnswers(guest), { Mehndi: 'yes', Dinner: 'yes' });
+    await list.createGuest('Zoe Ellis');
+    assert.deepEqual(await listInvitedNames(list.dinner), [...ALL_NAMES, 'Zoe Ellis']);
   });
 
   test('a new function invites everyone while everyone is invited to everything', async () => {
@@ -92,6 +93,35 @@ describe('who is invited', () => {
     await list.invite([list.anil], [list.mehndi]);
     await owner.deleteRecord('events', list.eventId);
     assert.deepEqual(await owner.listRecords('invitations', { guestId: list.anil.id }), []);
+  });
+});
+
+describe('while everyone is invited and only one guest has invitations', () => {
+  beforeEach(async () => {
+    await owner.updateRecord('guests', list.owen.id, { rsvp: 'yes' });
+    await list.invite([list.anil], [list.mehndi], { rsvp: 'yes' });
+  });
+
+  test('head counts include every guest once', async () => {
+    const [mehndi, dinner] = await listCountedFunctions(db, list.eventId);
+    assert.deepEqual(mehndi.counts, { all: 3, yes: 2, pending: 1, no: 0 });
+    assert.deepEqual(dinner.counts, { all: 3, yes: 1, pending: 2, no: 0 });
+  });
+
+  test("creating an invitation keeps the guest's answer for the other function", async () => {
+    await createInvitation(list.owen, list.mehndi, { rsvp: 'no' });
+    assert.deepEqual(await list.getAnswers(list.owen), { Mehndi: 'no', Dinner: 'yes' });
+  });
+
+  test('deleting an invitation un-invites only its guest', async () => {
+    const [{ id }] = await owner.listRecords('invitations', { functionId: list.dinner.id });
+    await owner.deleteRecord('invitations', id);
+    assert.deepEqual(await listInvitedNames(list.dinner), ['Owen Ellis', 'Sunita Rao']);
+  });
+
+  test("an export has every guest's answer for each function", async () => {
+    const csv = await owner.call('GET', `/v1/exports/guests?format=csv&eventId=${list.eventId}`);
+    assert.match(csv, /Owen Ellis.*,Yes,Yes,/);
   });
 });
 

@@ -17,8 +17,8 @@ beforeEach(async () => {
   url = await createLinkUrl(list.anil);
 });
 
-async function createLinkUrl(guest) {
-  return (await owner.call('POST', '/v1/links', { kind: 'rsvp', targetId: guest.id })).url;
+async function createLinkUrl(subject) {
+  return (await owner.call('POST', '/v1/links', { kind: 'rsvp', targetId: subject.id })).url;
 }
 
 const readPage = (subpath = '') => server.anonymous.call('GET', url + subpath);
@@ -56,6 +56,51 @@ describe('the page', () => {
   });
 });
 
+describe("a party's link", () => {
+  beforeEach(async () => {
+    url = await createLinkUrl(list.party);
+  });
+
+  test('works after its first member is deleted', async () => {
+    await owner.deleteRecord('guests', list.anil.id);
+    assert.match(await readPage(), /Sunita Rao/);
+  });
+
+  test('does not show the party that its first member moves to', async () => {
+    const party = await owner.createRecord('parties', { eventId: list.eventId, name: 'Ellis' });
+    await updateGuest(list.owen, { partyId: party.id });
+    await updateGuest(list.anil, { partyId: party.id });
+    assert.doesNotMatch(await readPage(), /Owen|Anil/);
+  });
+
+  test('is withdrawn when the party is deleted', async () => {
+    await owner.deleteRecord('parties', list.party.id);
+    assert.deepEqual(await owner.listRecords('links', { targetId: list.party.id }), []);
+  });
+});
+
+describe('a form that was opened before another answer was saved', () => {
+  let inputName;
+  beforeEach(async () => {
+    inputName = `dietaryNeeds-${list.sunita.id}`;
+    await submitForm({ [inputName]: 'Nut allergy' });
+  });
+
+  const submitStaleForm = (value) =>
+    submitForm({ [inputName]: value, [`original-${inputName}`]: '' });
+
+  test('is returned with the newer value instead of overwriting it', async () => {
+    const response = await submitStaleForm('');
+    assert.equal(response.status, 409);
+    assert.match(response.body, /type="text" value="Nut allergy"/);
+  });
+
+  test('saves an input that was edited', async () => {
+    await submitStaleForm('Vegan');
+    assert.equal((await reloadGuest(list.sunita)).dietaryNeeds, 'Vegan');
+  });
+});
+
 describe('a pass', () => {
   test("parses to its guest's id", () => {
     assert.equal(parseGuestPass(formatGuestPass(list.anil.id)), list.anil.id);
@@ -75,7 +120,8 @@ describe('answers', () => {
 
   test('leave the other guests invited', async () => {
     await submitForm({ [getAnswerName(list.anil, list.mehndi)]: 'no' });
-    assert.deepEqual(await list.getAnswers(list.owen), { Mehndi: 'pending', Dinner: 'pending' });
+    url = await createLinkUrl(list.owen);
+    assert.match(await readPage(), /Mehndi.*Dinner.*Owen Ellis/s);
   });
 
   test('are taken for an event without functions', async () => {
@@ -136,6 +182,7 @@ describe('mail', () => {
   beforeEach(async () => {
     email = `${list.sunita.id}@example.com`;
     await updateGuest(list.sunita, { email });
+    url = await createLinkUrl(list.party);
   });
 
   function sendLinks() {

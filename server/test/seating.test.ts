@@ -81,6 +81,7 @@ describe('capacity', () => {
 
   test('editing an invitation cannot exceed it', async () => {
     await seatGuests([list.anil, list.sunita]);
+    await list.invite([list.owen], [list.dinner]);
     const filters = { guestId: list.owen.id, functionId: list.dinner.id };
     const [{ id }] = await owner.listRecords('invitations', filters);
     const response = await owner.send('PATCH', `/v1/invitations/${id}`, { tableId: table.id });

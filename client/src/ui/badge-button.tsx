@@ -7,11 +7,7 @@ import { runAction } from './toast.tsx';
 import { Touchable } from './touchable.tsx';
 
 /** Wraps a `Badge` whose value can be changed. `label` is the accessible name. */
-export function BadgeButton({
-  children,
-  hasChevron = true,
-  ...action
-}: Action & { children: ReactNode; hasChevron?: boolean }): ReactNode {
+export function BadgeButton({ children, ...action }: Action & { children: ReactNode }): ReactNode {
   const { colors } = useAppTheme();
   const isDisabled = useIsActionDisabled(action);
   return (
@@ -22,12 +18,10 @@ export function BadgeButton({
       style={styles.button}
     >
       {children}
-      {hasChevron && (
-        <ChevronDown
-          size={16}
-          color={isDisabled ? colors.onSurfaceDisabled : colors.onSurfaceVariant}
-        />
-      )}
+      <ChevronDown
+        size={16}
+        color={isDisabled ? colors.onSurfaceDisabled : colors.onSurfaceVariant}
+      />
     </Touchable>
   );
 }

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { listDistinct } from '../collections.ts';
+import { rsvpField } from '../entities/guest.ts';
 import { booleanField, idField } from '../schema/field-types.ts';
 
 export const MAX_SELECTED_GUESTS = 20_000;
@@ -26,4 +27,6 @@ export const inviteSchema = v.object({
   ...uninviteSchema.entries,
   /** Also un-invites every other guest from `functionIds`. */
   uninviteOthers: v.optional(booleanField.schema, false),
+  /** Also sets the answer of `guestIds` for `functionIds`. */
+  rsvp: v.optional(rsvpField.schema),
 });

@@ -1,19 +1,19 @@
 import type { Actor } from '../rules/permissions.ts';
 import type { EntityName } from '../schema/registry.ts';
 
-/** The entity that each kind's `targetId` names. Deleting that record withdraws its links. */
-export const SUBJECT_ENTITY_BY_LINK_KIND = {
-  calendar: null,
-  quote: 'quotes',
-  invoice: 'invoices',
-  rsvp: 'guests',
-  'run-sheet': 'events',
-  enquiry: null,
-} satisfies Record<string, EntityName | null>;
+/** The entities that each kind's `targetId` may name. Deleting that record withdraws its links. */
+const SUBJECT_ENTITIES_BY_LINK_KIND = {
+  calendar: [],
+  quote: ['quotes'],
+  invoice: ['invoices'],
+  rsvp: ['guests', 'parties'],
+  'run-sheet': ['events'],
+  enquiry: [],
+} satisfies Record<string, EntityName[]>;
 
-export type LinkKind = keyof typeof SUBJECT_ENTITY_BY_LINK_KIND;
+export type LinkKind = keyof typeof SUBJECT_ENTITIES_BY_LINK_KIND;
 
-export const LINK_KINDS = Object.keys(SUBJECT_ENTITY_BY_LINK_KIND) as LinkKind[];
+export const LINK_KINDS = Object.keys(SUBJECT_ENTITIES_BY_LINK_KIND) as LinkKind[];
 
 export interface LinkSubject {
   kind: LinkKind;
@@ -30,8 +30,8 @@ export interface SharedLink extends LinkSubject {
   createdAt: string;
 }
 
-export function getSubjectEntity(kind: LinkKind): EntityName | null {
-  return SUBJECT_ENTITY_BY_LINK_KIND[kind];
+export function listSubjectEntities(kind: LinkKind): EntityName[] {
+  return SUBJECT_ENTITIES_BY_LINK_KIND[kind];
 }
 
 export function canWithdrawLink(actor: Actor, link: Pick<SharedLink, 'memberId'>): boolean {

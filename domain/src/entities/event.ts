@@ -31,7 +31,7 @@ export const event = defineEntity({
     /** The last date, in `timeZone`, on which RSVP links accept answers. */
     rsvpDeadline: makeOptional(dateField),
     mealChoices: labelsField,
-    /** While true, the server creates the invitations of each new guest and function. */
+    /** While true, every guest is invited to every function; see `isImplicitlyInvited`. */
     invitesEveryone: makeReadOnly(addDefault(booleanField, false)),
     leadId: makeReadOnly(makeOptional(defineLink('leads'))),
     /** The range of the event's days, denormalised so that lists and reports can use an index. */

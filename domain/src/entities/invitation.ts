@@ -13,11 +13,16 @@ export const invitation = defineEntity({
     /** When omitted on a guest's first invitations, the server copies the guest's `rsvp`. */
     rsvp: rsvpField,
     tableId: makeOptional(defineLink('tables')),
-    checkedInAt: makeReadOnly(makeOptional(instantField)),
+    /** Setting it to null undoes a check-in. Only the check-in action refuses a second arrival. */
+    checkedInAt: makeOptional(instantField),
     checkedInBy: makeReadOnly(makeOptional(defineLink('members'))),
   },
-  derive({ rsvp }, previous) {
+  derive({ rsvp, checkedInAt }, previous, { memberId }) {
     const hasJustDeclined = rsvp === 'no' && previous !== null && previous.rsvp !== 'no';
-    return hasJustDeclined ? { tableId: null } : {};
+    const hasCheckInChanged = checkedInAt !== (previous?.checkedInAt ?? null);
+    return {
+      ...(hasJustDeclined && { tableId: null }),
+      ...(hasCheckInChanged && { checkedInBy: checkedInAt === null ? null : memberId }),
+    };
   },
 });

@@ -1,31 +1,43 @@
+import type { SelectQueryBuilder } from 'kysely';
 import type { Rsvp } from '../entities/guest.ts';
+import type { EntityTables } from '../schema/registry.ts';
 import type { Reader } from '../sql/reader.ts';
-import { selectEventInvitations } from './invitations.ts';
+import { isEveryoneInvitedTo, isImplicitlyInvited, selectEventInvitations } from './invitations.ts';
 import { listEventFunctions, type ScheduledFunction } from './schedule.ts';
 
 export type RsvpCounts = Record<Rsvp | 'all', number>;
 export type CountedFunction = ScheduledFunction & { counts: RsvpCounts };
 
-function toRsvpCounts(rows: { rsvp: Rsvp; rowCount: number }[]): RsvpCounts {
+interface RsvpGroup {
+  rsvp: Rsvp;
+  rowCount: number;
+}
+
+function toRsvpCounts(groups: RsvpGroup[]): RsvpCounts {
   const counts = { all: 0, yes: 0, pending: 0, no: 0 };
-  for (const { rsvp, rowCount } of rows) {
-    counts[rsvp] = rowCount;
+  for (const { rsvp, rowCount } of groups) {
+    counts[rsvp] += rowCount;
     counts.all += rowCount;
   }
   return counts;
 }
 
-export async function countGuests(db: Reader, eventId: string): Promise<RsvpCounts> {
-  const rows = await db
+function selectGuestGroups(
+  db: Reader,
+  eventId: string,
+): SelectQueryBuilder<EntityTables, 'guests', RsvpGroup> {
+  return db
     .selectFrom('guests')
     .select((eb) => ['rsvp', eb.fn.countAll<number>().as('rowCount')])
     .where('eventId', '=', eventId)
-    .groupBy('rsvp')
-    .execute();
-  return toRsvpCounts(rows);
+    .groupBy('rsvp');
 }
 
-/** In an event without invitations, every function has the counts of the whole guest list. */
+export async function countGuests(db: Reader, eventId: string): Promise<RsvpCounts> {
+  return toRsvpCounts(await selectGuestGroups(db, eventId).execute());
+}
+
+/** A guest who is implicitly invited counts for every function. */
 export async function listCountedFunctions(
   db: Reader,
   eventId: string,
@@ -35,11 +47,13 @@ export async function listCountedFunctions(
     .select((eb) => ['functionId', 'rsvp', eb.fn.countAll<number>().as('rowCount')])
     .groupBy(['functionId', 'rsvp'])
     .execute();
-  const eventCounts = rows.length === 0 ? await countGuests(db, eventId) : null;
-  return functions.map((eventFunction) => ({
-    ...eventFunction,
-    counts: eventCounts ?? toRsvpCounts(rows.filter((row) => row.functionId === eventFunction.id)),
-  }));
+  const implicitGroups = (await isEveryoneInvitedTo(db, eventId))
+    ? await selectGuestGroups(db, eventId).where(isImplicitlyInvited(db, eventId)).execute()
+    : [];
+  return functions.map((eventFunction) => {
+    const storedGroups = rows.filter((row) => row.functionId === eventFunction.id);
+    return { ...eventFunction, counts: toRsvpCounts([...storedGroups, ...implicitGroups]) };
+  });
 }
 
 export function hasAnswers({ counts }: CountedFunction): boolean {

@@ -55,17 +55,44 @@ export function selectGuestsWithInvitation(
     .where('guests.eventId', '=', eventId);
 }
 
-/**
- * A condition on `selectGuestsWithInvitation`. An event without invitations treats every guest as
- * invited. So does one with `invitesEveryone`, whose rows may not all have reached a device yet.
- */
-export function isInvited(db: Reader, eventId: string): RawBuilder<SqlBool> {
+/** A subquery for the invitations of the outer query's `guests` row. */
+export function selectOwnInvitations(
+  db: Reader,
+): SelectQueryBuilder<EntityTables, 'invitations', { guestId: string }> {
+  return db
+    .selectFrom('invitations')
+    .select('invitations.guestId')
+    .where('invitations.guestId', '=', sql.ref<string>('guests.id'));
+}
+
+function invitesEveryone(db: Reader, eventId: string): RawBuilder<SqlBool> {
   const eventInvitations = selectEventInvitations(db, eventId).select('functionId');
-  const invitesEveryone = db
+  const flag = db.selectFrom('events').select('invitesEveryone').where('id', '=', eventId);
+  return sql`(${flag} or not exists ${eventInvitations})`;
+}
+
+/** True for an event without invitations, and for one with `invitesEveryone`. */
+export async function isEveryoneInvitedTo(db: Reader, eventId: string): Promise<boolean> {
+  const rows = await db
     .selectFrom('events')
-    .select('invitesEveryone')
-    .where('id', '=', eventId);
-  return sql`(invitations."guestId" is not null or ${invitesEveryone} or not exists ${eventInvitations})`;
+    .select('id')
+    .where('id', '=', eventId)
+    .where(invitesEveryone(db, eventId))
+    .execute();
+  return rows.length > 0;
+}
+
+/**
+ * A condition on `guests`. While everyone is invited, a guest has an invitation for every function
+ * or for none. With none, the guest's own `rsvp` applies to every function.
+ */
+export function isImplicitlyInvited(db: Reader, eventId: string): RawBuilder<SqlBool> {
+  return sql`(${invitesEveryone(db, eventId)} and not exists ${selectOwnInvitations(db)})`;
+}
+
+/** A condition on `selectGuestsWithInvitation`. */
+export function isInvited(db: Reader, eventId: string): RawBuilder<SqlBool> {
+  return sql`(invitations."guestId" is not null or ${invitesEveryone(db, eventId)})`;
 }
 
 export function selectInvitedGuests(

@@ -35,7 +35,7 @@ interface ListExport {
   listRows?: ListRows;
 }
 
-function createSpreadsheetAction(
+export function createSpreadsheetAction(
   label: string,
   exportAs: (format: ExportFormat) => Promise<void>,
 ): IconAction {

@@ -1,7 +1,7 @@
 import { listDistinct } from '@crm/domain/collections';
 import { splitLabels } from '@crm/domain/entities/guest';
 import { formatCount } from '@crm/domain/format/count';
-import { listGuestInvitations } from '@crm/domain/queries/invitations';
+import { getRsvpSubjectId } from '@crm/domain/queries/parties';
 import type { ValuesOf } from '@crm/domain/schema/registry';
 import type { Client } from '../../data/client.ts';
 import { sendBatch } from '../../data/writes.ts';
@@ -11,8 +11,8 @@ import { openDialog } from '../../ui/dialogs/dialog-host.tsx';
 import { pickRecord } from '../../ui/form/record-picker.tsx';
 import { mailRsvpLinks } from '../rsvp/send-links.ts';
 import type { GuestOverview } from './guest-overview.ts';
-import type { Guest } from './guest-queries.ts';
-import type { InvitationAction } from './invitation-writes.ts';
+import { type Guest, listGuestIds } from './guest-queries.ts';
+import { changeInvitations, type InvitationAction } from './invitation-writes.ts';
 import { InviteDialog } from './invite-dialog.tsx';
 import { createPartySource } from './party-source.tsx';
 import { RSVP_OPTIONS } from './rsvp-button.tsx';
@@ -94,20 +94,18 @@ export const setRsvp: BulkAction = async (context) => {
   const values = { rsvp: option.value };
   if (!eventFunction) return updateGuests(context, () => values);
 
-  const allInvitations = await listGuestInvitations(
-    client.copy.db,
-    guests.map(({ id }) => id),
-  );
-  const invitations = allInvitations.filter((invitation) => invitation.functionId === functionId);
-  await sendBatch(
-    client,
-    invitations.map(({ id }) => ({ action: 'update', entity: 'invitations', id, values })),
-  );
-  return `Updated ${formatCount(invitations.length, 'answer')}.`;
+  const { eventId } = overview;
+  const filter = { eventId, functionId, rsvp: 'all', group: null, searchText: '' } as const;
+  const invitedIds = new Set(await listGuestIds(client.copy.db, filter));
+  const guestIds = guests.map(({ id }) => id).filter((id) => invitedIds.has(id));
+  if (guestIds.length === 0) return `None of them is invited to ${eventFunction.title}.`;
+  const selection = { guestIds, functionIds: [eventFunction.id] };
+  await changeInvitations(client, eventId, 'invite', { ...selection, ...values });
+  return `Updated ${formatCount(guestIds.length, 'answer')}.`;
 };
 
 export const mailLinks: BulkAction = ({ client, overview, guests }) => {
-  const guestIdByParty = new Map(guests.map(({ id, partyId }) => [partyId ?? id, id]));
+  const guestIdByParty = new Map(guests.map((guest) => [getRsvpSubjectId(guest), guest.id]));
   return mailRsvpLinks(client, overview.eventId, [...guestIdByParty.values()]);
 };
 

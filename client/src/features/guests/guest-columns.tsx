@@ -3,7 +3,7 @@ import type { RecordOf } from '@crm/domain/schema/registry';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useContentWidth } from '../../ui/layout.ts';
-import type { TableColumn } from '../../ui/list/table.tsx';
+import type { Table, TableColumn } from '../../ui/list/table.tsx';
 import { openRecord } from '../../ui/navigation.ts';
 import { Text } from '../../ui/text.tsx';
 import { Touchable } from '../../ui/touchable.tsx';
@@ -12,7 +12,7 @@ import { formatArrival } from './format-arrival.ts';
 import type { GuestOverview } from './guest-overview.ts';
 import type { GuestFilter, GuestRow } from './guest-queries.ts';
 import { InvitationButton } from './invitation-button.tsx';
-import { RsvpButton } from './rsvp-button.tsx';
+import { RsvpBadge, RsvpButton } from './rsvp-button.tsx';
 
 /** Minimum widths, including the gap after each column. */
 const NAME_AND_PARTY_WIDTH = 340;
@@ -25,7 +25,7 @@ interface LinkCellProps {
   name: string | null;
 }
 
-/** Other cells of the table hold buttons, so a name is pressable instead of the whole row. */
+/** Buttons must not be nested, so a row with an answer button has pressable names instead. */
 function LinkCell({ entityName, id, name }: LinkCellProps): ReactNode {
   return (
     <Touchable onPress={() => openRecord(entityName, id)} style={styles.linkCell}>
@@ -39,11 +39,19 @@ function LinkCell({ entityName, id, name }: LinkCellProps): ReactNode {
 const NAME_COLUMN: TableColumn<GuestRow> = {
   title: 'Name',
   flex: 2,
-  renderCell: ({ id, name }) => <LinkCell entityName="guests" id={id} name={name} />,
+  renderCell: (guest) => guest.name,
 };
 const PARTY_COLUMN: TableColumn<GuestRow> = {
   title: 'Party',
   flex: 1.6,
+  renderCell: (guest) => guest.partyName,
+};
+const NAME_LINK_COLUMN: TableColumn<GuestRow> = {
+  ...NAME_COLUMN,
+  renderCell: ({ id, name }) => <LinkCell entityName="guests" id={id} name={name} />,
+};
+const PARTY_LINK_COLUMN: TableColumn<GuestRow> = {
+  ...PARTY_COLUMN,
   renderCell: ({ partyId, partyName }) =>
     partyId && <LinkCell entityName="parties" id={partyId} name={partyName} />,
 };
@@ -65,48 +73,69 @@ const TRAVEL_COLUMNS: TableColumn<GuestRow>[] = [
   { title: 'Arrival', flex: 1.7, renderCell: formatArrival },
 ];
 
-function createFunctionColumn(eventFunction: RecordOf<'functions'>): TableColumn<GuestRow> {
+function createBadgeColumn(
+  { id, title }: RecordOf<'functions'>,
+  isEveryoneInvited: boolean,
+): TableColumn<GuestRow> {
   return {
+    title,
+    renderCell(guest) {
+      const invitation = guest.invitations.find(({ functionId }) => functionId === id);
+      if (!invitation && !isEveryoneInvited) return <Text tone="muted">–</Text>;
+      return <RsvpBadge rsvp={(invitation ?? guest).rsvp} />;
+    },
+  };
+}
+
+function createButtonColumn(
+  eventFunction: RecordOf<'functions'>,
+  isEveryoneInvited: boolean,
+): TableColumn<GuestRow> {
+  return {
+    ...RSVP_COLUMN,
     title: eventFunction.title,
     renderCell: (guest) => (
       <InvitationButton
         guest={guest}
         eventFunction={eventFunction}
         invitations={guest.invitations}
-        isCompact
+        isEveryoneInvited={isEveryoneInvited}
       />
     ),
   };
 }
 
-/** When not all functions fit, only the one that the filter selects has a column. */
-export function useGuestColumns(
-  overview: GuestOverview,
-  filter: GuestFilter,
-): TableColumn<GuestRow>[] {
-  const { facets, functions, showsFunctions } = overview;
+/**
+ * With a column for every function, the row is one button that opens the guest: a button in each
+ * cell is too slow to render. A single answer column is edited in place.
+ */
+export function useGuestTable(overview: GuestOverview, filter: GuestFilter): Table<GuestRow> {
+  const { facets, functions, showsFunctions, isEveryoneInvited } = overview;
   const addressColumns = useAddressColumns();
   const spareWidth = useContentWidth() - NAME_AND_PARTY_WIDTH - functions.length * FUNCTION_WIDTH;
-  const nameColumns = facets.hasParties ? [NAME_COLUMN, PARTY_COLUMN] : [NAME_COLUMN];
   const detailColumns = filter.group?.kind === 'travelling' ? TRAVEL_COLUMNS : MEAL_COLUMNS;
+  const selectedFunction = functions.find(({ id }) => id === filter.functionId);
 
-  if (!showsFunctions) {
-    const hasDetails = facets.meals.length > 0 || facets.hasDietaryNeeds || facets.hasTravellers;
-    return [...nameColumns, RSVP_COLUMN, ...(hasDetails ? detailColumns : addressColumns)];
+  if (showsFunctions && !selectedFunction && spareWidth >= 0) {
+    return {
+      columns: [
+        NAME_COLUMN,
+        ...(facets.hasParties ? [PARTY_COLUMN] : []),
+        ...functions.map((eventFunction) => createBadgeColumn(eventFunction, isEveryoneInvited)),
+        ...(spareWidth >= DETAILS_WIDTH ? detailColumns : []),
+      ],
+      onRowPress: ({ id }) => openRecord('guests', id),
+    };
   }
-  if (spareWidth < 0) {
-    const selected = functions.find(({ id }) => id === filter.functionId);
-    return [
-      ...nameColumns,
-      selected ? createFunctionColumn(selected) : RSVP_COLUMN,
-      ...detailColumns,
-    ];
-  }
-  return [
-    ...nameColumns,
-    ...functions.map(createFunctionColumn),
-    ...(spareWidth >= DETAILS_WIDTH ? detailColumns : []),
-  ];
+  const hasDetails = facets.meals.length > 0 || facets.hasDietaryNeeds || facets.hasTravellers;
+  return {
+    columns: [
+      NAME_LINK_COLUMN,
+      ...(facets.hasParties ? [PARTY_LINK_COLUMN] : []),
+      selectedFunction ? createButtonColumn(selectedFunction, isEveryoneInvited) : RSVP_COLUMN,
+      ...(hasDetails ? detailColumns : addressColumns),
+    ],
+  };
 }
 
 const styles = StyleSheet.create({

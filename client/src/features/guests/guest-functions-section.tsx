@@ -1,5 +1,5 @@
 import { joinDetails } from '@crm/domain/format/labels';
-import { hasInvitations, listGuestInvitations } from '@crm/domain/queries/invitations';
+import { isEveryoneInvitedTo, listGuestInvitations } from '@crm/domain/queries/invitations';
 import { listEventFunctions } from '@crm/domain/queries/schedule';
 import type { ReactNode } from 'react';
 import { useLiveQuery } from '../../data/use-live-query.ts';
@@ -11,13 +11,13 @@ import type { Guest } from './guest-queries.ts';
 import { InvitationButton } from './invitation-button.tsx';
 import { RowControl } from './row-control.tsx';
 
-/** Hidden for an event with one function and no invitations, where the guest's RSVP says it all. */
+/** Hidden while everyone is invited to the only function, whose answer equals the guest's RSVP. */
 export function GuestFunctionsSection({ guest }: { guest: Guest }): ReactNode {
   const functions = useLiveQuery(listEventFunctions, guest.eventId);
   const invitations = useLiveQuery(listGuestInvitations, [guest.id]);
-  const eventHasInvitations = useLiveQuery(hasInvitations, guest.eventId);
-  if (!functions || !invitations || eventHasInvitations === undefined) return null;
-  if (!eventHasInvitations && functions.length < 2) return null;
+  const isEveryoneInvited = useLiveQuery(isEveryoneInvitedTo, guest.eventId);
+  if (!functions || !invitations || isEveryoneInvited === undefined) return null;
+  if (isEveryoneInvited && functions.length < 2) return null;
 
   return (
     <Section title="Functions">
@@ -36,7 +36,7 @@ export function GuestFunctionsSection({ guest }: { guest: Guest }): ReactNode {
                   guest={guest}
                   eventFunction={eventFunction}
                   invitations={invitations}
-                  isImplicitlyInvited={!eventHasInvitations}
+                  isEveryoneInvited={isEveryoneInvited}
                 />
               </RowControl>
             }

@@ -8,7 +8,7 @@ import { Checkbox } from '../../ui/checkbox.tsx';
 import { ListRow } from '../../ui/list/list-row.tsx';
 import { RecordList } from '../../ui/list/record-list.tsx';
 import { openRecord } from '../../ui/navigation.ts';
-import { useGuestColumns } from './guest-columns.tsx';
+import { useGuestTable } from './guest-columns.tsx';
 import type { GuestOverview } from './guest-overview.ts';
 import { type GuestFilter, type GuestRow, listGuests } from './guest-queries.ts';
 import { InvitationButton } from './invitation-button.tsx';
@@ -24,8 +24,9 @@ interface GuestListProps {
   emptyState: ReactElement;
 }
 
-function describeInvitations({ invitations }: GuestRow): string {
-  return invitations.length === 0 ? 'Not invited yet' : formatCount(invitations.length, 'function');
+function describeInvitations({ invitations }: GuestRow, overview: GuestOverview): string {
+  const functionCount = overview.isEveryoneInvited ? overview.functions.length : invitations.length;
+  return functionCount === 0 ? 'Not invited yet' : formatCount(functionCount, 'function');
 }
 
 export function GuestList({
@@ -36,7 +37,7 @@ export function GuestList({
 }: GuestListProps): ReactNode {
   const { region } = useViewer().workspace;
   const guests = usePagedQuery(listGuests, filter);
-  const columns = useGuestColumns(overview, filter);
+  const table = useGuestTable(overview, filter);
   const eventFunction = overview.functions.find(({ id }) => id === filter.functionId);
   const isSelected = ({ id }: GuestRow): boolean => selection.ids?.has(id) ?? false;
 
@@ -44,7 +45,7 @@ export function GuestList({
     const address = guest.phone ? formatPhone(guest.phone, region) : guest.email;
     return joinDetails(
       guest.partyName,
-      overview.showsFunctions ? describeInvitations(guest) : address,
+      overview.showsFunctions ? describeInvitations(guest, overview) : address,
     );
   }
 
@@ -80,6 +81,7 @@ export function GuestList({
                   guest={guest}
                   eventFunction={eventFunction}
                   invitations={guest.invitations}
+                  isEveryoneInvited={overview.isEveryoneInvited}
                 />
               ) : (
                 <RsvpButton guest={guest} />
@@ -88,7 +90,7 @@ export function GuestList({
           }
         />
       )}
-      table={{ columns, headerControl, renderLeadingControl: renderCheckbox }}
+      table={{ ...table, headerControl, renderLeadingControl: renderCheckbox }}
     />
   );
 }

@@ -4,9 +4,8 @@ import {
   listCountedFunctions,
   type RsvpCounts,
 } from '@crm/domain/queries/head-counts';
-import { hasInvitations } from '@crm/domain/queries/invitations';
+import { hasInvitations, isEveryoneInvitedTo } from '@crm/domain/queries/invitations';
 import type { Reader } from '@crm/domain/sql/reader';
-import { findRecord } from '../../data/record-queries.ts';
 import { type GuestFacets, loadGuestFacets } from './guest-queries.ts';
 
 export interface GuestOverview {
@@ -20,14 +19,13 @@ export interface GuestOverview {
 }
 
 export async function loadGuestOverview(db: Reader, eventId: string): Promise<GuestOverview> {
-  const [event, counts, facets, functions, hasStoredInvitations] = await Promise.all([
-    findRecord(db, 'events', eventId),
+  const [isEveryoneInvited, counts, facets, functions, hasStoredInvitations] = await Promise.all([
+    isEveryoneInvitedTo(db, eventId),
     countGuests(db, eventId),
     loadGuestFacets(db, eventId),
     listCountedFunctions(db, eventId),
     hasInvitations(db, eventId),
   ]);
-  const isEveryoneInvited = !hasStoredInvitations || event?.invitesEveryone === true;
   const showsFunctions = hasStoredInvitations && (functions.length > 1 || !isEveryoneInvited);
   return { eventId, counts, facets, functions, isEveryoneInvited, showsFunctions };
 }

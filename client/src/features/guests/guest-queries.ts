@@ -1,6 +1,10 @@
 import { groupBy, listDistinct } from '@crm/domain/collections';
 import type { Rsvp } from '@crm/domain/entities/guest';
-import { listGuestInvitations } from '@crm/domain/queries/invitations';
+import {
+  isImplicitlyInvited,
+  listGuestInvitations,
+  selectOwnInvitations,
+} from '@crm/domain/queries/invitations';
 import type { EntityTables, RecordOf } from '@crm/domain/schema/registry';
 import { queryInChunks, type Reader } from '@crm/domain/sql/reader';
 import { type Expression, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
@@ -15,7 +19,7 @@ export type GuestGroup =
 
 export interface GuestFilter {
   eventId: string;
-  /** Keeps the guests with an invitation to this function; `rsvp` then applies to it. */
+  /** Keeps the guests who are invited to this function; `rsvp` then applies to it. */
   functionId: string | null;
   rsvp: Rsvp | 'all';
   group: GuestGroup | null;
@@ -37,16 +41,6 @@ function isInGroup(db: Reader, group: GuestGroup): Expression<SqlBool> {
   }
 }
 
-/** A subquery for the invitations of the outer query's `guests` row. */
-export function selectOwnInvitations(
-  db: Reader,
-): SelectQueryBuilder<EntityTables, 'invitations', { rsvp: Rsvp }> {
-  return db
-    .selectFrom('invitations')
-    .select('invitations.rsvp')
-    .where('invitations.guestId', '=', sql.ref<string>('guests.id'));
-}
-
 function selectMatchingGuests(
   db: Reader,
   { eventId, functionId, rsvp, group, searchText }: GuestFilter,
@@ -65,9 +59,13 @@ function selectMatchingGuests(
   if (group) query = query.where(isInGroup(db, group));
   if (functionId === null) return rsvp === 'all' ? query : query.where('rsvp', '=', rsvp);
 
-  let invitations = selectOwnInvitations(db).where('functionId', '=', functionId);
-  if (rsvp !== 'all') invitations = invitations.where('invitations.rsvp', '=', rsvp);
-  return query.where((eb) => eb.exists(invitations));
+  const invitations = selectOwnInvitations(db).where('functionId', '=', functionId);
+  const storedRsvp = invitations.clearSelect().select('invitations.rsvp');
+  const implicitRsvp = sql`case when ${isImplicitlyInvited(db, eventId)} then guests.rsvp end`;
+  const functionRsvp = sql`coalesce(${storedRsvp}, ${implicitRsvp})`;
+  return rsvp === 'all'
+    ? query.where(functionRsvp, 'is not', null)
+    : query.where(functionRsvp, '=', rsvp);
 }
 
 export async function listGuests(

@@ -9,7 +9,7 @@ import { chooseOption } from '../../ui/dialogs/choose-option.tsx';
 import type { Option } from '../../ui/options.ts';
 import { Text } from '../../ui/text.tsx';
 import type { Guest } from './guest-queries.ts';
-import { changeInvitations, inviteWithRsvp } from './invitation-writes.ts';
+import { changeInvitations } from './invitation-writes.ts';
 import { RSVP_OPTIONS, RsvpBadge } from './rsvp-button.tsx';
 
 const NOT_INVITED_LABEL = 'Not invited';
@@ -18,8 +18,6 @@ const OPTIONS: Option<Rsvp | null>[] = [...RSVP_OPTIONS, { value: null, label: N
 interface CommonProps {
   guest: Guest;
   eventFunction: RecordOf<'functions'>;
-  /** For a narrow table column. */
-  isCompact?: boolean;
 }
 
 interface AnswerButtonProps extends CommonProps {
@@ -28,13 +26,7 @@ interface AnswerButtonProps extends CommonProps {
   saveRsvp: (rsvp: Rsvp) => Promise<void>;
 }
 
-function AnswerButton({
-  guest,
-  eventFunction,
-  isCompact,
-  rsvp,
-  saveRsvp,
-}: AnswerButtonProps): ReactNode {
+function AnswerButton({ guest, eventFunction, rsvp, saveRsvp }: AnswerButtonProps): ReactNode {
   const client = useClient();
   const title = `${guest.name} at ${eventFunction.title}`;
 
@@ -49,15 +41,10 @@ function AnswerButton({
   return (
     <BadgeButton
       label={`${title}: ${rsvp ? RSVP_LABELS[rsvp] : NOT_INVITED_LABEL}`}
-      hasChevron={!isCompact}
       needsConnection
       onPress={chooseAnswer}
     >
-      {rsvp ? (
-        <RsvpBadge rsvp={rsvp} />
-      ) : (
-        <Text tone="muted">{isCompact ? '–' : NOT_INVITED_LABEL}</Text>
-      )}
+      {rsvp ? <RsvpBadge rsvp={rsvp} /> : <Text tone="muted">{NOT_INVITED_LABEL}</Text>}
     </BadgeButton>
   );
 }
@@ -79,25 +66,27 @@ function StoredAnswerButton({
 interface InvitationButtonProps extends CommonProps {
   /** All of the guest's invitations. */
   invitations: readonly RecordOf<'invitations'>[];
-  /** True while the event has no invitations. */
-  isImplicitlyInvited?: boolean;
+  isEveryoneInvited: boolean;
 }
 
 /** Shows and changes one guest's invitation to one function. */
 export function InvitationButton({
   invitations,
-  isImplicitlyInvited,
+  isEveryoneInvited,
   ...props
 }: InvitationButtonProps): ReactNode {
   const client = useClient();
   const { guest, eventFunction } = props;
   const invitation = invitations.find(({ functionId }) => functionId === eventFunction.id);
   if (invitation) return <StoredAnswerButton {...props} invitation={invitation} />;
+  const selection = { guestIds: [guest.id], functionIds: [eventFunction.id] };
   return (
     <AnswerButton
       {...props}
-      rsvp={isImplicitlyInvited ? guest.rsvp : null}
-      saveRsvp={(rsvp) => inviteWithRsvp(client, guest, eventFunction.id, rsvp)}
+      rsvp={isEveryoneInvited ? guest.rsvp : null}
+      saveRsvp={(rsvp) =>
+        changeInvitations(client, guest.eventId, 'invite', { ...selection, rsvp })
+      }
     />
   );
 }

@@ -28,7 +28,7 @@ export function PartyDialog({ party, initialValues, onClose }: PartyDialogProps)
   );
 }
 
-/** Lists each party with its members, because two parties may share a name. */
+/** Lists the parties that have members, and names those, because two parties may share a name. */
 export function createPartySource(eventId: string): EntitySource<'parties'> {
   return {
     entityName: 'parties',
@@ -45,7 +45,7 @@ export function createPartySource(eventId: string): EntitySource<'parties'> {
             .whereRef('guests.partyId', '=', 'parties.id')
             .as('description'),
         ])
-        .where('eventId', '=', eventId)
+        .where('id', 'in', db.selectFrom('guests').select('partyId').where('eventId', '=', eventId))
         .where(matchesSearch(searchText, 'parties'))
         .orderBy(getSortKey('parties'))
         .limit(limit)

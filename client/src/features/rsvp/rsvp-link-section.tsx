@@ -1,11 +1,10 @@
 import type { SharedLink } from '@crm/domain/api/links';
-import { listPartyMembers } from '@crm/domain/queries/parties';
+import { getRsvpSubjectId } from '@crm/domain/queries/parties';
 import type { RecordOf } from '@crm/domain/schema/registry';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { useClient } from '../../data/client-context.tsx';
 import { useRecord } from '../../data/record-queries.ts';
-import { useLiveQuery } from '../../data/use-live-query.ts';
 import { useServerQuery } from '../../data/use-server-query.ts';
 import { Section } from '../../ui/section.tsx';
 import { Column } from '../../ui/stack.tsx';
@@ -30,23 +29,22 @@ export function RsvpLinkSection({ guest }: { guest: RecordOf<'guests'> }): React
   const client = useClient();
   const { id, partyId, eventId } = guest;
   const event = useRecord('events', eventId);
-  const subject = useLiveQuery(listPartyMembers, { id, partyId })?.[0];
-  if (!event || !subject) return null;
+  if (!event) return null;
 
   return (
     <Section title="RSVP link">
       <Column>
         <LinkCard
-          subject={{ kind: 'rsvp', targetId: subject.id }}
+          subject={{ kind: 'rsvp', targetId: getRsvpSubjectId(guest) }}
           description={`Whoever has this link can answer for ${partyId ? 'the whole party' : 'this guest'}, and gets the pass for the door.`}
           createMainAction={() => ({
             label: 'WhatsApp',
             icon: MessageCircle,
             needsConnection: true,
-            onPress: () => sendLinkByWhatsApp(client, event.name, subject),
+            onPress: () => sendLinkByWhatsApp(client, event.name, guest),
           })}
         />
-        {subject.id !== id && <EarlierLinkCard guestId={id} />}
+        {partyId !== null && <EarlierLinkCard guestId={id} />}
       </Column>
     </Section>
   );

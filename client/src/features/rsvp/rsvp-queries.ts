@@ -1,8 +1,7 @@
-import { hasInvitations } from '@crm/domain/queries/invitations';
+import { isImplicitlyInvited, selectOwnInvitations } from '@crm/domain/queries/invitations';
 import type { Reader } from '@crm/domain/sql/reader';
 import { sql, type SqlBool } from 'kysely';
 import { getSortKey, matchesSearch } from '../../data/copy/search.ts';
-import { selectOwnInvitations } from '../guests/guest-queries.ts';
 
 export interface PartyFilter {
   eventId: string;
@@ -12,7 +11,7 @@ export interface PartyFilter {
 
 /** A party, or a guest without one. */
 export interface InvitedParty {
-  /** The id of the first member, who is the subject of the party's link. */
+  /** The id of the first member. */
   id: string;
   partyId: string | null;
   name: string;
@@ -27,16 +26,15 @@ export interface InvitedParty {
 const NO_LIMIT = -1;
 
 /** Leaves out the parties in which nobody is invited to anything. */
-export async function listInvitedParties(
+export function listInvitedParties(
   db: Reader,
   { eventId, status, searchText }: PartyFilter,
   limit: number = NO_LIMIT,
 ): Promise<InvitedParty[]> {
-  const usesInvitations = await hasInvitations(db, eventId);
   const invitations = selectOwnInvitations(db);
-  const isPending = usesInvitations
-    ? sql`exists ${invitations.where('invitations.rsvp', '=', 'pending')}`
-    : sql`guests.rsvp = 'pending'`;
+  const pendingInvitations = invitations.where('invitations.rsvp', '=', 'pending');
+  const isImplicit = isImplicitlyInvited(db, eventId);
+  const isPending = sql`exists ${pendingInvitations} or (guests.rsvp = 'pending' and ${isImplicit})`;
   const conditionByStatus = {
     unanswered: sql<SqlBool>`pendingNames is not null`,
     unsent: sql<SqlBool>`max(guests.rsvpSentAt) is null`,
@@ -60,7 +58,7 @@ export async function listInvitedParties(
     .groupBy(({ fn }) => fn.coalesce('guests.partyId', 'guests.id'))
     .having(conditionByStatus[status])
     .having(sql<SqlBool>`max(${matchesSearch(searchText, 'guests', 'parties')})`)
-    .$if(usesInvitations, (query) => query.having(sql<SqlBool>`max(exists ${invitations})`))
+    .having(sql<SqlBool>`max(exists ${invitations} or ${isImplicit})`)
     .orderBy(sql`coalesce(${getSortKey('parties')}, ${getSortKey('guests')})`)
     .limit(limit)
     .execute();

@@ -1,6 +1,6 @@
 import type { RsvpMailResult } from '@crm/domain/api/rsvp';
 import { formatCount } from '@crm/domain/format/count';
-import { listPartyMembers } from '@crm/domain/queries/parties';
+import { getRsvpSubjectId, listPartyMembers } from '@crm/domain/queries/parties';
 import type { RecordOf } from '@crm/domain/schema/registry';
 import type { Client } from '../../data/client.ts';
 import { updateOptimistically } from '../../data/optimistic-updates.ts';
@@ -51,13 +51,13 @@ export async function mailRsvpLinks(
   return describeResult(response.body);
 }
 
-/** `subject` is the party's first member. Without a phone number, WhatsApp asks for the recipient. */
+/** Sends the link of `guest`'s party. Without a phone number, WhatsApp asks for the recipient. */
 export async function sendLinkByWhatsApp(
   client: Client,
   eventName: string,
-  subject: Pick<RecordOf<'guests'>, 'id' | 'partyId'>,
+  guest: Pick<RecordOf<'guests'>, 'id' | 'partyId'>,
 ): Promise<void> {
-  const members = await listPartyMembers(client.copy.db, subject);
+  const members = await listPartyMembers(client.copy.db, guest);
   const options = members.flatMap(({ name, phone }) =>
     phone ? [{ value: phone, label: name }] : [],
   );
@@ -65,9 +65,9 @@ export async function sendLinkByWhatsApp(
     options.length > 1 ? await chooseOption({ title: 'Send to', options }) : options[0];
   if (recipient === null) return;
 
-  const { url } = await ensureLink(client, { kind: 'rsvp', targetId: subject.id });
+  const { url } = await ensureLink(client, { kind: 'rsvp', targetId: getRsvpSubjectId(guest) });
   const text = `You are invited to ${eventName}. Please tell us whether you can come: ${url}`;
   const digits = recipient?.value.slice(1) ?? '';
   await openExternalUrl(`https://wa.me/${digits}?text=${encodeURIComponent(text)}`);
-  await updateOptimistically(client, 'guests', subject, { rsvpSentAt: new Date().toISOString() });
+  await updateOptimistically(client, 'guests', guest, { rsvpSentAt: new Date().toISOString() });
 }

@@ -3,7 +3,7 @@ import { listGuestInvitations } from '@crm/domain/queries/invitations';
 import type { RecordOf } from '@crm/domain/schema/registry';
 import type { Store } from '../../database/store.ts';
 import type { Transaction } from '../../records/transaction.ts';
-import { ensureInvitations, inviteGuests } from './invitations.ts';
+import { ensureGuestInvitations, inviteGuests } from './invitations.ts';
 import { getSelectedGuests } from './selection.ts';
 
 /** Some guests of an event, and one of its functions. */
@@ -47,7 +47,7 @@ export async function requireInvitations(
   { inviteMissing = false } = {},
 ): Promise<RecordOf<'invitations'>[]> {
   const { eventId, eventFunction, guests } = selection;
-  await ensureInvitations(transaction, eventId);
+  await ensureGuestInvitations(transaction, eventId, guests);
   if (inviteMissing) await inviteGuests(transaction, guests, [eventFunction.id]);
 
   const invitations = await listSelectedInvitations(transaction, selection);

@@ -3,8 +3,8 @@ import type { Feature } from '../feature.ts';
 import { invitationRoutes } from './invitation-routes.ts';
 import {
   clearInvitesEveryone,
-  inviteCreatedGuests,
   inviteToCreatedFunctions,
+  inviteToRemainingFunctions,
 } from './invite-everyone.ts';
 import { assertGuestPhonesUnique } from './phone-guard.ts';
 import { addPlusOnesToParties, inviteCreatedPlusOnes } from './plus-ones.ts';
@@ -21,7 +21,6 @@ export const guestsFeature: Feature = {
     guests: {
       async afterSave(transaction, changes) {
         await addPlusOnesToParties(transaction, changes);
-        await inviteCreatedGuests(transaction, changes);
         await inviteCreatedPlusOnes(transaction, changes);
         await updateInvitationRsvps(transaction, changes);
       },
@@ -33,6 +32,7 @@ export const guestsFeature: Feature = {
     invitations: {
       fillDefaults: fillInheritedRsvp,
       async afterSave(transaction, changes) {
+        await inviteToRemainingFunctions(transaction, changes);
         const rsvpChanges = changes.filter((change) => hasChanged(change, 'rsvp'));
         await updateGuestRsvps(transaction, listCurrentRecords(rsvpChanges));
       },

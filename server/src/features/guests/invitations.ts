@@ -2,7 +2,11 @@ import { ApiError } from '@crm/domain/api/errors';
 import { MAX_INVITATIONS_PER_REQUEST } from '@crm/domain/api/invitations';
 import { groupBy } from '@crm/domain/collections';
 import { formatNumber } from '@crm/domain/format/count';
-import { hasInvitations, listGuestInvitations } from '@crm/domain/queries/invitations';
+import {
+  isEveryoneInvitedTo,
+  isImplicitlyInvited,
+  listGuestInvitations,
+} from '@crm/domain/queries/invitations';
 import { listEventFunctions } from '@crm/domain/queries/schedule';
 import type { RecordOf } from '@crm/domain/schema/registry';
 import type { Reader } from '@crm/domain/sql/reader';
@@ -10,8 +14,13 @@ import type { Transaction } from '../../records/transaction.ts';
 
 export type GuestAnswer = Pick<RecordOf<'guests'>, 'id' | 'rsvp'>;
 
-export function listGuestAnswers(db: Reader, eventId: string): Promise<GuestAnswer[]> {
-  return db.selectFrom('guests').select(['id', 'rsvp']).where('eventId', '=', eventId).execute();
+export function listImplicitlyInvitedGuests(db: Reader, eventId: string): Promise<GuestAnswer[]> {
+  return db
+    .selectFrom('guests')
+    .select(['id', 'rsvp'])
+    .where('eventId', '=', eventId)
+    .where(isImplicitlyInvited(db, eventId))
+    .execute();
 }
 
 export async function listFunctionIds(db: Reader, eventId: string): Promise<string[]> {
@@ -27,8 +36,8 @@ export function assertInvitationCountAllowed(invitationCount: number): void {
 
 /**
  * Creates the invitations that do not exist yet. A guest's first ones inherit the guest's `rsvp`,
- * as later ones do only with `alwaysInheritRsvp`. Call `ensureInvitations` first: an event's
- * first invitation ends the state in which every guest counts as invited.
+ * as later ones do only with `alwaysInheritRsvp`. Call `ensureGuestInvitations` first: an
+ * event's first invitation otherwise ends the state in which every guest counts as invited.
  */
 export async function inviteGuests(
   transaction: Transaction,
@@ -54,14 +63,23 @@ export async function inviteGuests(
 }
 
 /**
- * Gives an event without invitations a row for every guest and function. It sets the event's
- * `invitesEveryone`, so guests and functions that are created later get their rows automatically.
+ * Stores the implicit invitations of `guests`, so that they can hold an answer, a seat or a
+ * check-in. It sets `invitesEveryone`, which keeps the other guests invited without any rows.
  */
-export async function ensureInvitations(transaction: Transaction, eventId: string): Promise<void> {
+export async function ensureGuestInvitations(
+  transaction: Transaction,
+  eventId: string,
+  guests: readonly GuestAnswer[],
+): Promise<void> {
   const { db } = transaction;
-  if (await hasInvitations(db, eventId)) return;
+  if (!(await isEveryoneInvitedTo(db, eventId))) return;
   // Written first, so that it syncs before the rows and no device shows a guest as uninvited.
   await transaction.updateRecord('events', { id: eventId, invitesEveryone: true });
-  const guests = await listGuestAnswers(db, eventId);
   await inviteGuests(transaction, guests, await listFunctionIds(db, eventId));
+}
+
+/** Stores every implicit invitation of the event. Call it before un-inviting anyone. */
+export async function ensureInvitations(transaction: Transaction, eventId: string): Promise<void> {
+  const guests = await listImplicitlyInvitedGuests(transaction.db, eventId);
+  await ensureGuestInvitations(transaction, eventId, guests);
 }

@@ -1,20 +1,29 @@
 // Hooks that keep every guest invited to every function while an event has `invitesEveryone`.
 import { groupBy, listDistinct } from '@crm/domain/collections';
+import { selectOwnInvitations } from '@crm/domain/queries/invitations';
 import type { RecordOf } from '@crm/domain/schema/registry';
 import { type Change, listCurrentRecords } from '../../records/hooks.ts';
 import type { Transaction } from '../../records/transaction.ts';
 import { findFunctionEventIds } from './function-events.ts';
-import { inviteGuests, listFunctionIds, listGuestAnswers } from './invitations.ts';
+import { inviteGuests, listFunctionIds, listImplicitlyInvitedGuests } from './invitations.ts';
 
-export async function inviteCreatedGuests(
+/** An invitation that a client creates must not un-invite its guest from the other functions. */
+export async function inviteToRemainingFunctions(
   transaction: Transaction,
-  changes: Change<'guests'>[],
+  changes: Change<'invitations'>[],
 ): Promise<void> {
-  const created = listCurrentRecords(changes.filter(({ previous }) => previous === null));
-  for (const [eventId, guests] of groupBy(created, (guest) => guest.eventId)) {
+  const createdByClient = listCurrentRecords(
+    changes.filter(({ previous, current }) => previous === null && current.createdBy !== null),
+  );
+  const guestById = await transaction.findRecords(
+    'guests',
+    createdByClient.map(({ guestId }) => guestId),
+  );
+  for (const [eventId, guests] of groupBy([...guestById.values()], (guest) => guest.eventId)) {
     const { invitesEveryone } = await transaction.getRecord('events', eventId);
     if (!invitesEveryone) continue;
-    await inviteGuests(transaction, guests, await listFunctionIds(transaction.db, eventId));
+    const functionIds = await listFunctionIds(transaction.db, eventId);
+    await inviteGuests(transaction, guests, functionIds, { alwaysInheritRsvp: true });
   }
 }
 
@@ -27,7 +36,12 @@ export async function inviteToCreatedFunctions(
     const { eventId } = await transaction.getRecord('event-days', current.eventDayId);
     const { invitesEveryone } = await transaction.getRecord('events', eventId);
     if (!invitesEveryone) continue;
-    const guests = await listGuestAnswers(transaction.db, eventId);
+    const guests = await transaction.db
+      .selectFrom('guests')
+      .select(['id', 'rsvp'])
+      .where('eventId', '=', eventId)
+      .where((eb) => eb.exists(selectOwnInvitations(transaction.db)))
+      .execute();
     await inviteGuests(transaction, guests, [current.id], { alwaysInheritRsvp: true });
   }
 }
@@ -45,9 +59,12 @@ export async function clearInvitesEveryone(
     transaction,
     deleted.filter(({ guestId }) => guestById.has(guestId)).map(({ functionId }) => functionId),
   );
-  const eventIds = listDistinct([...eventIdByFunctionId.values()]);
-  await transaction.updateRecords(
-    'events',
-    eventIds.map((id) => ({ id, invitesEveryone: false })),
-  );
+  for (const eventId of listDistinct([...eventIdByFunctionId.values()])) {
+    const { invitesEveryone } = await transaction.getRecord('events', eventId);
+    if (!invitesEveryone) continue;
+    const guests = await listImplicitlyInvitedGuests(transaction.db, eventId);
+    const otherGuests = guests.filter(({ id }) => !guestById.has(id));
+    await inviteGuests(transaction, otherGuests, await listFunctionIds(transaction.db, eventId));
+    await transaction.updateRecord('events', { id: eventId, invitesEveryone: false });
+  }
 }

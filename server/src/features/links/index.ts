@@ -1,4 +1,4 @@
-import { getSubjectEntity, LINK_KINDS } from '@crm/domain/api/links';
+import { LINK_KINDS, listSubjectEntities } from '@crm/domain/api/links';
 import { listDistinct } from '@crm/domain/collections';
 import { type Hooks, listCurrentRecords } from '../../records/hooks.ts';
 import type { Transaction } from '../../records/transaction.ts';
@@ -20,7 +20,7 @@ function createWithdrawalHooks(): Hooks {
       },
     },
   };
-  for (const entityName of listDistinct(LINK_KINDS.map(getSubjectEntity))) {
+  for (const entityName of listDistinct(LINK_KINDS.flatMap(listSubjectEntities))) {
     hooks[entityName] = {
       afterDelete: (transaction: Transaction, subjects: { id: string }[]): Promise<void> =>
         withdrawLinks(transaction, 'targetId', subjects),

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { createFieldError } from '@crm/domain/api/errors';
-import { getSubjectEntity, type LinkKind, type SharedLink } from '@crm/domain/api/links';
+import { type LinkKind, listSubjectEntities, type SharedLink } from '@crm/domain/api/links';
 import { listDistinct } from '@crm/domain/collections';
 import { type EntityName, getEntity } from '@crm/domain/schema/registry';
 import { queryInChunks } from '@crm/domain/sql/reader';
@@ -37,19 +37,20 @@ async function assertSubjectsShareable(
   if (vendorId && !(await transaction.findRecord('vendors', vendorId))) {
     throw createFieldError('invalid', 'vendorId', 'That vendor does not exist.');
   }
-  const entityName = getSubjectEntity(kind);
-  if (entityName === null) return;
-  const subjectById = await transaction.findRecords(entityName, targetIds);
-  if (targetIds.some((id) => id === null || !subjectById.has(id))) {
-    throw createFieldError(
-      'invalid',
-      'targetId',
-      `That ${getEntity(entityName).label.singular} does not exist.`,
-    );
+  const entityNames = listSubjectEntities(kind);
+  if (entityNames.length === 0) return;
+  const missingIds = new Set(targetIds);
+  for (const entityName of entityNames) {
+    const subjectById = await transaction.findRecords(entityName, targetIds);
+    for (const id of subjectById.keys()) missingIds.delete(id);
+    for (const hooks of transaction.services.hooks) {
+      const entityHooks: EntityHooks<EntityName> | undefined = hooks[entityName];
+      entityHooks?.assertShareable?.([...subjectById.values()]);
+    }
   }
-  for (const hooks of transaction.services.hooks) {
-    const entityHooks: EntityHooks<EntityName> | undefined = hooks[entityName];
-    entityHooks?.assertShareable?.([...subjectById.values()]);
+  if (missingIds.size > 0) {
+    const label = entityNames.map((name) => getEntity(name).label.singular).join(' or ');
+    throw createFieldError('invalid', 'targetId', `That ${label} does not exist.`);
   }
 }
 

@@ -1,5 +1,5 @@
 import { ApiError } from '@crm/domain/api/errors';
-import { canWithdrawLink, getSubjectEntity, LINK_KINDS } from '@crm/domain/api/links';
+import { canWithdrawLink, LINK_KINDS, listSubjectEntities } from '@crm/domain/api/links';
 import { idField } from '@crm/domain/schema/field-types';
 import type { SelectQueryBuilder } from 'kysely';
 import * as v from 'valibot';
@@ -45,7 +45,7 @@ export const linkRoutes: Route[] = [
     body: subjectSchema,
     responses: { 201: linkSchema },
     async handle({ write, body: { kind, vendorId, ...body }, http }) {
-      const targetId = getSubjectEntity(kind) === null ? null : body.targetId;
+      const targetId = listSubjectEntities(kind).length === 0 ? null : body.targetId;
       const links = await write((transaction) =>
         ensureLinks(transaction, { kind, targetIds: [targetId], vendorId }),
       );

@@ -2,7 +2,8 @@ import { ApiError } from '@crm/domain/api/errors';
 import { guestIdsSchema } from '@crm/domain/api/invitations';
 import { type RsvpMailResult, rsvpMailResultSchema } from '@crm/domain/api/rsvp';
 import { groupBy } from '@crm/domain/collections';
-import { selectEventInvitations } from '@crm/domain/queries/invitations';
+import { isEveryoneInvitedTo, selectEventInvitations } from '@crm/domain/queries/invitations';
+import { getRsvpSubjectId } from '@crm/domain/queries/parties';
 import { MILLISECONDS_PER_MINUTE } from '@crm/domain/rules/durations';
 import type { RecordOf } from '@crm/domain/schema/registry';
 import * as v from 'valibot';
@@ -20,10 +21,10 @@ import { getClosedMessage } from './party-view.ts';
 /** Makes a retried request, or a second planner's, send no second mail. */
 const RESEND_INTERVAL_MS = 10 * MILLISECONDS_PER_MINUTE;
 
-type Member = Pick<RecordOf<'guests'>, 'id' | 'name' | 'email'>;
+type Member = Pick<RecordOf<'guests'>, 'id' | 'name' | 'email' | 'partyId'>;
 
 interface Recipient {
-  /** The party's first member, who is the subject of its link. */
+  guestId: string;
   subjectId: string;
   name: string;
   email: string;
@@ -42,7 +43,7 @@ async function listSelectedParties(
     .where('eventId', '=', eventId)
     .orderBy('id')
     .execute();
-  const parties = [...groupBy(guests, (guest) => guest.partyId ?? guest.id).values()];
+  const parties = [...groupBy(guests, getRsvpSubjectId).values()];
   return parties.filter((members) => members.some(({ id }) => selectedById.has(id)));
 }
 
@@ -51,17 +52,17 @@ async function listInvitedParties(
   eventId: string,
   parties: Member[][],
 ): Promise<Member[][]> {
+  if (await isEveryoneInvitedTo(db, eventId)) return parties;
   const rows = await selectEventInvitations(db, eventId).select('guestId').distinct().execute();
-  if (rows.length === 0) return parties;
   const invitedIds = new Set(rows.map(({ guestId }) => guestId));
   return parties.filter((members) => members.some(({ id }) => invitedIds.has(id)));
 }
 
 function findRecipient(members: Member[]): Recipient | null {
-  const [subject] = members;
-  const addressee = members.find(({ email }) => email !== null);
-  if (!subject || !addressee?.email) return null;
-  return { subjectId: subject.id, name: addressee.name, email: addressee.email };
+  const addressee = members.find((member) => member.email !== null);
+  if (!addressee?.email) return null;
+  const { id: guestId, name, email } = addressee;
+  return { guestId, subjectId: getRsvpSubjectId(addressee), name, email };
 }
 
 async function listDueRecipients(
@@ -105,7 +106,7 @@ async function mailLinks(
   await queueMails(transaction, mails);
   await transaction.updateRecords(
     'guests',
-    targetIds.map((id) => ({ id, rsvpSentAt: now })),
+    recipients.map(({ guestId }) => ({ id: guestId, rsvpSentAt: now })),
   );
 }
 

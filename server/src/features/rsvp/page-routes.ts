@@ -10,10 +10,11 @@ import type { Page } from '../../pages/page.ts';
 import { sendCalendar, toFunctionEntry } from '../calendar/calendar-file.ts';
 import { defineLinkRoute } from '../links/link-route.ts';
 import { consumeThrottle } from '../throttles/throttle.ts';
-import { parseAnswerForm } from './answer-form.ts';
+import { buildSavedValues, parseAnswerForm } from './answer-form.ts';
 import { loadPartyView, type PartyView } from './party-view.ts';
 import { renderRsvpPage } from './render-page.ts';
 import { saveAnswers } from './save-answers.ts';
+import { refreshStaleInputs } from './stale-inputs.ts';
 
 const SUBMISSIONS_PER_HOUR = 60;
 
@@ -61,6 +62,10 @@ const answerRoute = defineLinkRoute({
       });
       const view = await loadPartyView(transaction, request);
       if (view.closedMessage) return { ...renderRsvpPage(view, { linkPath }), status: 409 };
+      const form = refreshStaleInputs(values, buildSavedValues(view));
+      if (Object.keys(form.errors).length > 0) {
+        return { ...renderRsvpPage(view, { linkPath, form }), status: 409 };
+      }
       const { members, errors } = parseAnswerForm(view, values, transaction);
       if (Object.keys(errors).length > 0) {
         return { ...renderRsvpPage(view, { linkPath, form: { values, errors } }), status: 400 };

@@ -1,6 +1,6 @@
 import { groupBy } from '@crm/domain/collections';
 import type { Rsvp } from '@crm/domain/entities/guest';
-import { hasInvitations, listGuestInvitations } from '@crm/domain/queries/invitations';
+import { isEveryoneInvitedTo, listGuestInvitations } from '@crm/domain/queries/invitations';
 import { listPartyMembers } from '@crm/domain/queries/parties';
 import { listEventFunctions, type ScheduledFunction } from '@crm/domain/queries/schedule';
 import { isPastRsvpDeadline } from '@crm/domain/rules/rsvp';
@@ -38,17 +38,26 @@ export function getClosedMessage(event: RecordOf<'events'>, now: string): string
     : null;
 }
 
+/** `targetId` is the id of a guest or of a party. */
+async function getSubject(
+  store: Store,
+  targetId: string,
+): Promise<Pick<RecordOf<'guests'>, 'id' | 'eventId' | 'partyId'>> {
+  const party = await store.findRecord('parties', targetId);
+  return party ? { ...party, partyId: party.id } : store.getRecord('guests', targetId);
+}
+
 /** Pass the transaction as `store` when writing. */
 export async function loadPartyView(
   store: Store,
   { link, services }: Pick<LinkRequest, 'link' | 'services'>,
 ): Promise<PartyView> {
   const { db } = store;
-  const subject = await store.getRecord('guests', link.targetId ?? '');
+  const subject = await getSubject(store, link.targetId ?? '');
   const event = await store.getRecord('events', subject.eventId);
   const guests = await listPartyMembers(db, subject);
   const functions = await listEventFunctions(db, event.id);
-  const isEveryoneInvited = !(await hasInvitations(db, event.id));
+  const isEveryoneInvited = await isEveryoneInvitedTo(db, event.id);
   const guestIds = guests.map((guest) => guest.id);
   const invitationsByGuestId = groupBy(
     await listGuestInvitations(db, guestIds),
@@ -57,11 +66,11 @@ export async function loadPartyView(
 
   function listAnswers(guest: RecordOf<'guests'>): Answer[] {
     if (functions.length === 0) return [{ eventFunction: null, rsvp: guest.rsvp }];
+    const invitations = invitationsByGuestId.get(guest.id) ?? [];
     return functions.flatMap((eventFunction) => {
-      const source = isEveryoneInvited
-        ? guest
-        : invitationsByGuestId.get(guest.id)?.find((row) => row.functionId === eventFunction.id);
-      return source ? [{ eventFunction, rsvp: source.rsvp }] : [];
+      const invitation = invitations.find(({ functionId }) => functionId === eventFunction.id);
+      if (!invitation && !isEveryoneInvited) return [];
+      return [{ eventFunction, rsvp: (invitation ?? guest).rsvp }];
     });
   }
 

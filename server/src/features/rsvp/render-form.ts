@@ -3,8 +3,14 @@ import { html } from 'hono/html';
 import { formatLongDate } from '../../format-date.ts';
 import { type FormState, renderField } from '../../pages/form.ts';
 import type { Html } from '../../pages/page.ts';
-import { getAnswerInputName, getInputName, listMealOptions } from './answer-form.ts';
+import {
+  buildSavedValues,
+  getAnswerInputName,
+  getInputName,
+  listMealOptions,
+} from './answer-form.ts';
 import type { Answer, PartyMember, PartyView } from './party-view.ts';
+import { getOriginalInputName } from './stale-inputs.ts';
 
 const ANSWER_LABELS = { yes: 'Coming', no: 'Not coming', pending: 'No answer' };
 
@@ -62,9 +68,16 @@ function renderMember(form: FormState, view: PartyView, { guest, answers }: Part
   </section>`;
 }
 
+function renderOriginalValues(view: PartyView): Html[] {
+  return Object.entries(buildSavedValues(view)).map(
+    ([name, value]) =>
+      html`<input type="hidden" name="${getOriginalInputName(name)}" value="${value}" />`,
+  );
+}
+
 export function renderAnswerForm(form: FormState, view: PartyView, linkPath: string): Html {
   return html`<form class="stack" method="post" action="${linkPath}">
-    ${view.members.map((member) => renderMember(form, view, member))}
+    ${view.members.map((member) => renderMember(form, view, member))} ${renderOriginalValues(view)}
     <button class="primary">Send answers</button>
   </form>`;
 }

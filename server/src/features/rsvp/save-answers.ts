@@ -1,7 +1,7 @@
 import { listGuestInvitations } from '@crm/domain/queries/invitations';
 import { deriveGuestRsvp } from '@crm/domain/rules/rsvp';
 import type { Transaction } from '../../records/transaction.ts';
-import { ensureInvitations } from '../guests/invitations.ts';
+import { ensureGuestInvitations } from '../guests/invitations.ts';
 import type { PartyMember } from './party-view.ts';
 
 function hasMixedAnswers({ answers }: PartyMember): boolean {
@@ -18,13 +18,14 @@ async function updateInvitations(transaction: Transaction, members: PartyMember[
   await transaction.updateRecords('invitations', updates);
 }
 
-/** An event stays without invitations until a guest's answers differ between functions. */
+/** An implicitly invited guest gets invitations only once their answers differ by function. */
 export async function saveAnswers(
   transaction: Transaction,
   eventId: string,
   members: PartyMember[],
 ): Promise<void> {
-  if (members.some(hasMixedAnswers)) await ensureInvitations(transaction, eventId);
+  const guests = members.filter(hasMixedAnswers).map(({ guest }) => guest);
+  if (guests.length > 0) await ensureGuestInvitations(transaction, eventId, guests);
   await updateInvitations(transaction, members);
   await transaction.updateRecords(
     'guests',

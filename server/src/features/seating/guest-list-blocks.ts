@@ -51,7 +51,11 @@ function buildGuestTable<Guest extends ListedGuest>(
   };
 }
 
-function listInvitedGuests(db: Reader, eventId: string, functionId: string): Promise<Attendee[]> {
+export function listInvitedGuests(
+  db: Reader,
+  eventId: string,
+  functionId: string,
+): Promise<Attendee[]> {
   return selectAttendees(db, { eventId, functionId }).where(isInvited(db, eventId)).execute();
 }
 

@@ -1,3 +1,5 @@
+import type { FunctionKey } from '@crm/domain/queries/attendance';
+import { hasInvitations, selectInvitedGuests } from '@crm/domain/queries/invitations';
 import { listEventFunctions } from '@crm/domain/queries/schedule';
 import { buildFunctionHeaders } from '@crm/domain/rules/function-headers';
 import type { Reader } from '@crm/domain/sql/reader';
@@ -19,20 +21,22 @@ function createPartyNumberColumn(): Column {
   };
 }
 
-/** An empty cell means that the guest has no invitation to the function. */
-function createFunctionColumn(db: Reader, functionId: string, header: string): Column {
+/** An empty cell means that the guest is not invited, unless the event has no invitations. */
+function createFunctionColumn(
+  db: Reader,
+  { eventId, functionId }: FunctionKey,
+  header: string,
+): Column {
   return {
     header,
     async readCells(guests) {
       const guestIds = guests.map((guest) => guest.id);
-      const invitations = await db
-        .selectFrom('invitations')
-        .select(['guestId', 'rsvp'])
-        .where('guestId', 'in', guestIds)
-        .where('functionId', '=', functionId)
+      if (!(await hasInvitations(db, eventId))) return guestIds.map(() => null);
+      const invitedGuests = await selectInvitedGuests(db, eventId, functionId)
+        .where('guests.id', 'in', guestIds)
         .execute();
       const labelByGuestId = new Map(
-        invitations.map(({ guestId, rsvp }) => [guestId, toLabel(rsvp)]),
+        invitedGuests.map(({ id, functionRsvp }) => [id, toLabel(functionRsvp)]),
       );
       return guestIds.map((id) => labelByGuestId.get(id) ?? null);
     },
@@ -47,7 +51,7 @@ export async function getGuestOverrides({
   if (typeof eventId !== 'string') return {};
   const headerByFunctionId = buildFunctionHeaders(await listEventFunctions(db, eventId));
   const functionColumns = Object.entries(headerByFunctionId).map(([functionId, header]) =>
-    createFunctionColumn(db, functionId, header),
+    createFunctionColumn(db, { eventId, functionId }, header),
   );
   return { extraColumns: [createPartyNumberColumn(), ...functionColumns] };
 }
