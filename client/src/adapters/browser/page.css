@@ -16,6 +16,15 @@ body {
   display: flex;
 }
 
+/*
+ * The router hides a covered screen with `display: none`. Its lists would then measure every row
+ * as 0 px high, and render them all. This keeps the sizes, and still skips layout and paint.
+ */
+[role='main'] [inert] {
+  display: flex !important;
+  content-visibility: hidden;
+}
+
 /* Drawn inside the element, because cards clip their content. The colour suits both themes. */
 :where(:focus-visible) {
   outline: 2px solid #1f9480;
