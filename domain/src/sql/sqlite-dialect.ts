@@ -35,10 +35,17 @@ export function createStatementDriver(execute: ExecuteSql): Driver {
   };
 }
 
-/** A Kysely dialect over any SQLite binding. */
+/** Kysely would otherwise hold each statement back until the previous one's rows have arrived. */
+class PipelinedSqliteAdapter extends SqliteAdapter {
+  override get supportsMultipleConnections(): boolean {
+    return true;
+  }
+}
+
+/** A Kysely dialect over any SQLite binding. `execute` must run its calls in order. */
 export function createSqliteDialect(execute: ExecuteSql): Dialect {
   return {
-    createAdapter: () => new SqliteAdapter(),
+    createAdapter: () => new PipelinedSqliteAdapter(),
     createDriver: () => createStatementDriver(execute),
     createIntrospector: (db) => new SqliteIntrospector(db),
     createQueryCompiler: () => new SqliteQueryCompiler(),
