@@ -63,6 +63,14 @@ export class QueryCache {
     };
   }
 
+  async waitForRunningQueries(): Promise<void> {
+    const runningQueries = this.queryClient.getQueryCache().findAll({
+      fetchStatus: 'fetching',
+      predicate: (query) => this.#tableNamesByQuery.has(query),
+    });
+    await Promise.allSettled(runningQueries.flatMap((query) => query.promise ?? []));
+  }
+
   /** Reruns the mounted queries that read one of `tableNames`, and drops the unmounted ones. */
   async invalidateTables(tableNames: ReadonlySet<string>): Promise<void> {
     const predicate = (query: Query): boolean =>

@@ -14,6 +14,14 @@ const RESPONSE_TIMEOUT_MS = 10_000;
 const FULL_PAGE_TIMEOUT_MS = 90_000;
 const MIN_RETRY_DELAY_MS = 500;
 const MAX_RETRY_DELAY_MS = 5000;
+/** Rerunning the screens' queries after every page would take longer than storing the pages. */
+const BACKFILL_PUBLISH_INTERVAL_MS = 1000;
+
+interface FetchOptions {
+  isHeld?: boolean;
+  expectsFullPage: boolean;
+  signal: AbortSignal;
+}
 
 export interface SyncState extends SyncStatus {
   /** The change number of this device's latest write. */
@@ -42,6 +50,9 @@ export class SyncLoop {
   #isCopyStateStale = false;
   /** The previous owner may have stored a page without reporting it. */
   #areQueriesStale = false;
+  /** The tables that have changed since the queries were last rerun. */
+  readonly #unpublishedTables: string[] = [];
+  #publishTimestamp = 0;
   /** Set by each page after which the server has no more. */
   readonly #isCurrent = createStore(() => false);
   #attempt = new AbortController();
@@ -108,19 +119,21 @@ export class SyncLoop {
     this.store.setState(status);
   }
 
-  #publishStatus(
-    { connection, position }: Pick<SyncStatus, 'connection' | 'position'>,
-    changedTables: string[] = [],
-  ): Promise<void> {
+  async #publishStatus({
+    connection,
+    position,
+  }: Pick<SyncStatus, 'connection' | 'position'>): Promise<void> {
+    const changedTables = this.#unpublishedTables.splice(0);
     const { lastSyncedAt, progress } = this.#copy.state;
     const status = { connection, position, lastSyncedAt, progress };
     this.#tabs.broadcastMessage({ type: 'sync-status', status, changedTables });
-    return this.#applyStatus(status, changedTables);
+    await this.#applyStatus(status, changedTables);
+    this.#publishTimestamp = Date.now();
   }
 
   async #runLoop(): Promise<void> {
     let failureCount = 0;
-    let previousPage: SyncPage | null = null;
+    let isCaughtUp = false;
     while (this.#isRunning) {
       this.#attempt = new AbortController();
       const { signal } = this.#attempt;
@@ -130,13 +143,12 @@ export class SyncLoop {
         continue;
       }
       // The first request after a start or a failure is not held, so the status updates at once.
-      const isHeld: boolean = previousPage?.more === false;
-      const expectsFullPage: boolean = previousPage?.more === true || failureCount > 0;
+      const isHeld: boolean = isCaughtUp;
       try {
-        previousPage = await this.#syncPage({ isHeld, expectsFullPage, signal });
+        isCaughtUp = await this.#syncPages({ isHeld, expectsFullPage: failureCount > 0, signal });
         failureCount = 0;
       } catch (error) {
-        previousPage = null;
+        isCaughtUp = false;
         // Proxies drop idle connections, so a failed held request is retried before it counts.
         if (signal.aborted || isHeld) continue;
         await this.#publishStatus({
@@ -151,37 +163,59 @@ export class SyncLoop {
     }
   }
 
-  /** Returns null when the server no longer knows the cursor and a refill has started. */
-  async #syncPage(options: {
-    isHeld: boolean;
-    expectsFullPage: boolean;
-    signal: AbortSignal;
-  }): Promise<SyncPage | null> {
+  async #fetchPage(cursor: string | null, options: FetchOptions): Promise<SyncPage> {
+    const waitSeconds = options.isHeld ? LONG_POLL_SECONDS : 0;
+    const { body } = await this.#api.send<SyncPage>({
+      method: 'GET',
+      path: `/v1/sync?since=${encodeURIComponent(cursor ?? '')}&wait=${waitSeconds}`,
+      timeoutMs:
+        waitSeconds * 1000 + (options.expectsFullPage ? FULL_PAGE_TIMEOUT_MS : RESPONSE_TIMEOUT_MS),
+      signal: options.signal,
+    });
+    return body;
+  }
+
+  async #storePage(page: SyncPage): Promise<void> {
+    const pageTables = await this.#copy.applyPage(page);
+    this.#unpublishedTables.push(...pageTables, ...(this.#areQueriesStale ? ENTITY_NAMES : []));
+    this.#areQueriesStale = false;
+    const { connection, position } = this.store.getState();
+    const isBackfillOnly = page.more && page.position === position && connection === 'online';
+    if (isBackfillOnly && Date.now() - this.#publishTimestamp < BACKFILL_PUBLISH_INTERVAL_MS)
+      return;
+    await this.#publishStatus({ connection: 'online', position: page.position });
+    this.#isCurrent.setState(!page.more);
+  }
+
+  /**
+   * Syncs until the server has no more, fetching each page while the previous one is stored.
+   * Returns false when the attempt was aborted or a refill has started.
+   */
+  async #syncPages(options: FetchOptions): Promise<boolean> {
     if (this.#isCopyStateStale) {
       await this.#copy.open(this.#copy.state.memberId);
       this.#isCopyStateStale = false;
     }
-    const waitSeconds = options.isHeld ? LONG_POLL_SECONDS : 0;
-    const since = encodeURIComponent(this.#copy.state.cursor ?? '');
+    const { signal } = options;
     try {
-      const { body: page } = await this.#api.send<SyncPage>({
-        method: 'GET',
-        path: `/v1/sync?since=${since}&wait=${waitSeconds}`,
-        timeoutMs:
-          waitSeconds * 1000 +
-          (options.expectsFullPage ? FULL_PAGE_TIMEOUT_MS : RESPONSE_TIMEOUT_MS),
-        signal: options.signal,
-      });
-      const pageTables = await this.#copy.applyPage(page);
-      const changedTables = [...pageTables, ...(this.#areQueriesStale ? ENTITY_NAMES : [])];
-      this.#areQueriesStale = false;
-      await this.#publishStatus({ connection: 'online', position: page.position }, changedTables);
-      this.#isCurrent.setState(!page.more);
-      return page;
+      let page = await this.#fetchPage(this.#copy.state.cursor, options);
+      while (page.more) {
+        const fetching = this.#fetchPage(page.cursor, { expectsFullPage: true, signal });
+        const storing = this.#storePage(page);
+        // A failed request must not start the next attempt while the copy is being written.
+        await Promise.allSettled([storing, fetching]);
+        await storing;
+        page = await fetching;
+        // Otherwise each statement of a screen's query would wait behind another page.
+        await this.#queries.waitForRunningQueries();
+        if (signal.aborted) return false;
+      }
+      await this.#storePage(page);
+      return true;
     } catch (error) {
-      if (!isApiError(error, 'resync') || since === '') throw error;
+      if (!isApiError(error, 'resync') || this.#copy.state.cursor === null) throw error;
       await this.#copy.startRefill();
-      return null;
+      return false;
     }
   }
 }

@@ -9,6 +9,10 @@ import type { SqlCommand, SqlRequest, SqlResponse, SqlStorage } from './sql-mess
 
 const OPEN_ATTEMPT_COUNT = 20;
 const OPEN_RETRY_DELAY_MS = 250;
+/** An upper bound. It holds the indexes that a search or a sync page of a large workspace touches. */
+const PAGE_CACHE_KIB = 64 * 1024;
+/** A tab never closes the database, so each start reads the whole write-ahead log. This is 4 MB. */
+const MAX_LOG_PAGE_COUNT = 128;
 
 /** Resolves once the previous owner's worker has ended. This worker holds the lock until it ends. */
 function acquireFileLock(): Promise<void> {
@@ -39,11 +43,14 @@ async function openDatabase(storage: SqlStorage): Promise<Database> {
   if (storage === 'memory') return new sqlite.oo1.DB(':memory:');
   const pool = await openFilePool(sqlite);
   const database = new pool.OpfsSAHPoolDb('/copy.sqlite');
+  // This storage has no shared memory, so nothing may read the file before `locking_mode` is set.
   database.exec(`
     pragma page_size = 32768;
     pragma locking_mode = exclusive;
     pragma journal_mode = wal;
     pragma synchronous = normal;
+    pragma cache_size = -${PAGE_CACHE_KIB};
+    pragma wal_autocheckpoint = ${MAX_LOG_PAGE_COUNT};
   `);
   return database;
 }

@@ -3,12 +3,19 @@ import { openDatabaseSync } from 'expo-sqlite';
 import type { SqlDatabase } from '../../data/ports.ts';
 import { createOperationQueue } from '../operation-queue.ts';
 
+/** With the default of 2 MB, storing a sync page evicts the index pages that it is still changing. */
+const PAGE_CACHE_KIB = 32 * 1024;
+
 export function openPhoneDatabase(): SqlDatabase {
   // Finalising on close frees the statements that FTS owns, which crashes.
   const database = openDatabaseSync('copy.sqlite', {
     finalizeUnusedStatementsBeforeClosing: false,
   });
-  database.execSync('pragma journal_mode = wal; pragma synchronous = normal');
+  database.execSync(`
+    pragma cache_size = -${PAGE_CACHE_KIB};
+    pragma journal_mode = wal;
+    pragma synchronous = normal;
+  `);
 
   // `withTransactionAsync` is not exclusive, so a concurrent query would run inside it.
   const enqueueOperation = createOperationQueue();

@@ -20,15 +20,26 @@ export function listCopyColumns(entityName: EntityName): { name: string; type: C
   ];
 }
 
-function listIndexedColumns(entityName: EntityName): string[][] {
-  const { fields, searchFields } = getEntity(entityName);
-  const referenceNames = Object.keys(fields).filter((name) => fields[name]?.reference);
+function buildIndexSql(table: EntityName, columns: string[]): string {
+  const name = [table, ...columns].join('_');
+  return `create index if not exists "${name}" on "${table}" ("${columns.join('", "')}")`;
+}
+
+/** Every index slows the storing of sync pages, so none repeats another or holds null references. */
+function listIndexStatements(table: EntityName): string[] {
+  const { fields, searchFields } = getEntity(table);
+  const declaredIndexes: string[][] = COPY_INDEXES[table] ?? [];
   const sortColumns = searchFields ? ['searchText'] : [];
-  return [
-    ...referenceNames.map((name) => [name, ...sortColumns]),
-    ...(searchFields ? [sortColumns] : []),
-    ...(COPY_INDEXES[entityName] ?? []),
-  ];
+  const statements = declaredIndexes.map((columns) => buildIndexSql(table, columns));
+  if (searchFields) statements.unshift(buildIndexSql(table, sortColumns));
+
+  const referenceStatements = Object.entries(fields).flatMap(([name, field]) => {
+    const isCovered = !searchFields && declaredIndexes.some(([first]) => first === name);
+    if (!field.reference || isCovered) return [];
+    const statement = buildIndexSql(table, [name, ...sortColumns]);
+    return field.isOptional ? `${statement} where "${name}" is not null` : statement;
+  });
+  return [...referenceStatements, ...statements];
 }
 
 /** Changes whenever the declarations need tables, columns or indexes that a stored copy may lack. */
@@ -37,7 +48,7 @@ export const SCHEMA_SIGNATURE = JSON.stringify(
     name,
     listCopyColumns(name).map((column) => column.name),
     getEntity(name).searchFields,
-    listIndexedColumns(name),
+    listIndexStatements(name),
   ]),
 );
 
@@ -57,10 +68,6 @@ export async function buildSchemaStatements(database: SqlDatabase): Promise<SqlS
     const tableStatements = existingPaths.has(`${table}.id`)
       ? missingColumns.map((column) => `alter table "${table}" add column ${column}`)
       : [`create table "${table}" (${missingColumns.join(', ')}, primary key (id))`];
-    const indexStatements = listIndexedColumns(table).map(
-      (columns) =>
-        `create index if not exists "${[table, ...columns].join('_')}" on "${table}" ("${columns.join('", "')}")`,
-    );
-    return [...tableStatements, ...indexStatements].map((sql) => ({ sql }));
+    return [...tableStatements, ...listIndexStatements(table)].map((sql) => ({ sql }));
   });
 }
