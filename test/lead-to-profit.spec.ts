@@ -68,6 +68,7 @@ test('a new lead becomes an event with a profit, while a teammate watches', asyn
   await test.step('win and convert it', async () => {
     await app.pressButton('Move stage');
     await app.chooseOption('Won');
+    if (secondApp.isPhone) await secondApp.openTab('Won');
     await expect(secondApp.page.getByRole('region', { name: 'Won leads' })).toContainText(
       'Garden wedding',
     );

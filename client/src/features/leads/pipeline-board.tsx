@@ -32,6 +32,8 @@ export function PipelineBoard({
     ? Math.max(MIN_COLUMN_WIDTH, (contentWidth + COLUMN_GAP) / LEAD_STAGES.length - COLUMN_GAP)
     : Math.min(MAX_PHONE_COLUMN_WIDTH, contentWidth - NEXT_COLUMN_PREVIEW_WIDTH);
   const columnStride = columnWidth + COLUMN_GAP;
+  const visibleIndex = LEAD_STAGES.indexOf(visibleStage);
+  const visibleColumnCount = Math.floor((contentWidth + gutter) / columnStride);
   const totalsByStage = groupBy(totals, (total) => total.stage);
   const tabs = LEAD_STAGES.map((stage) => {
     const leadCount = sumBy(totalsByStage.get(stage) ?? [], (total) => total.leadCount);
@@ -65,13 +67,14 @@ export function PipelineBoard({
           paddingRight: isWide ? gutter : gutter + contentWidth - columnWidth,
         }}
       >
-        {LEAD_STAGES.map((stage) => (
+        {LEAD_STAGES.map((stage, index) => (
           <StageColumn
             key={stage}
             stage={stage}
             filter={filter}
             totals={totalsByStage.get(stage) ?? []}
             width={columnWidth}
+            isNearViewport={isWide || Math.abs(index - visibleIndex) <= visibleColumnCount}
           />
         ))}
       </ScrollView>

@@ -4,7 +4,7 @@ import { formatNumber } from '@crm/domain/format/count';
 import { LEAD_STAGE_LABELS } from '@crm/domain/format/labels';
 import { formatTotals } from '@crm/domain/format/money';
 import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useClient } from '../../data/client-context.tsx';
 import { usePendingUpdates } from '../../data/optimistic-updates.ts';
@@ -32,6 +32,8 @@ interface StageColumnProps {
   /** One per currency. */
   totals: StageTotal[];
   width: number;
+  /** The cards mount when this first becomes true. */
+  isNearViewport: boolean;
 }
 
 /** Includes the moves that the server has not confirmed yet. */
@@ -48,9 +50,17 @@ function useStageLeads(stage: LeadStage, filter: PipelineFilter): PagedRows<Lead
   return { ...page, rows: [...movedLeads.filter((lead) => lead.stage === stage), ...unmovedLeads] };
 }
 
-export function StageColumn({ stage, filter, totals, width }: StageColumnProps): ReactNode {
+export function StageColumn({
+  stage,
+  filter,
+  totals,
+  width,
+  isNearViewport,
+}: StageColumnProps): ReactNode {
   const client = useClient();
   const { rows, loadMore } = useStageLeads(stage, filter);
+  const [showsCards, setShowsCards] = useState(isNearViewport);
+  if (isNearViewport && !showsCards) setShowsCards(true);
 
   async function moveDroppedLead(leadId: string): Promise<void> {
     const lead = await findLeadSummary(client.copy.db, leadId);
@@ -70,7 +80,7 @@ export function StageColumn({ stage, filter, totals, width }: StageColumnProps):
         </Text>
       </Row>
       <DropZone onDrop={(leadId) => runAction(() => moveDroppedLead(leadId))}>
-        {rows && (
+        {showsCards && rows && (
           <FlashList
             data={rows}
             keyExtractor={(lead) => lead.id}
