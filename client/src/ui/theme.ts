@@ -1,11 +1,6 @@
-import { Platform, type StyleSheet } from 'react-native';
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  type MD3Theme,
-  useTheme,
-} from 'react-native-paper';
+import { Platform, StyleSheet } from 'react-native';
+// Paper's Babel plugin cannot map `MD3LightTheme` or `MD3DarkTheme`, and would bundle all of Paper.
+import { configureFonts, DefaultTheme, type MD3Theme, useTheme } from 'react-native-paper';
 
 /** Phones use the system font; browsers load Inter, because their system fonts vary widely. */
 export const FONT_FAMILY = Platform.select({
@@ -23,7 +18,9 @@ const LIGHT_COLORS = {
   background: '#F7F6F2',
   surface: '#FFFFFF',
   surfaceVariant: '#ECEBE5',
+  surfaceDisabled: 'rgba(27, 35, 33, 0.12)',
   onSurface: '#1B2321',
+  onSurfaceDisabled: 'rgba(27, 35, 33, 0.38)',
   onSurfaceVariant: '#5A6562',
   outline: '#878F8C',
   outlineVariant: '#E3E1DA',
@@ -46,7 +43,9 @@ const DARK_COLORS: typeof LIGHT_COLORS = {
   background: '#121715',
   surface: '#1B2220',
   surfaceVariant: '#2A322F',
+  surfaceDisabled: 'rgba(233, 237, 235, 0.12)',
   onSurface: '#E9EDEB',
+  onSurfaceDisabled: 'rgba(233, 237, 235, 0.38)',
   onSurfaceVariant: '#A3AFAB',
   outline: '#717C78',
   outlineVariant: '#2F3835',
@@ -92,17 +91,17 @@ export interface AppTheme extends MD3Theme {
   tones: Tones;
 }
 
-function createTheme(base: MD3Theme, colors: typeof LIGHT_COLORS, tones: Tones): AppTheme {
+function createTheme(colors: typeof LIGHT_COLORS, tones: Tones): AppTheme {
   return {
-    ...base,
+    ...DefaultTheme,
     fonts: configureFonts({ config: { fontFamily: FONT_FAMILY, letterSpacing: 0 } }),
-    colors: { ...base.colors, ...colors },
+    colors: { ...DefaultTheme.colors, ...colors },
     tones,
   };
 }
 
-export const LIGHT_THEME = createTheme(MD3LightTheme, LIGHT_COLORS, LIGHT_TONES);
-export const DARK_THEME = createTheme(MD3DarkTheme, DARK_COLORS, DARK_TONES);
+export const LIGHT_THEME = createTheme(LIGHT_COLORS, LIGHT_TONES);
+export const DARK_THEME: AppTheme = { ...createTheme(DARK_COLORS, DARK_TONES), dark: true };
 
 export function useAppTheme(): AppTheme {
   return useTheme<AppTheme>();
@@ -114,8 +113,8 @@ type StyleDefinitions = Parameters<typeof StyleSheet.create>[0];
 export function createStyles<const Styles extends StyleDefinitions>(
   buildStyles: (theme: AppTheme) => Styles,
 ): () => Styles {
-  const lightStyles = buildStyles(LIGHT_THEME);
-  const darkStyles = buildStyles(DARK_THEME);
+  const lightStyles = StyleSheet.create(buildStyles(LIGHT_THEME));
+  const darkStyles = StyleSheet.create(buildStyles(DARK_THEME));
   return function useStyles(): Styles {
     return useAppTheme().dark ? darkStyles : lightStyles;
   };
