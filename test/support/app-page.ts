@@ -85,12 +85,16 @@ export class AppPage {
     if (isUnderMore) await this.pressButton(name);
   }
 
-  /** Opens `path` with the session of an `ApiClient`, skipping the sign-in form. */
-  async openSignedIn({ url, member, token, refreshToken }, path = '/') {
+  async storeCredentials({ url, member, token, refreshToken }) {
     await this.page.goto(`${url}/icon.svg`);
     const credentials = JSON.stringify({ memberId: member.id, token, refreshToken });
     await this.page.evaluate((value) => localStorage.setItem('credentials', value), credentials);
-    await this.page.goto(url + path);
+  }
+
+  /** Opens `path` with the session of an `ApiClient`, skipping the sign-in form. */
+  async openSignedIn(apiClient, path = '/') {
+    await this.storeCredentials(apiClient);
+    await this.page.goto(apiClient.url + path);
     await this.page.getByRole('navigation').waitFor();
   }
 }
