@@ -2,7 +2,7 @@ import { formatDocumentTitle } from '@crm/domain/format/documents';
 import { joinDetails } from '@crm/domain/format/labels';
 import { loadDocumentContext } from '@crm/domain/queries/document-context';
 import { getQuoteState } from '@crm/domain/rules/document-states';
-import { getZonedDate } from '@crm/domain/rules/time-zone';
+import { getWorkspaceDate } from '@crm/domain/rules/time-zone';
 import type { RecordOf } from '@crm/domain/schema/registry';
 import type { Transaction } from '../../records/transaction.ts';
 import { queueNotifications } from '../mail/queue-mails.ts';
@@ -50,9 +50,9 @@ export async function answerQuote(
   id: string,
   answer: QuoteAnswer,
 ): Promise<Quote> {
-  const { now, workspace } = transaction;
+  const { now } = transaction;
   const quote = await transaction.getRecord('quotes', id);
-  if (getQuoteState(quote, getZonedDate(now, workspace.timeZone)) !== 'issued') return quote;
+  if (getQuoteState(quote, getWorkspaceDate(transaction)) !== 'issued') return quote;
 
   if (answer.status === 'accepted') await applyAcceptance(transaction, quote);
   const answeredQuote = await transaction.updateRecord('quotes', {
