@@ -1,5 +1,7 @@
 import { MILLISECONDS_PER_MINUTE } from '@crm/domain/rules/durations';
+import { getWorkspaceDate } from '@crm/domain/rules/time-zone';
 import { useSyncExternalStore } from 'react';
+import { useViewer } from '../data/viewer.ts';
 import { getDeviceDate } from './device-time.ts';
 
 const TICK_INTERVAL_MS = 1000;
@@ -31,4 +33,9 @@ export function useNow(): string {
 /** The device's date. It rolls over at midnight while the app is open. */
 export function useToday(): string {
   return useSyncExternalStore(subscribeToClock, () => getDeviceDate(getCurrentMinute()));
+}
+
+/** Documents expire and fall due in the workspace's zone, so that the app agrees with their pages. */
+export function useWorkspaceToday(): string {
+  return getWorkspaceDate({ now: useNow(), workspace: useViewer().workspace });
 }

@@ -1,9 +1,9 @@
 import { addDays } from '@crm/domain/rules/calendar-date';
 import type { ReactNode } from 'react';
+import { useWorkspaceToday } from '../../ui/clock.ts';
 import { DateField } from '../../ui/form/date-time-field.tsx';
 import { EventChildLoader } from '../events/event-child-loader.tsx';
 import { DocumentForm } from './document-form.tsx';
-import { useWorkspaceToday } from './use-workspace-today.ts';
 
 export const DEFAULT_PAYMENT_DAYS = 14;
 

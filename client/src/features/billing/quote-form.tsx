@@ -3,12 +3,12 @@ import type { ValuesOf } from '@crm/domain/schema/registry';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useViewer } from '../../data/viewer.ts';
+import { useWorkspaceToday } from '../../ui/clock.ts';
 import { DateField } from '../../ui/form/date-time-field.tsx';
 import type { Draft } from '../../ui/form/use-form.ts';
 import type { RecordForm } from '../../ui/form/use-record-form.ts';
 import { RecordLoader } from '../../ui/screen/record-loader.tsx';
 import { DocumentForm } from './document-form.tsx';
-import { useWorkspaceToday } from './use-workspace-today.ts';
 
 const DEFAULT_VALIDITY_DAYS = 30;
 

@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { useClient } from '../../data/client-context.tsx';
 import { sendWrite } from '../../data/writes.ts';
 import { Button } from '../../ui/button.tsx';
+import { useWorkspaceToday } from '../../ui/clock.ts';
 import { confirmAction } from '../../ui/dialogs/confirm-action.tsx';
 import { openEditForm } from '../../ui/navigation.ts';
 import { Notice } from '../../ui/notice.tsx';
@@ -15,7 +16,6 @@ import { RecordLoader } from '../../ui/screen/record-loader.tsx';
 import { Row } from '../../ui/stack.tsx';
 import { openConversionForm } from '../leads/move-lead.tsx';
 import { DocumentScreen } from './document-screen.tsx';
-import { useWorkspaceToday } from './use-workspace-today.ts';
 
 function QuoteActions({ quote }: { quote: RecordOf<'quotes'> }): ReactNode {
   const { id, leadId, status, validUntil } = quote;

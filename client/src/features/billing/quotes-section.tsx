@@ -2,10 +2,10 @@ import { getQuoteState } from '@crm/domain/rules/document-states';
 import type { RecordOf } from '@crm/domain/schema/registry';
 import type { Reader } from '@crm/domain/sql/reader';
 import type { ReactNode } from 'react';
+import { useWorkspaceToday } from '../../ui/clock.ts';
 import { ListSection } from '../../ui/list/list-section.tsx';
 import { createAddAction } from '../../ui/record-actions.ts';
 import { DocumentRow } from './document-row.tsx';
-import { useWorkspaceToday } from './use-workspace-today.ts';
 
 type QuoteParent = { leadId: string } | { eventId: string };
 

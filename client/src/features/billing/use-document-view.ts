@@ -8,9 +8,9 @@ import { buildDocumentView, type DocumentView } from '@crm/domain/queries/docume
 import type { Reader } from '@crm/domain/sql/reader';
 import { findRecord } from '../../data/record-queries.ts';
 import { useLiveQuery } from '../../data/use-live-query.ts';
+import { useWorkspaceToday } from '../../ui/clock.ts';
 import { formatDate, formatInstant } from '../../ui/date-format.ts';
 import { getDeviceToday } from '../../ui/device-time.ts';
-import { useWorkspaceToday } from './use-workspace-today.ts';
 
 export interface ScreenView extends DocumentView, DocumentContext {
   parentPath: string;

@@ -6,10 +6,10 @@ import type { Reader } from '@crm/domain/sql/reader';
 import type { ReactNode } from 'react';
 import { useViewer } from '../../data/viewer.ts';
 import { AmountText } from '../../ui/amount-text.tsx';
+import { useWorkspaceToday } from '../../ui/clock.ts';
 import { ListRow } from '../../ui/list/list-row.tsx';
 import { ListSection } from '../../ui/list/list-section.tsx';
 import { openRecord } from '../../ui/navigation.ts';
-import { useWorkspaceToday } from '../billing/use-workspace-today.ts';
 import { DueDetails } from '../payments/due-details.tsx';
 import { PayablesSection } from '../payments/payables-section.tsx';
 

@@ -8,13 +8,13 @@ import {
 import type { Reader } from '@crm/domain/sql/reader';
 import type { ReactNode } from 'react';
 import { AmountText } from '../../ui/amount-text.tsx';
+import { useWorkspaceToday } from '../../ui/clock.ts';
 import { ListRow } from '../../ui/list/list-row.tsx';
 import { ListSection } from '../../ui/list/list-section.tsx';
 import { openRecord } from '../../ui/navigation.ts';
 import { SectionColumns } from '../../ui/section.tsx';
 import { Column } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
-import { useWorkspaceToday } from '../billing/use-workspace-today.ts';
 import { PayablesSection } from './payables-section.tsx';
 
 async function listReceivableRows(

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
+import { useWorkspaceToday } from '../../ui/clock.ts';
 import { formatDueDate } from '../../ui/date-format.ts';
 import { Text } from '../../ui/text.tsx';
-import { useWorkspaceToday } from '../billing/use-workspace-today.ts';
 
 /** A row's subtitle: the due date, marked when it is past, and then `detail`. */
 export function DueDetails({ dueOn, detail }: { dueOn: string | null; detail: string }): ReactNode {

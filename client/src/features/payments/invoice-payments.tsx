@@ -3,8 +3,8 @@ import type { RecordOf } from '@crm/domain/schema/registry';
 import type { ReactNode } from 'react';
 import { useLiveQuery } from '../../data/use-live-query.ts';
 import { Button } from '../../ui/button.tsx';
+import { useWorkspaceToday } from '../../ui/clock.ts';
 import { createAddAction } from '../../ui/record-actions.ts';
-import { useWorkspaceToday } from '../billing/use-workspace-today.ts';
 import { CreditNotice } from './credit-notice.tsx';
 import { PaymentsSection } from './payments-section.tsx';
 

@@ -4,13 +4,13 @@ import { type EventInvoice, listEventInvoices } from '@crm/domain/queries/open-i
 import type { ReactNode } from 'react';
 import { useLiveQuery } from '../../data/use-live-query.ts';
 import { CardList } from '../../ui/card.tsx';
+import { useWorkspaceToday } from '../../ui/clock.ts';
 import { formatDate } from '../../ui/date-format.ts';
 import { EmptyNote } from '../../ui/empty-state.tsx';
 import { openNewForm } from '../../ui/navigation.ts';
 import { Section } from '../../ui/section.tsx';
 import { Column } from '../../ui/stack.tsx';
 import { DocumentRow } from '../billing/document-row.tsx';
-import { useWorkspaceToday } from '../billing/use-workspace-today.ts';
 import type { EventTabProps } from '../events/event-tab.ts';
 import { CreditNotice } from './credit-notice.tsx';
 

@@ -9,6 +9,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useClient } from '../../data/client-context.tsx';
 import { useLiveQuery } from '../../data/use-live-query.ts';
+import { useWorkspaceToday } from '../../ui/clock.ts';
 import { ChoiceField, SegmentedField } from '../../ui/form/choice-field.tsx';
 import { DateField } from '../../ui/form/date-time-field.tsx';
 import { FieldRow } from '../../ui/form/field-row.tsx';
@@ -23,7 +24,6 @@ import { runAction } from '../../ui/toast.tsx';
 import { attachFiles } from '../attachments/attach-files.ts';
 import { AttachmentsSection } from '../attachments/attachments-section.tsx';
 import { StagedFilesSection, useStagedFiles } from '../attachments/staged-files.tsx';
-import { useWorkspaceToday } from '../billing/use-workspace-today.ts';
 import { EventChildLoader } from '../events/event-child-loader.tsx';
 import { getSuggestedAmount, type PaymentFormOptions, usePaymentForm } from './use-payment-form.ts';
 

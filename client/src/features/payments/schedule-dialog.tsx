@@ -18,6 +18,7 @@ import type { RecordOf } from '@crm/domain/schema/registry';
 import { type ReactNode, useState } from 'react';
 import { useClient } from '../../data/client-context.tsx';
 import { Button } from '../../ui/button.tsx';
+import { useWorkspaceToday } from '../../ui/clock.ts';
 import { openDialog } from '../../ui/dialogs/dialog-host.tsx';
 import { DateField } from '../../ui/form/date-time-field.tsx';
 import { FieldRow } from '../../ui/form/field-row.tsx';
@@ -28,7 +29,6 @@ import { useNewRecordId } from '../../ui/form/use-record-form.ts';
 import { openRecord } from '../../ui/navigation.ts';
 import { Row } from '../../ui/stack.tsx';
 import { DEFAULT_PAYMENT_DAYS } from '../billing/invoice-form.tsx';
-import { useWorkspaceToday } from '../billing/use-workspace-today.ts';
 import { createDraftInvoices } from './draft-invoices.ts';
 
 const DEFAULT_DEPOSIT_PERCENT = 30;
