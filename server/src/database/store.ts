@@ -61,6 +61,10 @@ export class Store {
     return record;
   }
 
+  getWorkspace(): Promise<RecordOf<'workspaces'>> {
+    return this.getRecord('workspaces', this.workspaceId);
+  }
+
   /** Returns the existing records by id. `ids` may contain duplicates and nulls. */
   async findRecords<Name extends EntityName>(
     entityName: Name,

@@ -11,7 +11,7 @@ export async function loadDocumentView(
   store: Store,
   document: BillingDocument,
 ): Promise<DocumentView> {
-  const workspace = await store.getRecord('workspaces', store.workspaceId);
+  const workspace = await store.getWorkspace();
   const { region, timeZone } = workspace;
   return buildDocumentView(store.db, document, {
     workspace,

@@ -11,7 +11,7 @@ import { defineRoute, type Route } from '../../http/route.ts';
 import type { Transaction } from '../../records/transaction.ts';
 
 async function loadNumbering(store: Store): Promise<InvoiceNumbering> {
-  const workspace = await store.getRecord('workspaces', store.workspaceId);
+  const workspace = await store.getWorkspace();
   return {
     nextNumber: workspace.nextInvoiceNumber,
     needsConfirmation: (await findRestoredAt(store)) !== workspace.confirmedRestoreAt,

@@ -21,7 +21,7 @@ export async function loadPdfBrand(
   services: Pick<Services, 'files'>,
   store: Store,
 ): Promise<Pick<PdfDocument, 'brandName' | 'logo' | 'region'>> {
-  const { name, region, logoId } = await store.getRecord('workspaces', store.workspaceId);
+  const { name, region, logoId } = await store.getWorkspace();
   const attachment = logoId === null ? null : await store.findRecord('attachments', logoId);
   return { brandName: name, region, logo: attachment && (await readLogo(services, attachment)) };
 }

@@ -52,7 +52,7 @@ async function runImport(
   entityName: ImportEntityName,
   bytes: Uint8Array,
 ): Promise<ImportResult> {
-  const workspace = await store.getRecord('workspaces', store.workspaceId);
+  const workspace = await store.getWorkspace();
   const context = {
     now: services.clock.now().toISOString(),
     memberId: session.member.id,

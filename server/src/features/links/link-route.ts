@@ -65,7 +65,7 @@ async function openLink<Query>(
   const { workspaceId } = link;
   http.set('workspaceId', workspaceId);
   const store = new Store(services.database.getWorkspaceReader(workspaceId), workspaceId);
-  const workspace = await store.getRecord('workspaces', workspaceId);
+  const workspace = await store.getWorkspace();
   const linkPath = getLinkPath(link);
   const logoPath = workspace.logoId && `${linkPath}/logo`;
   return {

@@ -35,7 +35,7 @@ export async function resolveReportFilter({
   const { from, to, ownerId = null } = query;
   if (to < from)
     throw createFieldError('invalid', 'to', 'The end date cannot be before the start date.');
-  const { timeZone } = await store.getRecord('workspaces', store.workspaceId);
+  const { timeZone } = await store.getWorkspace();
   return { from, to, timeZone, ownerId: resolveReportOwnerId(session.member, ownerId) };
 }
 

@@ -14,8 +14,7 @@ export const workspaceRoutes: Route[] = [
     path: '/v1/workspace',
     summary: "Read the caller's workspace",
     responses: { 200: describeRecord('workspaces') },
-    handle: async ({ store, http }) =>
-      http.json(await store.getRecord('workspaces', store.workspaceId)),
+    handle: async ({ store, http }) => http.json(await store.getWorkspace()),
   }),
   defineRoute({
     method: 'patch',

@@ -30,7 +30,7 @@ export async function loadExportScope(
   { services, store }: Pick<MemberRequest, 'services' | 'store'>,
   filters: ExportScope['filters'] = {},
 ): Promise<ExportScope> {
-  const workspace = await store.getRecord('workspaces', store.workspaceId);
+  const workspace = await store.getWorkspace();
   const today = getZonedDate(services.clock.now().toISOString(), workspace.timeZone);
   return { store, workspace, today, filters };
 }
