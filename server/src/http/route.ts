@@ -54,6 +54,9 @@ export interface MemberRequest<Query = unknown, Body = unknown> extends PublicRe
   write: <Result>(work: (transaction: Transaction) => Promise<Result>) => Promise<Result>;
 }
 
+/** What a member's route, a shared link and a signed URL all provide. */
+export type WorkspaceRequest = Pick<MemberRequest, 'services' | 'http' | 'store'>;
+
 export interface Route extends RouteDeclaration {
   access: 'public' | 'member' | 'owner';
   handleRequest: (services: Services, http: HttpContext) => Promise<Response>;

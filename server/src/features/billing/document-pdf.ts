@@ -3,7 +3,7 @@ import { joinDetails } from '@crm/domain/format/labels';
 import type { BillingDocument } from '@crm/domain/queries/document-context';
 import type { AddressBlock, DocumentView, LabelledText } from '@crm/domain/queries/document-view';
 import type { DocumentState } from '@crm/domain/rules/document-states';
-import type { MemberRequest } from '../../http/route.ts';
+import type { WorkspaceRequest } from '../../http/route.ts';
 import type { PdfBlock, PdfLine, PdfTable } from '../../pdf/pdf-document.ts';
 import { sendPdf } from '../../pdf/send-pdf.ts';
 import { loadPdfBrand } from '../branding/pdf-brand.ts';
@@ -62,7 +62,7 @@ export function buildDocumentBlocks(view: DocumentView): PdfBlock[] {
 }
 
 export async function sendDocumentPdf(
-  { services, store, http }: Pick<MemberRequest, 'services' | 'store' | 'http'>,
+  { services, store, http }: WorkspaceRequest,
   document: BillingDocument,
 ): Promise<Response> {
   const view = await loadDocumentView(services, store, document);

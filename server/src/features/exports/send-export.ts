@@ -5,7 +5,7 @@ import { EXPORT_FORMATS, type ExportFormat } from '@crm/domain/api/exports';
 import * as v from 'valibot';
 import { buildDownloadHeaders } from '../../http/download-headers.ts';
 import { RateLimitError } from '../../http/rate-limit-error.ts';
-import type { MemberRequest } from '../../http/route.ts';
+import type { WorkspaceRequest } from '../../http/route.ts';
 import { streamCsv } from './files/csv-file.ts';
 import { encodeChunks, type FileChunks, type Sheet } from './files/sheet.ts';
 import { streamXlsx, XLSX_MEDIA_TYPE } from './files/xlsx-file.ts';
@@ -21,8 +21,6 @@ const WRITER_BY_FORMAT = {
 
 export const formatSchema = v.optional(v.picklist(EXPORT_FORMATS, 'Choose csv or xlsx.'), 'csv');
 
-export type ExportRequest = Pick<MemberRequest, 'services' | 'http' | 'store'>;
-
 interface ExportFile {
   fileName: string;
   mediaType: string;
@@ -31,7 +29,7 @@ interface ExportFile {
 
 const runningExports = new Set<{ workspaceId: string }>();
 
-function reserveExportSlot({ http, store: { workspaceId } }: ExportRequest): void {
+function reserveExportSlot({ http, store: { workspaceId } }: WorkspaceRequest): void {
   const ownExports = [...runningExports].filter((other) => other.workspaceId === workspaceId);
   if (ownExports.length >= MAX_RUNNING_EXPORTS) {
     throw new RateLimitError(
@@ -52,7 +50,7 @@ function abortConnection(socket: Socket): void {
 
 /** The 200 status precedes any failure, so only an aborted connection can tell the client. */
 async function* abortOnError(
-  { services, http }: ExportRequest,
+  { services, http }: WorkspaceRequest,
   chunks: FileChunks,
 ): AsyncGenerator<Uint8Array> {
   try {
@@ -64,7 +62,7 @@ async function* abortOnError(
 }
 
 export function sendExport(
-  request: ExportRequest,
+  request: WorkspaceRequest,
   { fileName, mediaType, chunks }: ExportFile,
 ): Response {
   reserveExportSlot(request);
@@ -73,7 +71,7 @@ export function sendExport(
 }
 
 export function sendSheets(
-  request: ExportRequest,
+  request: WorkspaceRequest,
   title: string,
   format: ExportFormat,
   sheets: readonly Sheet[],

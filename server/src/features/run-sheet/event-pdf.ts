@@ -3,18 +3,16 @@ import { listDistinct, sumBy } from '@crm/domain/collections';
 import { formatCount } from '@crm/domain/format/count';
 import type { RecordOf } from '@crm/domain/schema/registry';
 import { formatLongDate } from '../../format-date.ts';
-import type { MemberRequest } from '../../http/route.ts';
+import type { WorkspaceRequest } from '../../http/route.ts';
 import type { PdfBlock, PdfLine } from '../../pdf/pdf-document.ts';
 import { sendPdf } from '../../pdf/send-pdf.ts';
 import { loadPdfBrand } from '../branding/pdf-brand.ts';
 
 const MAX_ROW_COUNT = 2000;
 
-export type PdfRequest = Pick<MemberRequest, 'services' | 'store' | 'http'>;
-
 /** Sends `blocks` under the agency's brand and the event's name and dates. */
 export async function sendEventPdf(
-  { services, store, http }: PdfRequest,
+  { services, store, http }: WorkspaceRequest,
   { event, heading, blocks }: { event: RecordOf<'events'>; heading: string; blocks: PdfBlock[] },
 ): Promise<Response> {
   const rowCount = sumBy(blocks, (block) => (block.type === 'table' ? block.rows.length : 1));

@@ -2,8 +2,9 @@ import { joinDetails } from '@crm/domain/format/labels';
 import type { RunSheetFunction } from '@crm/domain/queries/run-sheet';
 import { formatCueDuration, formatResponsible, formatZoneName } from '@crm/domain/rules/run-sheet';
 import { formatLongInstant } from '../../format-date.ts';
+import type { WorkspaceRequest } from '../../http/route.ts';
 import type { PdfBlock, PdfLine } from '../../pdf/pdf-document.ts';
-import { type PdfRequest, sendEventPdf } from './event-pdf.ts';
+import { sendEventPdf } from './event-pdf.ts';
 import { describeFunction, formatVenueTime, type RunSheetView } from './run-sheet-view.ts';
 
 const COLUMNS = [
@@ -26,7 +27,7 @@ function buildFunctionBlock(eventFunction: RunSheetFunction): PdfBlock {
 }
 
 export function sendRunSheetPdf(
-  request: PdfRequest,
+  request: WorkspaceRequest,
   { event, heading, notice, functions }: RunSheetView,
 ): Promise<Response> {
   const printedAt = formatLongInstant(request.services.clock.now().toISOString(), event.timeZone);

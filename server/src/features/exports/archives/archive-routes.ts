@@ -1,15 +1,20 @@
 import * as v from 'valibot';
 import { Store } from '../../../database/store.ts';
-import { definePublicRoute, defineRoute, type Route } from '../../../http/route.ts';
+import {
+  definePublicRoute,
+  defineRoute,
+  type Route,
+  type WorkspaceRequest,
+} from '../../../http/route.ts';
 import {
   assertSignedUrl,
   createSignedUrl,
   signatureQuerySchema,
 } from '../../attachments/signed-urls.ts';
 import { streamZip, type ZipEntry } from '../files/zip-file.ts';
-import { type ExportRequest, sendExport } from '../send-export.ts';
+import { sendExport } from '../send-export.ts';
 
-type ArchiveRequest = ExportRequest & { id: string };
+type ArchiveRequest = WorkspaceRequest & { id: string };
 
 interface ArchiveDeclaration {
   path: string;
