@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { request as sendHttpRequest } from 'node:http';
+import { type IncomingMessage, request as sendHttpRequest } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 
 export const TEST_PASSWORD = 'correct horse battery';
@@ -29,14 +29,14 @@ export class ApiClient {
       ...extraHeaders,
     };
     const url = path.startsWith('/') ? this.url + path : path;
-    const response = await new Promise((resolve, reject) => {
+    const response = await new Promise<IncomingMessage>((resolve, reject) => {
       sendHttpRequest(url, { method, headers }, resolve).on('error', reject).end(payload);
     });
     const bytes = await buffer(response);
     const isJson =
       response.headers['content-type']?.includes('json') && !response.headers['content-encoding'];
     return {
-      status: response.statusCode,
+      status: Number(response.statusCode),
       headers: response.headers,
       bytes,
       body: isJson ? JSON.parse(bytes.toString()) : bytes.toString(),

@@ -9,7 +9,7 @@ export async function createEnquiryLink(apiClient) {
 /** Loads the form as a visitor, and returns a function that submits it. */
 export async function openEnquiryForm({ url }) {
   const visitor = new ApiClient(url);
-  const [, formToken] = /name="formToken" value="(.+?)"/.exec(await visitor.call('GET', url));
+  const [, formToken] = /name="formToken" value="(.+?)"/.exec(await visitor.call('GET', url)) ?? [];
   const submitForm = (values, headers = {}) =>
     visitor.send('POST', url, String(new URLSearchParams({ formToken, ...values })), {
       'Content-Type': 'application/x-www-form-urlencoded',

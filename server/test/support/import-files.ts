@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import writeXlsxFile from 'write-excel-file/node';
+import writeXlsxFile, { type SheetData } from 'write-excel-file/node';
 
 /** `file` is a Buffer, text, or a list of lines. */
 export function sendImport(client, entityName, file, parameters = {}) {
@@ -21,7 +21,7 @@ export function listValues(items, key) {
   return items.map((item) => item[key]);
 }
 
-export function createWorkbook(rowsBySheet) {
+export function createWorkbook(rowsBySheet: Record<string, SheetData>) {
   const sheets = Object.entries(rowsBySheet).map(([sheet, data]) => ({
     sheet,
     data,
