@@ -3,7 +3,6 @@ import type { BillingDocument } from '@crm/domain/queries/document-context';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
 import { useClient } from '../../data/client-context.tsx';
-import { downloadAndShare } from '../../data/file-transfers.ts';
 import { CardList } from '../../ui/card.tsx';
 import type { MenuAction } from '../../ui/menu-button.tsx';
 import { goBack } from '../../ui/navigation.ts';
@@ -11,7 +10,7 @@ import { createEditAction, useDeleteAction } from '../../ui/record-actions.ts';
 import { Screen, ScrollBody } from '../../ui/screen/screen.tsx';
 import { Section, SectionColumns } from '../../ui/section.tsx';
 import { Column } from '../../ui/stack.tsx';
-import { showToast } from '../../ui/toast.tsx';
+import { downloadExport } from '../exports/download-export.tsx';
 import { DocumentBadge } from './document-badge.tsx';
 import { DocumentDetails } from './document-details.tsx';
 import { DraftActions } from './draft-actions.tsx';
@@ -46,11 +45,8 @@ export function DocumentScreen({
   const isDraft = state === 'draft';
 
   function downloadPdf(): Promise<void> {
-    showToast('Preparing the PDF…');
-    return downloadAndShare(client, {
-      path: `/v1/${entityName}/${id}/pdf`,
-      fileName: `${heading}.pdf`,
-    });
+    const path = `/v1/${entityName}/${id}/pdf`;
+    return downloadExport(client, `${heading}.pdf`, () => ({ path }));
   }
 
   return (

@@ -1,15 +1,14 @@
 import { formatFileSize } from '@crm/domain/format/file-size';
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
 import { createStore, type StoreApi, useStore } from 'zustand';
 import type { Client } from '../../data/client.ts';
 import { downloadAndShare, type DownloadRequest } from '../../data/file-transfers.ts';
 import { Button } from '../../ui/button.tsx';
 import { openDialog } from '../../ui/dialogs/dialog-host.tsx';
 import { Dialog } from '../../ui/dialogs/dialog.tsx';
+import { Spinner } from '../../ui/spinner.tsx';
 import { Fill, Row } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
-import { useAppTheme } from '../../ui/theme.ts';
 import { showError } from '../../ui/toast.tsx';
 
 interface ProgressDialogProps {
@@ -20,7 +19,6 @@ interface ProgressDialogProps {
 }
 
 function ProgressDialog({ fileName, byteCountStore, onCancel }: ProgressDialogProps): ReactNode {
-  const { colors } = useAppTheme();
   const byteCount = useStore(byteCountStore);
   return (
     <Dialog
@@ -29,7 +27,7 @@ function ProgressDialog({ fileName, byteCountStore, onCancel }: ProgressDialogPr
       footer={<Button label="Cancel" onPress={onCancel} />}
     >
       <Row gap={12}>
-        <ActivityIndicator aria-label="Exporting" color={colors.primary} />
+        <Spinner aria-label="Exporting" />
         <Fill>
           <Text numberOfLines={2}>{fileName}</Text>
           <Text variant="secondary" isTabular>
