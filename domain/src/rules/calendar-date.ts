@@ -2,6 +2,9 @@
 
 export const MILLISECONDS_PER_DAY = 86_400_000;
 
+/** Spreadsheets store a date as the number of days since this timestamp. */
+export const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
+
 export interface DateRange {
   from: string;
   /** Inclusive. */

@@ -1,11 +1,10 @@
-import { MILLISECONDS_PER_DAY } from '@crm/domain/rules/calendar-date';
+import { MILLISECONDS_PER_DAY, SPREADSHEET_EPOCH } from '@crm/domain/rules/calendar-date';
 import { getCurrencyDigits } from '@crm/domain/rules/currency';
 import { toMajorUnits } from '@crm/domain/rules/money';
 import type { Cell } from './sheet.ts';
 
 /** Excel reports a workbook with a longer cell as damaged. */
 const MAX_TEXT_LENGTH = 32_767;
-const SERIAL_EPOCH = Date.UTC(1899, 11, 30);
 const ENTITY_BY_CHARACTER: Record<string, string> = {
   '&': '&amp;',
   '<': '&lt;',
@@ -53,7 +52,7 @@ function renderNumber(address: string, value: number, format = 'General'): strin
 }
 
 function toSerialNumber(timestamp: number): number {
-  return (timestamp - SERIAL_EPOCH) / MILLISECONDS_PER_DAY;
+  return (timestamp - SPREADSHEET_EPOCH) / MILLISECONDS_PER_DAY;
 }
 
 /** A whole serial number means a date without a time, so midnight is written as 00:00:01. */

@@ -1,4 +1,8 @@
-import { isCalendarDate, MILLISECONDS_PER_DAY } from '@crm/domain/rules/calendar-date';
+import {
+  isCalendarDate,
+  MILLISECONDS_PER_DAY,
+  SPREADSHEET_EPOCH,
+} from '@crm/domain/rules/calendar-date';
 import type { ParsedComponents } from 'chrono-node';
 import * as de from 'chrono-node/de';
 import * as en from 'chrono-node/en';
@@ -26,7 +30,6 @@ const YEAR_FIRST = /^(\d{4})(?:[/.年-] ?(\d\d?)[/.月-] ?(\d\d?)[日.]?|(\d\d)(
 const PLAIN_TIME = /^[ T](([01]\d|2[0-3]):[0-5]\d)(:[0-5]\d)?$/;
 /** Days since the spreadsheet epoch; five digits cover the years 1927 to 2173. */
 const SERIAL_NUMBER = /^\d{5}([.,]\d+)?$/;
-const SERIAL_EPOCH = Date.UTC(1899, 11, 30);
 const TWO_DIGIT_YEAR_PIVOT = 70;
 
 function joinDate(year: string, month: string, day: string): string {
@@ -97,7 +100,9 @@ function parseCell(cell: Cell, order: DateOrder): ParsedDate | null {
   const text = String(cell).normalize('NFKC').replace(/\s/g, ' ');
   if (text.length > MAX_TEXT_LENGTH || !/\d/.test(text)) return null;
   if (SERIAL_NUMBER.test(text)) {
-    return parseTimestamp(SERIAL_EPOCH + Number(text.replace(',', '.')) * MILLISECONDS_PER_DAY);
+    return parseTimestamp(
+      SPREADSHEET_EPOCH + Number(text.replace(',', '.')) * MILLISECONDS_PER_DAY,
+    );
   }
   // Numeric dates are resolved here, because chrono silently swaps an impossible day and month.
   const numeric = findNumericDate(text, order);
