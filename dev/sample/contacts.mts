@@ -40,7 +40,7 @@ function buildCompanyValues(
 }
 
 export async function createContacts({ owner }: Team): Promise<ContactLinks> {
-  const entries = [];
+  const entries: [string, object][] = [];
   for (const [key, [firstName, lastName, companyName]] of Object.entries<ContactRow>(CONTACTS)) {
     const [companyId = null] = companyName
       ? await createRecords(owner, 'companies', [buildCompanyValues(companyName, entries.length)])
