@@ -8,14 +8,13 @@ import {
 import { MESSAGE_PURPOSES } from '@crm/domain/format/document-messages';
 import { DOCUMENT_STATE_LABELS } from '@crm/domain/format/documents';
 import { loadDocumentContext } from '@crm/domain/queries/document-context';
-import { MILLISECONDS_PER_MINUTE } from '@crm/domain/rules/durations';
 import { emailField } from '@crm/domain/schema/field-types';
 import * as v from 'valibot';
 import { defineRoute, type Route } from '../../http/route.ts';
 import type { Transaction } from '../../records/transaction.ts';
 import { ensureLinks } from '../links/links.ts';
 import { queueMails } from '../mail/queue-mails.ts';
-import { tryConsumeThrottle } from '../throttles/throttle.ts';
+import { claimFirstAttempt } from '../throttles/throttle.ts';
 import { sendDocumentPdf } from './document-pdf.ts';
 import { loadDocumentView } from './document-view.ts';
 
@@ -49,12 +48,8 @@ async function mailDocument(
   const to = request.to ?? (await loadDocumentContext(db, document)).clientEmail;
   if (to === null) throw createFieldError('invalid', 'to', 'Enter the client’s e-mail address.');
 
-  const isFirstAttempt = await tryConsumeThrottle(transaction, {
-    key: ['document-mail', url, purpose, to.toLowerCase()],
-    limit: 1,
-    windowMs: MILLISECONDS_PER_MINUTE,
-  });
-  if (!isFirstAttempt) return;
+  const attemptKey = ['document-mail', url, purpose, to.toLowerCase()];
+  if (!(await claimFirstAttempt(transaction, attemptKey))) return;
   await queueMails(transaction, [
     {
       to,

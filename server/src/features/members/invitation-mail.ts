@@ -1,9 +1,8 @@
-import { MILLISECONDS_PER_MINUTE } from '@crm/domain/rules/durations';
 import { formatLongInstant } from '../../format-date.ts';
 import type { Session } from '../../http/authenticate.ts';
 import type { Transaction } from '../../records/transaction.ts';
 import { queueMails } from '../mail/queue-mails.ts';
-import { tryConsumeThrottle } from '../throttles/throttle.ts';
+import { claimFirstAttempt } from '../throttles/throttle.ts';
 import { getCurrentInvite } from './invites.ts';
 
 /** The same invitation again within a minute is taken for a retry, and sends nothing. */
@@ -13,12 +12,8 @@ export async function mailInvitation(
   to: string,
 ): Promise<void> {
   const { inviteCode, expiresAt, url } = await getCurrentInvite(transaction);
-  const isFirstAttempt = await tryConsumeThrottle(transaction, {
-    key: ['invitation', inviteCode, to.toLowerCase()],
-    limit: 1,
-    windowMs: MILLISECONDS_PER_MINUTE,
-  });
-  if (!isFirstAttempt) return;
+  const attemptKey = ['invitation', inviteCode, to.toLowerCase()];
+  if (!(await claimFirstAttempt(transaction, attemptKey))) return;
 
   const { name, timeZone } = transaction.workspace;
   await queueMails(transaction, [

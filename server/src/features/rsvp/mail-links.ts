@@ -15,7 +15,7 @@ import { getSelectedGuests } from '../guests/selection.ts';
 import { ensureLinks } from '../links/links.ts';
 import { queueMails } from '../mail/queue-mails.ts';
 import type { Mail } from '../mail/render-mail.ts';
-import { tryConsumeThrottle } from '../throttles/throttle.ts';
+import { claimFirstAttempt } from '../throttles/throttle.ts';
 import { getClosedMessage } from './party-view.ts';
 
 /** Makes a retried request, or a second planner's, send no second mail. */
@@ -73,8 +73,8 @@ async function listDueRecipients(
   await processInChunks(recipients, async (chunk) => {
     for (const recipient of chunk) {
       const key = ['rsvp-mail', transaction.workspaceId, recipient.subjectId, recipient.email];
-      const throttle = { key, limit: 1, windowMs: RESEND_INTERVAL_MS };
-      if (await tryConsumeThrottle(transaction, throttle)) dueRecipients.push(recipient);
+      if (await claimFirstAttempt(transaction, key, RESEND_INTERVAL_MS))
+        dueRecipients.push(recipient);
     }
   });
   return dueRecipients;

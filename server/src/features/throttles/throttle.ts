@@ -105,6 +105,15 @@ export async function tryConsumeThrottle(
   return false;
 }
 
+/** Returns false when `key` was already claimed within `windowMs`, as by a retried request. */
+export function claimFirstAttempt(
+  context: ThrottleContext,
+  key: Throttle['key'],
+  windowMs = MILLISECONDS_PER_MINUTE,
+): Promise<boolean> {
+  return tryConsumeThrottle(context, { key, limit: 1, windowMs });
+}
+
 /** Throws a 429 error when no use is left. It only reads, so it suits a check before costly work. */
 export async function assertNotThrottled(
   context: ThrottleContext,
