@@ -3,8 +3,8 @@ import { listDistinct } from '../collections.ts';
 import { rsvpField } from '../entities/guest.ts';
 import { booleanField, idField } from '../schema/field-types.ts';
 
-export const MAX_SELECTED_GUESTS = 20_000;
-export const MAX_SELECTED_FUNCTIONS = 200;
+const MAX_SELECTED_GUESTS = 20_000;
+const MAX_SELECTED_FUNCTIONS = 200;
 export const MAX_INVITATIONS_PER_REQUEST = 150_000;
 
 function defineIdList(maxLength: number, plural: string): v.GenericSchema<unknown, string[]> {
