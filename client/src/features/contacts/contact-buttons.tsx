@@ -1,19 +1,12 @@
-import { UserFacingError } from '@crm/domain/api/errors';
 import Mail from 'lucide-react-native/icons/mail';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
 import { IconButton } from '../../ui/button.tsx';
+import { openExternalUrl } from '../../ui/external-url.ts';
 import { Row } from '../../ui/stack.tsx';
 import { useAppTheme } from '../../ui/theme.ts';
-
-export async function openExternalUrl(url: string): Promise<void> {
-  await Linking.openURL(url).catch(() => {
-    throw new UserFacingError('This device has no app that can open that.');
-  });
-}
 
 const CHANNELS = {
   call: {

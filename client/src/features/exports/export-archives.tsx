@@ -8,9 +8,9 @@ import { useClient } from '../../data/client-context.tsx';
 import type { Client } from '../../data/client.ts';
 import { useViewer } from '../../data/viewer.ts';
 import { confirmAction } from '../../ui/dialogs/confirm-action.tsx';
+import { openExternalUrl } from '../../ui/external-url.ts';
 import { ListRow } from '../../ui/list/list-row.tsx';
 import type { IconAction } from '../../ui/screen/screen-header.tsx';
-import { openExternalUrl } from '../contacts/contact-buttons.tsx';
 import { downloadExport } from './download-export.tsx';
 
 /** The app holds a download in memory, so it leaves a larger one to the browser. */

@@ -2,11 +2,11 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactNode } from 'react';
 import type { Action } from '../../ui/button.tsx';
 import { CardList } from '../../ui/card.tsx';
+import { openExternalUrl } from '../../ui/external-url.ts';
 import { FORM_MAX_WIDTH } from '../../ui/form/form-screen.tsx';
 import { DetailRow } from '../../ui/list/list-row.tsx';
 import { Screen, ScrollBody } from '../../ui/screen/screen.tsx';
 import { Section } from '../../ui/section.tsx';
-import { openExternalUrl } from '../contacts/contact-buttons.tsx';
 import { LinkCard } from './link-card.tsx';
 
 function createSubscribeAction(url: string): Action {

@@ -7,7 +7,7 @@ import { updateOptimistically } from '../../data/optimistic-updates.ts';
 import { sendWrite } from '../../data/writes.ts';
 import { chooseOption } from '../../ui/dialogs/choose-option.tsx';
 import { confirmAction } from '../../ui/dialogs/confirm-action.tsx';
-import { openExternalUrl } from '../contacts/contact-buttons.tsx';
+import { openExternalUrl } from '../../ui/external-url.ts';
 import { ensureLink } from '../links/link-card.tsx';
 
 function formatPartyCount(count: number): string {
