@@ -1,11 +1,9 @@
-import { canWithdrawLink, type LinkSubject, type SharedLink } from '@crm/domain/api/links';
+import { canWithdrawLink, type SharedLink } from '@crm/domain/api/links';
 import Copy from 'lucide-react-native/icons/copy';
 import Link from 'lucide-react-native/icons/link';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { useClient } from '../../data/client-context.tsx';
-import type { Client } from '../../data/client.ts';
-import { useServerQuery } from '../../data/use-server-query.ts';
 import { useViewer } from '../../data/viewer.ts';
 import { sendWrite } from '../../data/writes.ts';
 import { type Action, Button } from '../../ui/button.tsx';
@@ -14,17 +12,10 @@ import { confirmAction } from '../../ui/dialogs/confirm-action.tsx';
 import { Column, Row } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useTextSharing } from '../../ui/use-text-sharing.ts';
-
-type Subject = Pick<LinkSubject, 'kind'> & Partial<LinkSubject>;
-
-/** Returns the viewer's link to `subject`, creating it if necessary. */
-export async function ensureLink(client: Client, subject: Subject): Promise<SharedLink> {
-  return (await sendWrite<SharedLink>(client, { method: 'POST', path: '/v1/links', body: subject }))
-    .body;
-}
+import { ensureLink, type LinkSelector, useSharedLinks } from './shared-links.ts';
 
 interface LinkCardProps {
-  subject: Subject;
+  subject: LinkSelector;
   /** Says who the link is for and what it shows. */
   description: string;
   /** Replaces Share as the first button. */
@@ -79,10 +70,8 @@ function LinkControls({
 /** Creates, shares and withdraws the links to one subject. */
 export function LinkCard({ subject, description, createMainAction }: LinkCardProps): ReactNode {
   const client = useClient();
-  const { kind, targetId, vendorId = null } = subject;
-  const { data, error, reload } = useServerQuery<{ items: SharedLink[] }>(
-    `/v1/links?kind=${kind}${targetId ? `&targetId=${targetId}` : ''}`,
-  );
+  const { vendorId = null } = subject;
+  const { data, error, reload } = useSharedLinks(subject);
   const links = data?.items.filter((link) => link.vendorId === vendorId);
 
   return (

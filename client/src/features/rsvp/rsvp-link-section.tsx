@@ -1,21 +1,18 @@
-import type { SharedLink } from '@crm/domain/api/links';
 import { getRsvpSubjectId } from '@crm/domain/queries/parties';
 import type { RecordOf } from '@crm/domain/schema/registry';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { useClient } from '../../data/client-context.tsx';
 import { useRecord } from '../../data/record-queries.ts';
-import { useServerQuery } from '../../data/use-server-query.ts';
 import { Section } from '../../ui/section.tsx';
 import { Column } from '../../ui/stack.tsx';
 import { LinkCard } from '../links/link-card.tsx';
+import { useSharedLinks } from '../links/shared-links.ts';
 import { sendLinkByWhatsApp } from './send-links.ts';
 
 /** A link from before the guest joined the party still works, so it must stay withdrawable. */
 function EarlierLinkCard({ guestId }: { guestId: string }): ReactNode {
-  const { data } = useServerQuery<{ items: SharedLink[] }>(
-    `/v1/links?kind=rsvp&targetId=${guestId}`,
-  );
+  const { data } = useSharedLinks({ kind: 'rsvp', targetId: guestId });
   if (!data || data.items.length === 0) return null;
   return (
     <LinkCard

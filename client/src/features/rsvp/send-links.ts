@@ -8,7 +8,7 @@ import { sendWrite } from '../../data/writes.ts';
 import { chooseOption } from '../../ui/dialogs/choose-option.tsx';
 import { confirmAction } from '../../ui/dialogs/confirm-action.tsx';
 import { openExternalUrl } from '../../ui/external-url.ts';
-import { ensureLink } from '../links/link-card.tsx';
+import { ensureLink } from '../links/shared-links.ts';
 
 function formatPartyCount(count: number): string {
   return formatCount(count, 'party', 'parties');

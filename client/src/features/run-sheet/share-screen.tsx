@@ -1,4 +1,3 @@
-import type { SharedLink } from '@crm/domain/api/links';
 import { listDistinct } from '@crm/domain/collections';
 import { listRunSheet } from '@crm/domain/queries/run-sheet';
 import { listCues } from '@crm/domain/rules/run-sheet';
@@ -7,7 +6,6 @@ import type { ReactNode } from 'react';
 import { useClient } from '../../data/client-context.tsx';
 import { useRecord } from '../../data/record-queries.ts';
 import { useLiveQuery } from '../../data/use-live-query.ts';
-import { useServerQuery } from '../../data/use-server-query.ts';
 import { FORM_MAX_WIDTH } from '../../ui/form/form-screen.tsx';
 import { RecordLoader } from '../../ui/screen/record-loader.tsx';
 import { Screen, ScrollBody } from '../../ui/screen/screen.tsx';
@@ -15,6 +13,7 @@ import { Section } from '../../ui/section.tsx';
 import { Text } from '../../ui/text.tsx';
 import { downloadExport } from '../exports/download-export.tsx';
 import { LinkCard } from '../links/link-card.tsx';
+import { useSharedLinks } from '../links/shared-links.ts';
 
 /** Without `vendorId`, the section shares the whole run sheet. */
 function RecipientSection({
@@ -48,9 +47,7 @@ function RecipientSection({
 
 function ShareRunSheet({ event }: { event: RecordOf<'events'> }): ReactNode {
   const functions = useLiveQuery(listRunSheet, event.id, event.timeZone) ?? [];
-  const { data } = useServerQuery<{ items: SharedLink[] }>(
-    `/v1/links?kind=run-sheet&targetId=${event.id}`,
-  );
+  const { data } = useSharedLinks({ kind: 'run-sheet', targetId: event.id });
   // A vendor who has a link but no longer any cues stays listed, so that it can be withdrawn.
   const vendorIds = listDistinct(
     [...listCues(functions), ...(data?.items ?? [])].map(({ vendorId }) => vendorId),
