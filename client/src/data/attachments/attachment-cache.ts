@@ -4,6 +4,7 @@ import type { Api } from '../api.ts';
 import type { Copy } from '../copy/copy.ts';
 import { receiveBytes, toServerPath } from '../file-transfers.ts';
 import type { FileContent, FileDirectory } from '../files.ts';
+import { createOperationQueue } from '../operation-queue.ts';
 import type { Ports } from '../ports.ts';
 import { getStoredId, getStoredName, type StoredFileKey, storeFile } from './stored-files.ts';
 
@@ -23,7 +24,7 @@ export class AttachmentCache {
   readonly #directory: FileDirectory;
   readonly #loadById = new Map<string, Promise<FileContent>>();
   #session = new AbortController();
-  #backgroundQueue: Promise<unknown> = Promise.resolve();
+  readonly #enqueueDownload = createOperationQueue();
 
   constructor(api: Api, ports: Ports) {
     this.#api = api;
@@ -54,11 +55,7 @@ export class AttachmentCache {
   ): Promise<FileContent | null> {
     if (this.store.getState().storedNames.has(getStoredName(attachment)))
       return this.loadFile(attachment);
-    const load = this.#backgroundQueue.then(() =>
-      signal.aborted ? null : this.loadFile(attachment),
-    );
-    this.#backgroundQueue = Promise.allSettled([load]);
-    return load;
+    return this.#enqueueDownload(async () => (signal.aborted ? null : this.loadFile(attachment)));
   }
 
   /** Deletes the files whose record is gone, then reads which files are stored. */

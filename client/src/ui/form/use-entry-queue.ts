@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { createOperationQueue } from '../../data/operation-queue.ts';
 import { describeError, showToast } from '../toast.tsx';
 
 export interface Entry {
@@ -22,7 +23,7 @@ interface EntryQueue {
 export function useEntryQueue(saveEntry: (entry: Entry) => Promise<unknown>): EntryQueue {
   const [failedEntries, setFailedEntries] = useState<FailedEntry[]>([]);
   const [lastSavedEntry, setLastSavedEntry] = useState<Entry | null>(null);
-  const queueRef = useRef(Promise.resolve());
+  const [enqueueSave] = useState(createOperationQueue);
   const isMountedRef = useRef(false);
 
   useEffect(() => {
@@ -45,12 +46,10 @@ export function useEntryQueue(saveEntry: (entry: Entry) => Promise<unknown>): En
 
   function enqueueEntry(entry: Entry): void {
     discardFailedEntry(entry.id);
-    queueRef.current = queueRef.current
-      .then(() => saveEntry(entry))
-      .then(
-        () => setLastSavedEntry(entry),
-        (error: unknown) => reportFailure(entry, error),
-      );
+    enqueueSave(() => saveEntry(entry)).then(
+      () => setLastSavedEntry(entry),
+      (error: unknown) => reportFailure(entry, error),
+    );
   }
 
   return { enqueueEntry, discardFailedEntry, failedEntries, lastSavedEntry };
