@@ -1,4 +1,5 @@
 import { listDistinct } from '@crm/domain/collections';
+import { getFieldLabel } from '@crm/domain/format/field-labels';
 import type { MergedField } from '@crm/domain/rules/contact-merge';
 import { formatPhone } from '@crm/domain/rules/phone';
 import Circle from 'lucide-react-native/icons/circle';
@@ -11,16 +12,6 @@ import { CardList } from '../../ui/card.tsx';
 import { ListRow } from '../../ui/list/list-row.tsx';
 import { Column } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
-
-const FIELD_LABELS: Record<MergedField, string> = {
-  firstName: 'First name',
-  lastName: 'Last name',
-  companyId: 'Company',
-  phone: 'Phone',
-  email: 'E-mail',
-  address: 'Address',
-  taxNumber: 'Tax number',
-};
 
 function useValueText(fieldName: MergedField, value: string): string {
   const { region } = useViewer().workspace;
@@ -75,7 +66,7 @@ export function MergeFieldPreview({
   const values = listDistinct([keptValue, discardedValue]).sort();
   return (
     <Column gap={4}>
-      <Text variant="secondary">{FIELD_LABELS[fieldName]}</Text>
+      <Text variant="secondary">{getFieldLabel(fieldName)}</Text>
       {values.length === 1 ? (
         <ValueText fieldName={fieldName} value={keptValue} />
       ) : (

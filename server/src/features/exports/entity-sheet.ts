@@ -1,10 +1,10 @@
+import { toLabel } from '@crm/domain/format/field-labels';
 import type { AnyRecord } from '@crm/domain/schema/entity';
 import { type EntityName, getEntity } from '@crm/domain/schema/registry';
 import type { Column, ColumnOverrides, ExportScope } from './columns/column.ts';
 import { listDeclaredColumns } from './columns/declared-columns.ts';
 import { getInvoiceOverrides, getQuoteOverrides } from './columns/document-columns.ts';
 import { getGuestOverrides } from './columns/guest-columns.ts';
-import { toLabel } from './columns/labels.ts';
 import { getLeadOverrides } from './columns/lead-columns.ts';
 import type { Cell, Sheet } from './files/sheet.ts';
 import { readRecordPages, readSelectedPages } from './record-pages.ts';

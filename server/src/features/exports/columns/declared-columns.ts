@@ -1,3 +1,4 @@
+import { toLabel } from '@crm/domain/format/field-labels';
 import type { AnyRecord } from '@crm/domain/schema/entity';
 import type { Field } from '@crm/domain/schema/field';
 import { instantField } from '@crm/domain/schema/field-types';
@@ -6,7 +7,7 @@ import { listRelationsFrom, type Relation } from '@crm/domain/schema/relations';
 import { type Cell, toDateCell } from '../files/sheet.ts';
 import type { Column, ColumnOverrides, ExportScope } from './column.ts';
 import { toFieldCell } from './field-cells.ts';
-import { getFieldHeader, toLabel } from './labels.ts';
+import { getFieldHeader } from './labels.ts';
 import {
   followRelations,
   formatRecordName,

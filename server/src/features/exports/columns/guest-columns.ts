@@ -1,10 +1,11 @@
+import { toLabel } from '@crm/domain/format/field-labels';
 import type { FunctionKey } from '@crm/domain/queries/attendance';
 import { hasInvitations, selectInvitedGuests } from '@crm/domain/queries/invitations';
 import { listEventFunctions } from '@crm/domain/queries/schedule';
 import { buildFunctionHeaders } from '@crm/domain/rules/function-headers';
 import type { Reader } from '@crm/domain/sql/reader';
 import type { Column, ColumnOverrides, ExportScope } from './column.ts';
-import { getFieldHeader, toLabel } from './labels.ts';
+import { getFieldHeader } from './labels.ts';
 
 /** Numbers the parties as they appear, because two of them may share a name. */
 function createPartyNumberColumn(): Column {
