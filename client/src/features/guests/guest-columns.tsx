@@ -112,17 +112,18 @@ function createButtonColumn(
 export function useGuestTable(overview: GuestOverview, filter: GuestFilter): Table<GuestRow> {
   const { facets, functions, showsFunctions, isEveryoneInvited } = overview;
   const addressColumns = useAddressColumns();
-  const spareWidth = useContentWidth() - NAME_AND_PARTY_WIDTH - functions.length * FUNCTION_WIDTH;
+  const remainingWidth =
+    useContentWidth() - NAME_AND_PARTY_WIDTH - functions.length * FUNCTION_WIDTH;
   const detailColumns = filter.group?.kind === 'travelling' ? TRAVEL_COLUMNS : MEAL_COLUMNS;
   const selectedFunction = functions.find(({ id }) => id === filter.functionId);
 
-  if (showsFunctions && !selectedFunction && spareWidth >= 0) {
+  if (showsFunctions && !selectedFunction && remainingWidth >= 0) {
     return {
       columns: [
         NAME_COLUMN,
         ...(facets.hasParties ? [PARTY_COLUMN] : []),
         ...functions.map((eventFunction) => createBadgeColumn(eventFunction, isEveryoneInvited)),
-        ...(spareWidth >= DETAILS_WIDTH ? detailColumns : []),
+        ...(remainingWidth >= DETAILS_WIDTH ? detailColumns : []),
       ],
       onRowPress: ({ id }) => openRecord('guests', id),
     };
