@@ -28,6 +28,11 @@ export interface SyncState extends SyncStatus {
   awaitedPosition: number;
 }
 
+/** While this is true the copy lacks records, so its counts and totals are too low. */
+export function isInitialSync({ progress }: SyncState): boolean {
+  return progress !== null;
+}
+
 const INITIAL_STATE: SyncState = {
   connection: 'online',
   lastSyncedAt: null,

@@ -9,6 +9,7 @@ import { pickUpdateValues } from '@crm/domain/schema/update-values';
 import { v7 as createUuid } from 'uuid';
 import { type ApiRequest, type ApiResponse, isApiError } from './api.ts';
 import type { Client } from './client.ts';
+import { isInitialSync } from './sync-loop.ts';
 import { ConnectionError } from './transport.ts';
 
 const SYNC_TIMEOUT_MS = 1500;
@@ -26,8 +27,7 @@ export async function runWrite<Body>(
   try {
     const response = await sendRequest();
     const isSynced = await sync.waitForChange(response.changeNumber, SYNC_TIMEOUT_MS);
-    const isInitialSync = sync.store.getState().progress !== null;
-    if (!isSynced && !isInitialSync) sync.reconnect();
+    if (!isSynced && !isInitialSync(sync.store.getState())) sync.reconnect();
     return response;
   } catch (error) {
     // The sync loop owns the connection status, so it is asked to check now.

@@ -12,6 +12,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useClient } from '../data/client-context.tsx';
+import { isInitialSync } from '../data/sync-loop.ts';
 import { useLiveQuery } from '../data/use-live-query.ts';
 import { useViewer } from '../data/viewer.ts';
 import { deleteRecord } from '../data/writes.ts';
@@ -81,7 +82,7 @@ export function useDeleteAction({
 
   async function confirmAndDelete(id: string): Promise<void> {
     // A count from a partial copy would understate what is deleted.
-    const isCopyComplete = client.sync.store.getState().progress === null;
+    const isCopyComplete = !isInitialSync(client.sync.store.getState());
     const contents = await listContainedRecords(client.copy.db, entityName, [id]);
     const contentsError = findContentsError(member, entityName, contents);
     if (contentsError) throw contentsError;

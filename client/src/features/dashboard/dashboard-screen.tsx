@@ -2,6 +2,7 @@ import type { Reader } from '@crm/domain/sql/reader';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { useClient, useSyncState } from '../../data/client-context.tsx';
+import { isInitialSync } from '../../data/sync-loop.ts';
 import { useLiveQuery } from '../../data/use-live-query.ts';
 import { useViewer } from '../../data/viewer.ts';
 import { useToday } from '../../ui/clock.ts';
@@ -33,7 +34,7 @@ export function DashboardScreen(): ReactNode {
   const today = useToday();
   const { workspace } = useViewer();
   const isEmpty = useLiveQuery(isWorkspaceEmpty);
-  const isSynced = useSyncState((state) => state.progress === null);
+  const isSynced = !useSyncState(isInitialSync);
 
   return (
     <Screen

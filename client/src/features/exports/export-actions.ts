@@ -9,6 +9,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import { useClient } from '../../data/client-context.tsx';
 import type { Client } from '../../data/client.ts';
 import type { CopyQuery } from '../../data/query-cache.ts';
+import { isInitialSync } from '../../data/sync-loop.ts';
 import { getDeviceToday } from '../../ui/device-time.ts';
 import { chooseOption } from '../../ui/dialogs/choose-option.tsx';
 import type { Option } from '../../ui/options.ts';
@@ -51,7 +52,7 @@ export function createSpreadsheetAction(
 }
 
 async function listRowIds({ copy, sync }: Client, listRows: ListRows): Promise<string[]> {
-  if (sync.store.getState().progress !== null) {
+  if (isInitialSync(sync.store.getState())) {
     throw new UserFacingError('Your workspace is still loading. Export when it has finished.');
   }
   const rows = await listRows(copy.db, MAX_EXPORT_IDS + 1);

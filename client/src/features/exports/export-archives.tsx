@@ -6,6 +6,7 @@ import FileArchive from 'lucide-react-native/icons/file-archive';
 import type { ReactNode } from 'react';
 import { useClient } from '../../data/client-context.tsx';
 import type { Client } from '../../data/client.ts';
+import { isInitialSync } from '../../data/sync-loop.ts';
 import { useViewer } from '../../data/viewer.ts';
 import { confirmAction } from '../../ui/dialogs/confirm-action.tsx';
 import { openExternalUrl } from '../../ui/external-url.ts';
@@ -27,7 +28,7 @@ async function exportArchive(client: Client, { path, title, attachments }: Archi
   const { byteCount } = await attachments
     .select((eb) => sumColumn(eb.ref('sizeBytes')).as('byteCount'))
     .executeTakeFirstOrThrow();
-  const isSizeKnown = client.sync.store.getState().progress === null;
+  const isSizeKnown = !isInitialSync(client.sync.store.getState());
   if (isSizeKnown && byteCount <= MAX_IN_APP_BYTES)
     return downloadExport(client, `${title}.zip`, () => ({ path }));
 

@@ -8,6 +8,7 @@ import {
 import type { RecordOf } from '@crm/domain/schema/registry';
 import type { ReactNode } from 'react';
 import { useClient, useSyncState } from '../../data/client-context.tsx';
+import { isInitialSync } from '../../data/sync-loop.ts';
 import { useLiveQuery } from '../../data/use-live-query.ts';
 import { updateRecord } from '../../data/writes.ts';
 import { Button } from '../../ui/button.tsx';
@@ -26,7 +27,7 @@ export function describeHeadCount(eventFunction: CountedFunction): string {
 export function HeadCountNote({ line }: { line: RecordOf<'event-services'> }): ReactNode {
   const client = useClient();
   // During an initial sync the copy lacks guests, so the count would be too low.
-  const isSyncing = useSyncState((state) => state.progress !== null);
+  const isSyncing = useSyncState(isInitialSync);
   const functions = useLiveQuery(listCountedFunctions, line.eventId);
   const eventFunction = functions?.find(({ id }) => id === line.headCountFunctionId);
   if (!eventFunction || isSyncing) return null;

@@ -4,6 +4,7 @@ import { canWrite } from '@crm/domain/rules/permissions';
 import type { RecordOf } from '@crm/domain/schema/registry';
 import type { ReactNode } from 'react';
 import { useSyncState } from '../../data/client-context.tsx';
+import { isInitialSync } from '../../data/sync-loop.ts';
 import { useLiveQuery } from '../../data/use-live-query.ts';
 import { useViewer } from '../../data/viewer.ts';
 import { CardList } from '../../ui/card.tsx';
@@ -22,7 +23,7 @@ import { listPaidTotals, listVendorEvents, type VendorEvent } from './vendor-que
 
 function PaidTotals({ vendorId }: { vendorId: string }): ReactNode {
   const { workspace } = useViewer();
-  const isSyncing = useSyncState((state) => state.progress !== null);
+  const isSyncing = useSyncState(isInitialSync);
   const totals = useLiveQuery(listPaidTotals, vendorId);
   if (!totals) return null;
   const visibleTotals = totals.length > 0 ? totals : [{ currency: workspace.currency, amount: 0 }];

@@ -4,6 +4,7 @@ import FileX from 'lucide-react-native/icons/file-x';
 import { type ReactNode, useState } from 'react';
 import { useSyncState } from '../../data/client-context.tsx';
 import { useRecord } from '../../data/record-queries.ts';
+import { isInitialSync } from '../../data/sync-loop.ts';
 import { EmptyState } from '../empty-state.tsx';
 import { RecordRetentionContext, useRecordRetention } from './record-retention.ts';
 import { Screen } from './screen.tsx';
@@ -17,7 +18,7 @@ interface RecordLoaderProps<Name extends EntityName> {
 
 export function MissingRecord({ entityName }: { entityName: EntityName }): ReactNode {
   const isCatchingUp = useSyncState(
-    (state) => state.progress !== null || state.position < state.awaitedPosition,
+    (state) => isInitialSync(state) || state.position < state.awaitedPosition,
   );
   const { singular } = getEntity(entityName).label;
   return (
