@@ -9,7 +9,7 @@ import {
   timeZoneField,
 } from '../schema/field-types.ts';
 import { addComputedDefault, addDefault, makeOptional, makeReadOnly } from '../schema/field.ts';
-import { labelsField } from './guest.ts';
+import { labelsField } from '../schema/labels-field.ts';
 import { assignedMemberField, workspaceCurrencyField } from './shared-fields.ts';
 
 export const ACTIVE_EVENT_STATUSES = ['planned', 'confirmed', 'in_progress'] as const;

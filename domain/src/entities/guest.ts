@@ -1,11 +1,8 @@
-import * as v from 'valibot';
-import { listDistinct } from '../collections.ts';
 import { defineEntity } from '../schema/entity.ts';
 import {
   dateField,
   defineContainer,
   defineEnum,
-  defineJson,
   defineLink,
   emailField,
   instantField,
@@ -16,42 +13,12 @@ import {
   timeField,
 } from '../schema/field-types.ts';
 import { addDefault, type Field, makeOptional } from '../schema/field.ts';
+import { labelsField } from '../schema/labels-field.ts';
 
 export const RSVP_VALUES = ['pending', 'yes', 'no'] as const;
 export type Rsvp = (typeof RSVP_VALUES)[number];
 
-const MAX_LABEL_COUNT = 30;
-
 export const rsvpField: Field<Rsvp> = addDefault(defineEnum(RSVP_VALUES), 'pending');
-
-/** A list of distinct names, such as tags or meal choices. */
-export const labelsField: Field<string[]> = addDefault(
-  defineJson(
-    v.pipe(
-      v.array(nameField.schema, 'Send a list of names.'),
-      v.maxLength(MAX_LABEL_COUNT, `Use at most ${MAX_LABEL_COUNT}.`),
-      v.transform((labels) => listDistinct(labels)),
-    ),
-  ),
-  [],
-);
-
-/** A label in quotes, which may contain separators, or else the text up to the next separator. */
-const LABEL_PATTERN = /\s*"((?:[^"]|""){1,500})"\s*(?=[,;]|$)|[^,;]+/g;
-
-/** Parses the text form of a `labelsField` value, as typed in a form or a spreadsheet cell. */
-export function splitLabels(text: string): string[] {
-  return [...text.matchAll(LABEL_PATTERN)]
-    .map(([label, quotedLabel]) => (quotedLabel?.replaceAll('""', '"') ?? label).trim())
-    .filter((label) => label !== '');
-}
-
-/** The inverse of `splitLabels`. */
-export function joinLabels(labels: readonly string[]): string {
-  return labels
-    .map((label) => (/[,;]|^"/.test(label) ? `"${label.replaceAll('"', '""')}"` : label))
-    .join(', ');
-}
 
 /** The name of a plus-one whose own name is not known yet. */
 export function formatPlusOneName(hostName: string): string {

@@ -3,13 +3,15 @@ import { defineEnum, defineParent, instantField, nameField } from '../schema/fie
 import { addDefault, makeOptional, makeReadOnly } from '../schema/field.ts';
 import { assignedMemberField, reminderMinutesField } from './shared-fields.ts';
 
+export const TASK_PARENT_ENTITIES = { lead: 'leads', event: 'events' } as const;
+
 export const task = defineEntity({
   label: { singular: 'task', plural: 'tasks' },
   writableBy: 'members',
   fields: {
     title: nameField,
     parentType: defineEnum(['lead', 'event']),
-    parentId: defineParent({ lead: 'leads', event: 'events' }),
+    parentId: defineParent(TASK_PARENT_ENTITIES),
     dueAt: makeOptional(instantField),
     reminderMinutes: reminderMinutesField,
     assigneeId: assignedMemberField,

@@ -1,7 +1,7 @@
 import { listDistinct } from '@crm/domain/collections';
-import { splitLabels } from '@crm/domain/entities/guest';
 import { formatCount } from '@crm/domain/format/count';
 import { getRsvpSubjectId } from '@crm/domain/queries/parties';
+import { splitLabels } from '@crm/domain/schema/labels-field';
 import type { ValuesOf } from '@crm/domain/schema/registry';
 import type { Client } from '../../data/client.ts';
 import { sendBatch } from '../../data/writes.ts';

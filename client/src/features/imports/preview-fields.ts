@@ -1,10 +1,11 @@
 import type { ImportedRow, ImportEntityName, ImportResult } from '@crm/domain/api/imports';
-import { joinLabels, type Rsvp } from '@crm/domain/entities/guest';
+import type { Rsvp } from '@crm/domain/entities/guest';
 import type { LeadStage } from '@crm/domain/entities/lead';
 import { formatNumber } from '@crm/domain/format/count';
 import { LEAD_STAGE_LABELS } from '@crm/domain/format/labels';
 import { formatMoney } from '@crm/domain/format/money';
 import { formatPhone } from '@crm/domain/rules/phone';
+import { joinLabels } from '@crm/domain/schema/labels-field';
 import type { RecordOf } from '@crm/domain/schema/registry';
 import { formatDate, formatTime } from '../../ui/date-format.ts';
 import { getDeviceDate } from '../../ui/device-time.ts';

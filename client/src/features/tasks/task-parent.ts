@@ -1,6 +1,5 @@
 import { useRecord } from '../../data/record-queries.ts';
 
-export const PARENT_ENTITY_NAMES = { lead: 'leads', event: 'events' } as const;
 export const PARENT_LABELS = { lead: 'Lead', event: 'Event' };
 
 export function useParentName(parentId: string | null): string | undefined {

@@ -1,3 +1,4 @@
+import { TASK_PARENT_ENTITIES } from '@crm/domain/entities/task';
 import type { RecordOf } from '@crm/domain/schema/registry';
 import Check from 'lucide-react-native/icons/check';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -20,7 +21,7 @@ import { Row } from '../../ui/stack.tsx';
 import { AttachmentsSection } from '../attachments/attachments-section.tsx';
 import { formatReminderOffset } from '../reminders/reminder-field.tsx';
 import { setTaskDone } from './set-task-done.ts';
-import { PARENT_ENTITY_NAMES, PARENT_LABELS, useParentName } from './task-parent.ts';
+import { PARENT_LABELS, useParentName } from './task-parent.ts';
 import { useIsOverdue } from './task-row.tsx';
 
 function TaskStatusBadge({ task }: { task: RecordOf<'tasks'> }): ReactNode {
@@ -39,7 +40,7 @@ function TaskDetails({ task }: { task: RecordOf<'tasks'> }): ReactNode {
       <DetailRow
         label={PARENT_LABELS[parentType]}
         value={parentName}
-        onPress={() => openRecord(PARENT_ENTITY_NAMES[parentType], parentId)}
+        onPress={() => openRecord(TASK_PARENT_ENTITIES[parentType], parentId)}
       />
       <DetailRow label="Due" value={dueAt === null ? 'No due date' : formatInstant(dueAt, today)} />
       {dueAt !== null && (

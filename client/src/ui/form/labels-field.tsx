@@ -1,4 +1,4 @@
-import { joinLabels, splitLabels } from '@crm/domain/entities/guest';
+import { joinLabels, splitLabels } from '@crm/domain/schema/labels-field';
 import { type ReactNode, useState } from 'react';
 import { type FieldProps, useField } from './field-frame.tsx';
 import { TextField } from './text-field.tsx';

@@ -1,8 +1,8 @@
-import { joinLabels } from '@crm/domain/entities/guest';
 import { toLabel } from '@crm/domain/format/field-labels';
 import { MILLISECONDS_PER_HOUR } from '@crm/domain/rules/durations';
 import { toLocalTimestamp } from '@crm/domain/rules/time-zone';
 import type { Field } from '@crm/domain/schema/field';
+import { joinLabels } from '@crm/domain/schema/labels-field';
 import { type Cell, toDateCell } from '../files/sheet.ts';
 
 /** When clocks go back, a local time names only its first occurrence; the second is given in UTC. */

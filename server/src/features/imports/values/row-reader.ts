@@ -1,10 +1,10 @@
-import { labelsField, splitLabels } from '@crm/domain/entities/guest';
 import { getCurrencyDigits } from '@crm/domain/rules/currency';
 import { MAX_AMOUNT } from '@crm/domain/rules/money';
 import { choosePhone, isFax } from '@crm/domain/rules/phone-choice';
 import { toInstant } from '@crm/domain/rules/time-zone';
 import type { Field, WriteContext } from '@crm/domain/schema/field';
 import { emailField, MAX_COUNT, nameField, notesField } from '@crm/domain/schema/field-types';
+import { labelsField, splitLabels } from '@crm/domain/schema/labels-field';
 import * as v from 'valibot';
 import type { Column } from '../columns.ts';
 import { type Cell, formatCell, type TableRow } from '../files/table.ts';
