@@ -4,7 +4,8 @@ import { delimiter, join } from 'node:path';
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 export function findChromium() {
-  const candidates = process.env.PATH.split(delimiter).flatMap((directory) =>
+  const { PATH = '' } = process.env;
+  const candidates = PATH.split(delimiter).flatMap((directory) =>
     EXECUTABLE_NAMES.map((name) => join(directory, name)),
   );
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find((path) => existsSync(path));

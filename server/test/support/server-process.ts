@@ -17,7 +17,7 @@ class ServerProcess {
   url = '';
   /** Pass this to `startServerProcess` for a second process on the same data. */
   environment;
-  logLines = [];
+  logLines: string[] = [];
   isErrorLogExpected = false;
   #removeStorage;
   #child;

@@ -3,7 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-export const { TEST_DATABASE_URL } = process.env;
+export const { TEST_DATABASE_URL = '' } = process.env;
 
 /** Test options. */
 export const POSTGRES_ONLY = { skip: !TEST_DATABASE_URL && 'needs TEST_DATABASE_URL' };
@@ -32,9 +32,9 @@ async function createSchema(schemaName) {
  * The environment variables of one server. Unless `overrides` has a DATA_DIR, the server gets an
  * empty directory and, with TEST_DATABASE_URL, an empty PostgreSQL schema.
  */
-export async function createTestEnvironment(overrides = {}) {
+export async function createTestEnvironment(overrides: NodeJS.ProcessEnv = {}) {
   const variables = { PORT: '0', REQUESTS_PER_MINUTE: '1000000', ...overrides };
-  if (variables.DATA_DIR) return { environment: variables, removeStorage: async () => {} };
+  if (overrides.DATA_DIR) return { environment: variables, removeStorage: async () => {} };
 
   const schemaName = `crm_test_${randomUUID().replaceAll('-', '')}`;
   const DATA_DIR = await mkdtemp(join(tmpdir(), 'crm-test-'));
