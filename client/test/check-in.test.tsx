@@ -3,7 +3,13 @@ import { getZonedDate } from '@crm/domain/rules/time-zone';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { createGuestList } from '../../server/test/support/guest-list.ts';
-import { fillFields, findButton, pressButton, renderApp } from './support/render-app.tsx';
+import {
+  chooseMenuAction,
+  fillFields,
+  findButton,
+  pressButton,
+  renderApp,
+} from './support/render-app.tsx';
 import { createOwner } from './support/test-server.ts';
 
 let owner;
@@ -232,8 +238,7 @@ describe('tables', () => {
     await createTable('Table 1', 2);
     const { ports } = await renderDinner('tables');
     await screen.findByText('Tables 1');
-    await pressButton('More actions');
-    await pressButton('Print guest list');
+    await chooseMenuAction('Print guest list');
     await pressButton('Dinner, by table');
 
     await waitFor(() =>

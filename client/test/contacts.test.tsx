@@ -7,6 +7,7 @@ import {
 } from '../src/features/contacts/duplicate-queries.ts';
 import { listPaidTotals, listVendorEvents } from '../src/features/vendors/vendor-queries.ts';
 import {
+  chooseMenuAction,
   fillFields,
   findButton,
   pickOption,
@@ -155,8 +156,7 @@ describe('duplicates', () => {
     const member = await owner.inviteMember();
     const ownContact = await member.createRecord('contacts', { lastName: 'Rao' });
     await renderApp(member, `/contacts/${ownContact.id}`);
-    await pressButton('More actions');
-    await pressButton('Merge with another contact');
+    await chooseMenuAction('Merge with another contact');
     await pressButton(/^Meera/);
     await pressButton('Merge contacts');
     expect(await screen.findByRole('heading', { name: 'Meera Rao' })).toBeOnTheScreen();

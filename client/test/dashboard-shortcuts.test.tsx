@@ -1,9 +1,8 @@
+import { MILLISECONDS_PER_DAY } from '@crm/domain/rules/calendar-date';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { PHOTO_FILE } from '../../server/test/support/sample-files.ts';
 import { fillFields, findButton, pressButton, renderApp } from './support/render-app.tsx';
 import { createOwner } from './support/test-server.ts';
-
-const MILLISECONDS_PER_DAY = 86_400_000;
 
 let owner;
 

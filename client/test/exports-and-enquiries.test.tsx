@@ -3,7 +3,13 @@ import { Linking } from 'react-native';
 import { createAttachment } from '../../server/test/support/attachments.ts';
 import { openEnquiryForm } from '../../server/test/support/enquiries.ts';
 import { buildPdfFileOfSize } from '../../server/test/support/sample-files.ts';
-import { fillFields, findButton, pressButton, renderOnDevice } from './support/render-app.tsx';
+import {
+  chooseMenuAction,
+  fillFields,
+  findButton,
+  pressButton,
+  renderOnDevice,
+} from './support/render-app.tsx';
 import { createDevice, createOwner } from './support/test-server.ts';
 
 let owner;
@@ -21,11 +27,6 @@ async function renderSyncedApp(path) {
       lastSyncedAt: expect.anything(),
     }),
   );
-}
-
-async function chooseMenuAction(label) {
-  await pressButton('More actions');
-  await pressButton(label);
 }
 
 async function waitForSharedFile() {

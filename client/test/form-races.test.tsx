@@ -1,6 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { openNewForm, openRecord } from '../src/ui/navigation.ts';
-import { fillFields, findButton, pressButton, renderApp } from './support/render-app.tsx';
+import {
+  chooseMenuAction,
+  fillFields,
+  findButton,
+  pressButton,
+  renderApp,
+} from './support/render-app.tsx';
 import { createOwner } from './support/test-server.ts';
 
 let owner;
@@ -88,8 +94,7 @@ describe('a changed form whose record is deleted', () => {
   });
 
   test('closes without a second question when its own user deleted it', async () => {
-    await pressButton('More actions');
-    await pressButton('Delete expense');
+    await chooseMenuAction('Delete expense');
     await pressButton('Delete');
 
     expect(await screen.findByRole('tab', { name: 'Expenses' })).toBeOnTheScreen();

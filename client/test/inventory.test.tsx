@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { createEventWithDays } from '../../server/test/support/events.ts';
 import {
   fillFields,
   findButton,
@@ -14,8 +15,7 @@ let galaId;
 let weddingAllocation;
 
 async function createEvent(name, dates) {
-  const { id } = await owner.createRecord('events', { name });
-  await owner.call('PUT', `/v1/events/${id}/days`, { dates });
+  const { id } = await createEventWithDays(owner, { name }, dates);
   return id;
 }
 

@@ -1,6 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ConnectionError } from '../src/data/transport.ts';
-import { fillFields, findButton, pressButton, renderApp } from './support/render-app.tsx';
+import {
+  chooseMenuAction,
+  fillFields,
+  findButton,
+  pressButton,
+  renderApp,
+} from './support/render-app.tsx';
 import { createOwner } from './support/test-server.ts';
 
 let owner;
@@ -58,8 +64,7 @@ describe('templates', () => {
 
   test('an event saved as a template can be renamed in the list', async () => {
     await renderApp(owner, `/events/${(await createParty()).id}`);
-    await pressButton('More actions');
-    await pressButton('Save as template');
+    await chooseMenuAction('Save as template');
     await pressButton('Save');
     await pressButton('View');
     await pressButton('Actions for Gala');
@@ -90,8 +95,7 @@ describe('postponing', () => {
 
   test('a retry after a lost response moves the event once', async () => {
     const client = await renderApp(owner, `/events/${(await createParty()).id}`);
-    await pressButton('More actions');
-    await pressButton('Postpone');
+    await chooseMenuAction('Postpone');
     await fillFields({ 'New first day': '2091-05-08' });
     await pressAndLoseResponse(client, 'Move event');
     await pressButton('Move event');

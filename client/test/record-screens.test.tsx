@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { fillFields, pressButton, renderApp } from './support/render-app.tsx';
+import { chooseMenuAction, fillFields, pressButton, renderApp } from './support/render-app.tsx';
 import { createOwner } from './support/test-server.ts';
 
 const OWNER_RECORDS = [
@@ -41,8 +41,7 @@ describe.each([...OWNER_RECORDS, ...TEAM_RECORDS])(
       const { id } = await owner.createRecord(entityName, values);
       // A service has a form, but no detail screen.
       await renderApp(owner, `/${entityName}/${id}${entityName === 'services' ? '/edit' : ''}`);
-      await pressButton('More actions');
-      await pressButton(/^Delete /);
+      await chooseMenuAction(/^Delete /);
       await pressButton('Delete');
       await waitFor(async () => expect(await owner.listRecords(entityName)).toEqual([]));
     });

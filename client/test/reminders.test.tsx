@@ -1,3 +1,4 @@
+import { MILLISECONDS_PER_MINUTE } from '@crm/domain/rules/durations';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createClient } from '../src/data/client.ts';
 import { signOut } from '../src/data/session.ts';
@@ -6,19 +7,17 @@ import { getDeviceDate, getDeviceTime } from '../src/ui/device-time.ts';
 import { fillFields, pickOption, pressButton, renderOnDevice } from './support/render-app.tsx';
 import { createDevice, createOwner } from './support/test-server.ts';
 
-const MINUTE_MS = 60_000;
-
 let owner, lead, ports, notifications, startTimestamp;
 beforeEach(async () => {
   owner = await createOwner();
   lead = await owner.createRecord('leads', { title: 'Gala' });
   ports = await createDevice(owner);
   notifications = ports.notifications;
-  startTimestamp = Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;
+  startTimestamp = Math.floor(Date.now() / MILLISECONDS_PER_MINUTE) * MILLISECONDS_PER_MINUTE;
 });
 
 function getTimestampIn(minutes) {
-  return startTimestamp + minutes * MINUTE_MS;
+  return startTimestamp + minutes * MILLISECONDS_PER_MINUTE;
 }
 
 function getInstantIn(minutes) {

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { afterEach, describe, test } from 'node:test';
+import { MILLISECONDS_PER_HOUR } from '@crm/domain/rules/durations';
 import { findAccount } from '../src/features/accounts/credentials.ts';
 import { ApiClient, assertError, TEST_PASSWORD, WORKSPACE_VALUES } from './support/api-client.ts';
 import { startTestServer } from './support/test-server.ts';
 
-const HOUR_MS = 3_600_000;
 const server = await startTestServer();
 afterEach(() => server.clock.setTime(null));
 
@@ -39,7 +39,7 @@ describe('sign-up', () => {
 
   test('an invite code expires after 7 days', async () => {
     const { inviteCode } = await (await server.signUpOwner()).call('GET', '/v1/invite');
-    server.clock.advanceBy(7 * 24 * HOUR_MS + 1);
+    server.clock.advanceBy(7 * 24 * MILLISECONDS_PER_HOUR + 1);
     assertError(await signUp({ inviteCode }), 400, 'invalid');
   });
 
@@ -86,7 +86,7 @@ describe('sign-in', () => {
 describe('tokens', () => {
   test('an access token expires', async () => {
     const owner = await server.signUpOwner();
-    server.clock.advanceBy(HOUR_MS);
+    server.clock.advanceBy(MILLISECONDS_PER_HOUR);
     assertError(await owner.send('GET', '/v1/leads'), 401, 'unauthenticated');
   });
 
@@ -101,7 +101,7 @@ describe('tokens', () => {
 
   test('a refresh returns a working access token', async () => {
     const owner = await server.signUpOwner();
-    server.clock.advanceBy(HOUR_MS);
+    server.clock.advanceBy(MILLISECONDS_PER_HOUR);
     const client = new ApiClient(server.url, (await refreshTokens(owner.refreshToken)).body);
     assert.equal((await client.send('GET', '/v1/leads')).status, 200);
   });

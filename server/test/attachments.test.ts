@@ -4,6 +4,8 @@ import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { request as sendHttpRequest } from 'node:http';
 import { join } from 'node:path';
 import { describe, test } from 'node:test';
+import { MEGABYTE } from '@crm/domain/format/file-size';
+import { MILLISECONDS_PER_MINUTE } from '@crm/domain/rules/durations';
 import { parse as parseContentDisposition } from 'content-disposition';
 import { zipSync } from 'fflate';
 import { sweepBlobs } from '../src/features/attachments/sweep-job.ts';
@@ -19,8 +21,6 @@ import { buildPdf, buildPdfFileOfSize, PDF_FILE, PHOTO_FILE } from './support/sa
 import { startTestServer } from './support/test-server.ts';
 import { createValidRecord } from './support/valid-values.ts';
 
-const MEGABYTE = 1024 * 1024;
-const MINUTE_MS = 60_000;
 const WORKBOOK = {
   fileName: 'budget.xlsx',
   mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
@@ -96,7 +96,7 @@ describe('upload URL', () => {
 
   test('it expires', async (context) => {
     const { url } = await requestUploadUrl(owner, parent);
-    advanceClock(context, 11 * MINUTE_MS);
+    advanceClock(context, 11 * MILLISECONDS_PER_MINUTE);
     assertError(await putBytes(url), 403, 'forbidden');
   });
 
@@ -287,7 +287,7 @@ describe('deletion', () => {
 
   test('the sweep deletes an abandoned upload, and keeps an attached one', async (context) => {
     const blobs = [await uploadFile(owner, parent), await createAttachment(owner, parent)];
-    advanceClock(context, 7 * 60 * MINUTE_MS);
+    advanceClock(context, 7 * 60 * MILLISECONDS_PER_MINUTE);
     await sweepBlobs(server);
     assert.deepEqual(blobs.map(getFilePath).map(existsSync), [false, true]);
   });

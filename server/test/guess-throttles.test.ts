@@ -1,21 +1,24 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
 import { afterEach, test } from 'node:test';
 import { countStatuses, createAuthClient, PROXY_ENVIRONMENT } from './support/accounts.ts';
-import { assertError, TEST_PASSWORD, WORKSPACE_VALUES } from './support/api-client.ts';
+import {
+  assertError,
+  createUniqueEmail,
+  TEST_PASSWORD,
+  WORKSPACE_VALUES,
+} from './support/api-client.ts';
 import { startTestServer } from './support/test-server.ts';
 
 const server = await startTestServer(PROXY_ENVIRONMENT);
 afterEach(() => server.clock.setTime(null));
 
-const createEmail = () => `${randomUUID()}@example.com`;
 const createAccount = async () => (await server.signUpOwner()).member.email;
 const guessPasswords = (client, email, count) =>
   countStatuses(count, (index) => client.signIn(email, `guess ${index}`));
 const joinWorkspace = (client, inviteCode) =>
-  client.post('sign-up', {
+  client.sendAction('sign-up', {
     displayName: 'Jon',
-    email: createEmail(),
+    email: createUniqueEmail(),
     password: TEST_PASSWORD,
     inviteCode,
   });
@@ -53,7 +56,7 @@ test("guesses from many addresses are throttled everywhere but at the account's 
 
 test('one address is throttled across accounts', async () => {
   const client = createAuthClient(server);
-  assert.deepEqual(await countStatuses(31, () => client.signIn(createEmail())), {
+  assert.deepEqual(await countStatuses(31, () => client.signIn(createUniqueEmail())), {
     401: 30,
     429: 1,
   });
@@ -88,7 +91,11 @@ test('guesses of the current password are throttled', async () => {
 test('one address creates at most 20 workspaces an hour', async () => {
   const client = createAuthClient(server);
   const statuses = await countStatuses(22, () =>
-    client.post('sign-up', { ...WORKSPACE_VALUES, email: createEmail(), password: TEST_PASSWORD }),
+    client.sendAction('sign-up', {
+      ...WORKSPACE_VALUES,
+      email: createUniqueEmail(),
+      password: TEST_PASSWORD,
+    }),
   );
   assert.deepEqual(statuses, { 201: 20, 429: 2 });
 });

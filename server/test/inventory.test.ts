@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { assertError } from './support/api-client.ts';
+import { createEventWithDays } from './support/events.ts';
 import { startTestServer } from './support/test-server.ts';
 
 const [FRIDAY, SATURDAY, SUNDAY] = ['2099-05-01', '2099-05-02', '2099-05-03'];
@@ -11,10 +12,7 @@ beforeEach(async () => {
   item = await owner.createRecord('inventory-items', { name: 'Arch', qtyOnHand: 10 });
 });
 
-async function createEvent(name, dates) {
-  const event = await owner.createRecord('events', { name });
-  return owner.call('PUT', `/v1/events/${event.id}/days`, { dates });
-}
+const createEvent = (name, dates) => createEventWithDays(owner, { name }, dates);
 
 function allocateItem(event, qty) {
   return owner.send('POST', '/v1/inventory-allocations', {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
 import { parseSmtpUrl } from '../src/adapters/smtp-mailer.ts';
-import { assertError } from './support/api-client.ts';
+import { assertError, createUniqueEmail } from './support/api-client.ts';
 import { startMailTestServer } from './support/mail-test-server.ts';
 import { POSTGRES_ONLY } from './support/test-environment.ts';
 import { startTestServer } from './support/test-server.ts';
@@ -13,13 +13,12 @@ const firstOwner = await server.signUpOwner({
   workspaceName: '<b>Juniper</b>\r\nBcc: x@example.com',
 });
 
-const createEmail = () => `${randomUUID()}@example.com`;
 const sendInvitation = (owner, email) => owner.send('POST', '/v1/invite/send', { email });
 const requestReset = ({ anonymous }, email) =>
   anonymous.send('POST', '/v1/auth/forgot-password', { email });
 
 async function receiveInvitation() {
-  const email = createEmail();
+  const email = createUniqueEmail();
   await sendInvitation(firstOwner, email);
   return smtp.waitForMail(email);
 }
@@ -63,14 +62,18 @@ describe('invitations', () => {
   });
 
   test('only the first workspace may mail outsiders', async () => {
-    assertError(await sendInvitation(await server.signUpOwner(), createEmail()), 403, 'forbidden');
+    assertError(
+      await sendInvitation(await server.signUpOwner(), createUniqueEmail()),
+      403,
+      'forbidden',
+    );
   });
 
   test('without a mail server, an action that needs mail says so', async () => {
     const serverWithoutMail = await startTestServer();
     const owner = await serverWithoutMail.signUpOwner();
     for (const { body } of [
-      await sendInvitation(owner, createEmail()),
+      await sendInvitation(owner, createUniqueEmail()),
       await requestReset(serverWithoutMail, owner.member.email),
     ]) {
       assert.match(body.error.message, /not set up to send e-mail/);
@@ -114,7 +117,7 @@ describe('task assignments', () => {
 
 describe('the queue', () => {
   test('mail queued during an SMTP outage is sent afterwards', async () => {
-    const email = createEmail();
+    const email = createUniqueEmail();
     await smtp.stop();
     assert.equal((await sendInvitation(firstOwner, email)).status, 204);
     await server.waitForQueue((mails) => mails.some((mail) => mail.attemptCount > 1));
@@ -131,7 +134,7 @@ describe('the queue', () => {
 
   test('a permanent refusal is not retried', async (context) => {
     const { mock } = context.mock.method(smtp, 'checkRecipient', () => 550);
-    await sendInvitation(firstOwner, createEmail());
+    await sendInvitation(firstOwner, createUniqueEmail());
     await server.waitUntilQueueEmpty();
     assert.equal(mock.callCount(), 1);
   });
@@ -140,7 +143,9 @@ describe('the queue', () => {
     const { email } = (await server.signUpOwner()).member;
     const smtpReply = Promise.withResolvers();
     context.mock.method(smtp, 'checkRecipient', (to) => (to === email ? null : smtpReply.promise));
-    await Promise.all(Array.from({ length: 12 }, () => sendInvitation(firstOwner, createEmail())));
+    await Promise.all(
+      Array.from({ length: 12 }, () => sendInvitation(firstOwner, createUniqueEmail())),
+    );
 
     await requestReset(server, email);
     assert.match((await smtp.waitForMail(email)).subject, /Reset/);
@@ -149,7 +154,7 @@ describe('the queue', () => {
 
   test('two servers on one database send each mail once', POSTGRES_ONLY, async () => {
     await startTestServer(server.environment);
-    const emails = Array.from({ length: 40 }, createEmail);
+    const emails = Array.from({ length: 40 }, createUniqueEmail);
     await Promise.all(emails.map((email) => sendInvitation(firstOwner, email)));
     await server.waitUntilQueueEmpty();
     assert.deepEqual(new Set(emails.map((email) => smtp.listMails(email).length)), new Set([1]));
@@ -171,7 +176,7 @@ describe('past the daily limit', () => {
   test('an action that sends mail is refused', async () => {
     await receiveInvitation();
     await exhaustDailyThrottles();
-    assertError(await sendInvitation(firstOwner, createEmail()), 429, 'rate_limited');
+    assertError(await sendInvitation(firstOwner, createUniqueEmail()), 429, 'rate_limited');
   });
 
   test('a task is saved without its mail', async () => {

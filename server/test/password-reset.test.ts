@@ -14,7 +14,7 @@ const server = await startMailTestServer(PROXY_ENVIRONMENT);
 afterEach(() => server.clock.setTime(null));
 
 async function requestCode(client, email) {
-  await client.post('forgot-password', { email });
+  await client.sendAction('forgot-password', { email });
   return parseResetCode(await server.smtp.waitForMail(email));
 }
 
@@ -24,7 +24,7 @@ async function startReset() {
   const client = createAuthClient(server);
   const code = await requestCode(client, email);
   const submitCode = (typedCode, sender = client) =>
-    sender.post('reset-password', { email, code: typedCode, password: NEW_PASSWORD });
+    sender.sendAction('reset-password', { email, code: typedCode, password: NEW_PASSWORD });
   return { owner, email, client, code, submitCode };
 }
 
@@ -43,7 +43,10 @@ test('a reset signs out every device', async () => {
 
 test('an unknown address gets 204 and no mail', async () => {
   const email = 'unknown@example.com';
-  assert.equal((await createAuthClient(server).post('forgot-password', { email })).status, 204);
+  assert.equal(
+    (await createAuthClient(server).sendAction('forgot-password', { email })).status,
+    204,
+  );
   await server.waitUntilQueueEmpty();
   assert.deepEqual(server.smtp.listMails(email), []);
 });
@@ -94,7 +97,11 @@ test('changing the e-mail address revokes the code', async () => {
   const { owner, client, code } = await startReset();
   const email = 'moved@example.com';
   await owner.call('POST', '/v1/account/email', { email, currentPassword: TEST_PASSWORD });
-  const response = await client.post('reset-password', { email, code, password: NEW_PASSWORD });
+  const response = await client.sendAction('reset-password', {
+    email,
+    code,
+    password: NEW_PASSWORD,
+  });
   assertError(response, 400, 'invalid');
 });
 
@@ -108,7 +115,7 @@ test('a reset lifts the sign-in throttle', async () => {
 test('requests for a code are throttled', async () => {
   const { email } = (await server.signUpOwner()).member;
   const client = createAuthClient(server);
-  const statuses = await countStatuses(7, () => client.post('forgot-password', { email }));
+  const statuses = await countStatuses(7, () => client.sendAction('forgot-password', { email }));
   assert.deepEqual(statuses, { 204: 5, 429: 2 });
 });
 
@@ -116,7 +123,7 @@ test('the code is not stored as plain text, even while its mail is queued', asyn
   const { email } = (await server.signUpOwner()).member;
   const smtpReply = Promise.withResolvers();
   context.mock.method(server.smtp, 'checkRecipient', () => smtpReply.promise);
-  await createAuthClient(server).post('forgot-password', { email });
+  await createAuthClient(server).sendAction('forgot-password', { email });
   const resets = await server.database.reader.db
     .selectFrom('password-resets')
     .selectAll()
@@ -129,14 +136,14 @@ test('the code is not stored as plain text, even while its mail is queued', asyn
 
 describe('the mailed link', () => {
   const submitLink = (client, mail) =>
-    client.post('reset-password', {
+    client.sendAction('reset-password', {
       email: mail.to,
       code: /[?&]code=(\w+)/.exec(mail.text)[1],
       password: NEW_PASSWORD,
     });
 
   async function requestNewestMail(client, email) {
-    await client.post('forgot-password', { email });
+    await client.sendAction('forgot-password', { email });
     await server.waitUntilQueueEmpty();
     return server.smtp.listMails(email).at(-1);
   }
@@ -144,7 +151,7 @@ describe('the mailed link', () => {
   async function exhaustThrottles(client, email) {
     for (let index = 0; index < 5; index++) await requestNewestMail(client, email);
     const guess = { email, code: 'WRONG', password: NEW_PASSWORD };
-    await countStatuses(10, () => client.post('reset-password', guess));
+    await countStatuses(10, () => client.sendAction('reset-password', guess));
     await countStatuses(10, () => client.signIn(email, 'guess'));
   }
 
@@ -178,7 +185,9 @@ describe('the mailed link', () => {
 
   test('is not sent again by throttled requests', async () => {
     const { email } = (await server.signUpOwner()).member;
-    await countStatuses(20, () => createAuthClient(server).post('forgot-password', { email }));
+    await countStatuses(20, () =>
+      createAuthClient(server).sendAction('forgot-password', { email }),
+    );
     await server.waitUntilQueueEmpty();
     const mailCount = server.smtp.listMails(email).length;
     await requestNewestMail(createAuthClient(server), email);

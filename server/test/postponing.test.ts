@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { beforeEach, describe, test } from 'node:test';
 import { assertError } from './support/api-client.ts';
 import { createDraftInvoice, createIssuedInvoice } from './support/documents.ts';
+import { createEventWithDays } from './support/events.ts';
 import { startTestServer } from './support/test-server.ts';
 
 const server = await startTestServer();
@@ -9,8 +10,7 @@ let owner;
 let eventId;
 
 async function createEvent(name, dates) {
-  const { id } = await owner.createRecord('events', { name, timeZone: 'Europe/London' });
-  await owner.call('PUT', `/v1/events/${id}/days`, { dates });
+  const { id } = await createEventWithDays(owner, { name, timeZone: 'Europe/London' }, dates);
   return id;
 }
 

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { assertError } from './support/api-client.ts';
+import { createEventWithDays } from './support/events.ts';
 import { startTestServer } from './support/test-server.ts';
 
 const server = await startTestServer();
@@ -21,8 +22,7 @@ async function createEvent({
   dates = ['2027-03-20'],
   ...values
 } = {}) {
-  const { id: eventId } = await owner.createRecord('events', { name: 'Gala', ...values });
-  await owner.call('PUT', `/v1/events/${eventId}/days`, { dates });
+  const { id: eventId } = await createEventWithDays(owner, { name: 'Gala', ...values }, dates);
   await owner.createRecord('event-services', { eventId, name: 'Planning', price: revenue });
   await owner.createRecord('expenses', { eventId, description: 'Venue', amount: expenses });
   return eventId;

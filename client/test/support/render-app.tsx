@@ -40,6 +40,11 @@ export async function pressButton(name) {
   await fireEvent.press(await findButton(name));
 }
 
+export async function chooseMenuAction(label) {
+  await pressButton('More actions');
+  await pressButton(label);
+}
+
 export async function fillFields(valueByLabel) {
   for (const [label, value] of Object.entries(valueByLabel)) {
     await fireEvent.changeText(await screen.findByLabelText(label), value);

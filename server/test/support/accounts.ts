@@ -9,10 +9,11 @@ let addressCount = 0;
 export function createAuthClient(server, extraHeaders = {}) {
   addressCount += 1;
   const headers = { 'X-Forwarded-For': `2001:db8:${addressCount}::1`, ...extraHeaders };
-  const post = (action, body) => server.anonymous.send('POST', `/v1/auth/${action}`, body, headers);
+  const sendAction = (action, body) =>
+    server.anonymous.send('POST', `/v1/auth/${action}`, body, headers);
   return {
-    post,
-    signIn: (email, password = TEST_PASSWORD) => post('sign-in', { email, password }),
+    sendAction,
+    signIn: (email, password = TEST_PASSWORD) => sendAction('sign-in', { email, password }),
   };
 }
 

@@ -85,8 +85,12 @@ export class ApiClient {
   }
 }
 
+export function createUniqueEmail() {
+  return `${randomUUID()}@example.com`;
+}
+
 async function signUp(url, values) {
-  const account = { email: `${randomUUID()}@example.com`, password: TEST_PASSWORD, ...values };
+  const account = { email: createUniqueEmail(), password: TEST_PASSWORD, ...values };
   return new ApiClient(url, await new ApiClient(url).call('POST', '/v1/auth/sign-up', account));
 }
 
