@@ -102,15 +102,16 @@ describe('copy', () => {
     ).toEqual([{ title: 'Gala', guestCount: null }]);
   });
 
-  test('a change invalidates only the queries that read its table', async () => {
+  test.each([
+    ['keeps a query that does not read it', 'guests', []],
+    ['drops a query that reads it', 'leads', undefined],
+  ])('a change to a table %s', async (_, tableName, expectedData) => {
     await startSyncedClient();
     const { queries } = client;
     const options = queries.getQueryOptions(listLeadTitles, []);
     await queries.queryClient.fetchQuery(options);
-    await queries.invalidateTables(new Set(['guests']));
-    expect(queries.queryClient.getQueryData(options.queryKey)).toEqual([]);
-    await queries.invalidateTables(new Set(['leads']));
-    expect(queries.queryClient.getQueryData(options.queryKey)).toBeUndefined();
+    await queries.invalidateTables(new Set([tableName]));
+    expect(queries.queryClient.getQueryData(options.queryKey)).toEqual(expectedData);
   });
 });
 

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { beforeEach, test } from 'node:test';
+import { beforeEach, describe, test } from 'node:test';
 import { assertError } from './support/api-client.ts';
 import { createEventWithDays } from './support/events.ts';
 import { startTestServer } from './support/test-server.ts';
@@ -22,12 +22,21 @@ function allocateItem(event, qty) {
   });
 }
 
-test('allocations on different dates do not add up', async () => {
-  await allocateItem(await createEvent('Friday party', [FRIDAY]), 6);
-  await allocateItem(await createEvent('Sunday party', [SUNDAY]), 6);
-  const weekend = await createEvent('Festival', [FRIDAY, SATURDAY, SUNDAY]);
-  assertError(await allocateItem(weekend, 5), 409, 'overbooked');
-  assert.equal((await allocateItem(weekend, 4)).status, 201);
+describe('an event that spans two other events on different dates', () => {
+  let festival;
+  beforeEach(async () => {
+    await allocateItem(await createEvent('Friday party', [FRIDAY]), 6);
+    await allocateItem(await createEvent('Sunday party', [SUNDAY]), 6);
+    festival = await createEvent('Festival', [FRIDAY, SATURDAY, SUNDAY]);
+  });
+
+  test('can take what is free on each date', async () => {
+    assert.equal((await allocateItem(festival, 4)).status, 201);
+  });
+
+  test('cannot take more', async () => {
+    assertError(await allocateItem(festival, 5), 409, 'overbooked');
+  });
 });
 
 test('a refusal names the item, the free quantity, the date and the other event', async () => {
