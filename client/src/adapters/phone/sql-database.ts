@@ -7,10 +7,7 @@ import type { SqlDatabase } from '../../data/ports.ts';
 const PAGE_CACHE_KIB = 32 * 1024;
 
 export function openPhoneDatabase(): SqlDatabase {
-  // Finalising on close frees the statements that FTS owns, which crashes.
-  const database = openDatabaseSync('copy.sqlite', {
-    finalizeUnusedStatementsBeforeClosing: false,
-  });
+  const database = openDatabaseSync('copy.sqlite');
   database.execSync(`
     pragma cache_size = -${PAGE_CACHE_KIB};
     pragma journal_mode = wal;
