@@ -1,7 +1,7 @@
 import { getDeviceToday } from '../../ui/device-time.ts';
 import { createEntitySource, type EntitySource } from '../../ui/form/record-field.tsx';
 import { listUpcomingEvents } from './event-queries.ts';
-import { formatEventDates } from './event-row.tsx';
+import { formatEventDates } from './format-event-dates.ts';
 
 const ALL_EVENTS = createEntitySource('events', (event) => ({
   label: event.name,

@@ -1,37 +1,16 @@
 import { formatContactName } from '@crm/domain/entities/contact';
-import type { EventStatus } from '@crm/domain/entities/event';
 import { formatCount } from '@crm/domain/format/count';
-import { EVENT_STATUS_LABELS, joinDetails } from '@crm/domain/format/labels';
-import type { RecordOf } from '@crm/domain/schema/registry';
+import { joinDetails } from '@crm/domain/format/labels';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Badge } from '../../ui/badge.tsx';
 import { useToday } from '../../ui/clock.ts';
-import { formatDateParts, formatDateRange } from '../../ui/date-format.ts';
+import { formatDateParts } from '../../ui/date-format.ts';
 import { ListRow } from '../../ui/list/list-row.tsx';
 import { openRecord } from '../../ui/navigation.ts';
 import { Text } from '../../ui/text.tsx';
-import { createStyles, type Tone } from '../../ui/theme.ts';
+import { createStyles } from '../../ui/theme.ts';
 import type { EventSummary } from './event-queries.ts';
-
-const STATUS_TONES: Record<EventStatus, Tone> = {
-  planned: 'info',
-  confirmed: 'success',
-  in_progress: 'warning',
-  completed: 'neutral',
-  cancelled: 'danger',
-};
-
-export function EventStatusBadge({ status }: { status: EventStatus }): ReactNode {
-  return <Badge label={EVENT_STATUS_LABELS[status]} tone={STATUS_TONES[status]} />;
-}
-
-export function formatEventDates({
-  firstDay,
-  lastDay,
-}: Pick<RecordOf<'events'>, 'firstDay' | 'lastDay'>): string {
-  return firstDay && lastDay ? formatDateRange(firstDay, lastDay) : 'No date yet';
-}
+import { EventStatusBadge } from './event-status-badge.tsx';
 
 function DateTile({ date }: { date: string | null }): ReactNode {
   return (

@@ -21,7 +21,7 @@ import { TabStrip } from '../../ui/tab-strip.tsx';
 import { createRunSheetAction } from '../run-sheet/run-sheet-actions.ts';
 import { saveAsTemplate } from '../templates/save-template-dialog.tsx';
 import { chooseEventStatus } from './change-status.ts';
-import { EventStatusBadge } from './event-row.tsx';
+import { EventStatusBadge } from './event-status-badge.tsx';
 import { EventSubtitle } from './event-subtitle.tsx';
 import { EVENT_TABS } from './event-tabs.ts';
 import { ProgressTiles } from './progress-tiles.tsx';

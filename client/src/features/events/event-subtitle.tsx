@@ -12,8 +12,8 @@ import { Row } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
 import { MIN_TARGET_SIZE } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
-import { formatEventDates } from './event-row.tsx';
 import type { EventTabProps } from './event-tab.ts';
+import { formatEventDates } from './format-event-dates.ts';
 
 export function EventSubtitle({ event }: EventTabProps): ReactNode {
   const { workspace } = useViewer();

@@ -18,7 +18,9 @@ import { SearchField } from '../../ui/search-field.tsx';
 import { TabStrip } from '../../ui/tab-strip.tsx';
 import { useExportAction } from '../exports/export-actions.ts';
 import { type EventFilter, type EventSummary, listEvents } from './event-queries.ts';
-import { EventRow, EventStatusBadge, formatEventDates } from './event-row.tsx';
+import { EventRow } from './event-row.tsx';
+import { EventStatusBadge } from './event-status-badge.tsx';
+import { formatEventDates } from './format-event-dates.ts';
 
 export const CREATE_EVENT_ACTION = createAddAction('Create event', 'events');
 

@@ -15,7 +15,7 @@ import { createAddAction, createEditAction, useDeleteAction } from '../../ui/rec
 import { RecordLoader } from '../../ui/screen/record-loader.tsx';
 import { Screen, ScrollBody } from '../../ui/screen/screen.tsx';
 import { SectionColumns } from '../../ui/section.tsx';
-import { formatEventDates } from '../events/event-row.tsx';
+import { formatEventDates } from '../events/format-event-dates.ts';
 import {
   type InventoryItem,
   type ItemAllocation,

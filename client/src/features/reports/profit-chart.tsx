@@ -12,7 +12,7 @@ import { Column, Fill, Row } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useAppTheme } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
-import { EventStatusBadge } from '../events/event-row.tsx';
+import { EventStatusBadge } from '../events/event-status-badge.tsx';
 
 /** Per currency. The table lists every event. */
 const MAX_CHARTED_EVENTS = 8;

@@ -10,7 +10,7 @@ import Funnel from 'lucide-react-native/icons/funnel';
 import Store from 'lucide-react-native/icons/store';
 import Ticket from 'lucide-react-native/icons/ticket';
 import User from 'lucide-react-native/icons/user';
-import { formatEventDates } from '../events/event-row.tsx';
+import { formatEventDates } from '../events/format-event-dates.ts';
 
 /** In display order. */
 export const SEARCHED_ENTITIES = [

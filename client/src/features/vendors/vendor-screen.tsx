@@ -17,7 +17,8 @@ import { Screen, ScrollBody } from '../../ui/screen/screen.tsx';
 import { Section, SectionColumns } from '../../ui/section.tsx';
 import { StatRow, StatTile } from '../../ui/stat-tile.tsx';
 import { EmailRow, PhoneRow } from '../contacts/address-row.tsx';
-import { EventStatusBadge, formatEventDates } from '../events/event-row.tsx';
+import { EventStatusBadge } from '../events/event-status-badge.tsx';
+import { formatEventDates } from '../events/format-event-dates.ts';
 import { PayablesSection } from '../payments/payables-section.tsx';
 import { listPaidTotals, listVendorEvents, type VendorEvent } from './vendor-queries.ts';
 
