@@ -1,5 +1,5 @@
 import type { CheckInResult } from '@crm/domain/api/check-in';
-import { describeSecondArrival, formatArrival } from '@crm/domain/format/check-in';
+import { describeSecondArrival, formatCheckIn } from '@crm/domain/format/check-in';
 import type { Attendee, FunctionKey } from '@crm/domain/queries/attendance';
 import { getZonedTime } from '@crm/domain/rules/time-zone';
 import { useClient } from '../../data/client-context.tsx';
@@ -48,7 +48,7 @@ export function useDoor(
   function describeArrival({ checkedInAt, checkedInBy }: CheckIn): string | null {
     if (checkedInAt === null) return null;
     const memberName = members.find(({ id }) => id === checkedInBy)?.displayName;
-    return formatArrival(formatTime(getZonedTime(checkedInAt, event.timeZone)), memberName);
+    return formatCheckIn(formatTime(getZonedTime(checkedInAt, event.timeZone)), memberName);
   }
 
   function reportSecondArrivals(guests: Attendee[], { alreadyCheckedIn }: CheckInResult): void {

@@ -1,6 +1,6 @@
 import type { CheckInResult } from '@crm/domain/api/check-in';
 import { ApiError } from '@crm/domain/api/errors';
-import { describeSecondArrival, formatArrival } from '@crm/domain/format/check-in';
+import { describeSecondArrival, formatCheckIn } from '@crm/domain/format/check-in';
 import { getZonedDate, getZonedTime } from '@crm/domain/rules/time-zone';
 import type { RecordOf } from '@crm/domain/schema/registry';
 import { formatLongDate } from '../../format-date.ts';
@@ -23,7 +23,7 @@ async function createSecondArrivalError(
   const date = getZonedDate(checkedInAt, timeZone);
   const isToday = date === getZonedDate(transaction.now, timeZone);
   const time = getZonedTime(checkedInAt, timeZone) + (isToday ? '' : ` on ${formatLongDate(date)}`);
-  const arrival = formatArrival(time, member?.displayName);
+  const arrival = formatCheckIn(time, member?.displayName);
   return new ApiError('already_checked_in', describeSecondArrival(guest.name, arrival));
 }
 
