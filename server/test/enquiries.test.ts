@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { beforeEach, describe, test } from 'node:test';
-import { MILLISECONDS_PER_DAY } from '@crm/domain/rules/calendar-date';
-import { MILLISECONDS_PER_HOUR } from '@crm/domain/rules/durations';
+import { MILLISECONDS_PER_DAY, MILLISECONDS_PER_HOUR } from '@crm/domain/rules/durations';
 import { createEnquiryLink, openEnquiryForm } from './support/enquiries.ts';
 import { startMailTestServer } from './support/mail-test-server.ts';
 

@@ -1,6 +1,5 @@
 // A calendar date is `YYYY-MM-DD` text. Arithmetic runs in UTC, so the device's zone never shifts it.
-
-export const MILLISECONDS_PER_DAY = 86_400_000;
+import { MILLISECONDS_PER_DAY } from './durations.ts';
 
 /** Spreadsheets store a date as the number of days since this timestamp. */
 export const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);

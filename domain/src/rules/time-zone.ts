@@ -1,5 +1,5 @@
 // Built on `formatToParts`, because Hermes has no Temporal and no `timeZoneName: 'longOffset'`.
-import { MILLISECONDS_PER_DAY } from './calendar-date.ts';
+import { MILLISECONDS_PER_DAY } from './durations.ts';
 
 const formatByTimeZone = new Map<string, Intl.DateTimeFormat>();
 

@@ -1,6 +1,6 @@
-import { MILLISECONDS_PER_DAY } from '@crm/domain/rules/calendar-date';
 import {
   addMilliseconds,
+  MILLISECONDS_PER_DAY,
   MILLISECONDS_PER_HOUR,
   MILLISECONDS_PER_MINUTE,
 } from '@crm/domain/rules/durations';

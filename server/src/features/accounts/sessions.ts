@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Tokens } from '@crm/domain/api/accounts';
-import { MILLISECONDS_PER_DAY } from '@crm/domain/rules/calendar-date';
+import { MILLISECONDS_PER_DAY } from '@crm/domain/rules/durations';
 import type { Connection } from '../../database/database.ts';
 import type { ServerTables } from '../../database/tables.ts';
 import { createAccessToken } from '../../http/access-token.ts';

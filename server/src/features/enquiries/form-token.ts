@@ -1,5 +1,5 @@
 import { ApiError } from '@crm/domain/api/errors';
-import { MILLISECONDS_PER_DAY } from '@crm/domain/rules/calendar-date';
+import { MILLISECONDS_PER_DAY } from '@crm/domain/rules/durations';
 import { createSignature, isValidSignature } from '../../signature.ts';
 import type { LinkRequest } from '../links/link-route.ts';
 

@@ -1,6 +1,5 @@
 import { splitFullName } from '@crm/domain/entities/contact';
-import { MILLISECONDS_PER_DAY } from '@crm/domain/rules/calendar-date';
-import { MILLISECONDS_PER_HOUR } from '@crm/domain/rules/durations';
+import { MILLISECONDS_PER_DAY, MILLISECONDS_PER_HOUR } from '@crm/domain/rules/durations';
 import type { RecordOf } from '@crm/domain/schema/registry';
 import { sql } from 'kysely';
 import { v7 as createUuid } from 'uuid';

@@ -1,7 +1,6 @@
 import { ApiError } from '@crm/domain/api/errors';
 import { formatCount } from '@crm/domain/format/count';
-import { MILLISECONDS_PER_DAY } from '@crm/domain/rules/calendar-date';
-import { addMilliseconds } from '@crm/domain/rules/durations';
+import { addMilliseconds, MILLISECONDS_PER_DAY } from '@crm/domain/rules/durations';
 import { v7 as createUuid } from 'uuid';
 import type { ServerTables } from '../../database/tables.ts';
 import type { Transaction } from '../../records/transaction.ts';

@@ -1,7 +1,6 @@
 import type { Invite } from '@crm/domain/api/accounts';
 import { type ApiError, createFieldError } from '@crm/domain/api/errors';
-import { MILLISECONDS_PER_DAY } from '@crm/domain/rules/calendar-date';
-import { addMilliseconds } from '@crm/domain/rules/durations';
+import { addMilliseconds, MILLISECONDS_PER_DAY } from '@crm/domain/rules/durations';
 import type { Connection } from '../../database/database.ts';
 import { generateCode, normalizeCode } from '../../random-code.ts';
 import type { Transaction } from '../../records/transaction.ts';

@@ -1,5 +1,6 @@
-import { MILLISECONDS_PER_DAY, SPREADSHEET_EPOCH } from '@crm/domain/rules/calendar-date';
+import { SPREADSHEET_EPOCH } from '@crm/domain/rules/calendar-date';
 import { getCurrencyDigits } from '@crm/domain/rules/currency';
+import { MILLISECONDS_PER_DAY } from '@crm/domain/rules/durations';
 import { toMajorUnits } from '@crm/domain/rules/money';
 import type { Cell } from './sheet.ts';
 

@@ -1,8 +1,5 @@
-import {
-  isCalendarDate,
-  MILLISECONDS_PER_DAY,
-  SPREADSHEET_EPOCH,
-} from '@crm/domain/rules/calendar-date';
+import { isCalendarDate, SPREADSHEET_EPOCH } from '@crm/domain/rules/calendar-date';
+import { MILLISECONDS_PER_DAY } from '@crm/domain/rules/durations';
 import type { ParsedComponents } from 'chrono-node';
 import * as de from 'chrono-node/de';
 import * as en from 'chrono-node/en';
