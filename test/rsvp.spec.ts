@@ -23,3 +23,14 @@ test("a family's answers appear in the open guest list @desktop", async ({
   await expect(app.getButton(/^Sunita Rao.*Pending\s*Yes/)).toBeVisible();
   await guestPage.close();
 });
+
+test("an answer is changed in the selected function's column @desktop", async ({ app, owner }) => {
+  const list = await createGuestList(owner);
+  await app.openSignedIn(owner, `/events/${list.eventId}?tab=guests`);
+  await app.getByRole('checkbox', /^Dinner/).click();
+  await app.pickOption('Owen Ellis at Dinner', 'Yes');
+
+  await expect(
+    app.getText('3 invited to Dinner · 1 coming · 2 pending · 0 declined'),
+  ).toBeVisible();
+});

@@ -166,6 +166,7 @@ describe('door', () => {
     await typeSearch('uma pell');
     await pressButton('Add as a walk-in');
     await pressButton('Add and check in');
+    await findButton('Show everyone');
 
     expect(await findButton('Undo check-in of Uma Pell')).toBeOnTheScreen();
   });

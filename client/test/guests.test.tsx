@@ -43,6 +43,15 @@ describe('the guest list', () => {
     ).toBeOnTheScreen();
   });
 
+  test('without invitations, each function counts every guest', async () => {
+    await updateGuest(list.anil, { rsvp: 'yes' });
+    await renderTab('guests');
+
+    expect(
+      await screen.findByRole('checkbox', { name: /^Dinner\s*1 of 3 coming/ }),
+    ).toBeOnTheScreen();
+  });
+
   test("a function's tile counts the meals of those who are coming to it", async () => {
     await updateGuest(list.anil, { rsvp: 'yes', meal: 'Fish' });
     await updateGuest(list.sunita, { rsvp: 'no', meal: 'Fish' });

@@ -126,7 +126,7 @@ export function GuestFilters({
 
   return (
     <Column gap={8}>
-      {overview.showsFunctions && (
+      {overview.showsFunctionTiles && (
         <FunctionTiles
           functions={overview.functions}
           selectedId={filter.functionId}

@@ -14,7 +14,9 @@ export interface GuestOverview {
   facets: GuestFacets;
   functions: CountedFunction[];
   isEveryoneInvited: boolean;
-  /** False while the functions cannot differ in guests or answers, so the list leaves them out. */
+  /** False where a function's counts would only repeat the event's. */
+  showsFunctionTiles: boolean;
+  /** False while the functions cannot differ in guests or answers, so the rows leave them out. */
   showsFunctions: boolean;
 }
 
@@ -26,6 +28,15 @@ export async function loadGuestOverview(db: Reader, eventId: string): Promise<Gu
     listCountedFunctions(db, eventId),
     hasInvitations(db, eventId),
   ]);
-  const showsFunctions = hasStoredInvitations && (functions.length > 1 || !isEveryoneInvited);
-  return { eventId, counts, facets, functions, isEveryoneInvited, showsFunctions };
+  const showsFunctionTiles = counts.all > 0 && (functions.length > 1 || !isEveryoneInvited);
+  const showsFunctions = showsFunctionTiles && hasStoredInvitations;
+  return {
+    eventId,
+    counts,
+    facets,
+    functions,
+    isEveryoneInvited,
+    showsFunctionTiles,
+    showsFunctions,
+  };
 }

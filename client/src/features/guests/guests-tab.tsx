@@ -36,7 +36,8 @@ function Guests({ event }: EventTabProps): ReactNode {
   const overview = useLiveQuery(loadGuestOverview, eventId);
   // A function that lost its tile, for example by being deleted, could not be deselected.
   const hasTile =
-    overview?.showsFunctions && overview.functions.some(({ id }) => id === chosenFilter.functionId);
+    overview?.showsFunctionTiles &&
+    overview.functions.some(({ id }) => id === chosenFilter.functionId);
   const filter = hasTile ? chosenFilter : { ...chosenFilter, functionId: null };
   const selection = useGuestSelection(filter);
   if (!overview) return null;

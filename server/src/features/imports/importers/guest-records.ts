@@ -1,5 +1,5 @@
 import type { Rsvp } from '@crm/domain/entities/guest';
-import { hasInvitations } from '@crm/domain/queries/invitations';
+import { isEveryoneInvitedTo } from '@crm/domain/queries/invitations';
 import { deriveGuestRsvp } from '@crm/domain/rules/rsvp';
 import type { RecordOf, ValuesOf } from '@crm/domain/schema/registry';
 import {
@@ -99,7 +99,7 @@ export async function addInvitationRecords(
   }
 
   const { db } = plan.store;
-  const invitesEveryone = event.invitesEveryone || !(await hasInvitations(db, event.id));
+  const invitesEveryone = await isEveryoneInvitedTo(db, event.id);
   const functionIds = await listFunctionIds(db, event.id);
   assertInvitationCountAllowed(guests.length * functionIds.length);
   await visitInChunks(guests, ([guestId, { row, values: guest }]) => {
