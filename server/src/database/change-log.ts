@@ -95,7 +95,8 @@ export async function listChangedRecords(
   const rows = await getChangedStatement(entityName)(connection, { ...range, workspaceId, limit });
   const oldestChangeNumber = rows.at(-1)?.changeNumber ?? range.after;
   const records: AnyRecord[] = rows;
-  for (const record of records) delete record.changeNumber;
+  // JSON omits an undefined value, whereas `delete` would put each record in dictionary mode.
+  for (const record of records) record.changeNumber = undefined;
   return { records, oldestChangeNumber };
 }
 

@@ -19,6 +19,8 @@ export interface SqliteConnection extends Connection {
 interface PreparedStatement {
   statement: StatementSync;
   columnNames: string[];
+  /** Copying it keeps a wide row out of V8's slow dictionary mode. */
+  emptyRow: SqlRow;
 }
 
 function isUnavailable(error: unknown): boolean {
@@ -31,15 +33,17 @@ function prepareStatement(handle: DatabaseSync, sql: string): PreparedStatement 
   const statement = handle.prepare(sql);
   // Objects built here are faster to create and serialise than the ones node:sqlite returns.
   statement.setReturnArrays(true);
-  return { statement, columnNames: statement.columns().map((column) => column.name) };
+  const columnNames = statement.columns().map((column) => column.name);
+  const emptyRow = Object.fromEntries(columnNames.map((name) => [name, null]));
+  return { statement, columnNames, emptyRow };
 }
 
 function runStatement(
-  { statement, columnNames }: PreparedStatement,
+  { statement, columnNames, emptyRow }: PreparedStatement,
   parameters: readonly unknown[],
 ): SqlRow[] {
   return statement.all(...parameters.map(toSqliteValue)).map((values) => {
-    const row: SqlRow = {};
+    const row = { ...emptyRow };
     columnNames.forEach((name, index) => {
       row[name] = values[index];
     });

@@ -6,9 +6,12 @@ import type { Database } from '../database.ts';
 import { migrateToLatest } from '../migrate.ts';
 import { openSqliteConnection } from './connection.ts';
 import { GroupCommitQueue } from './group-commit.ts';
+import { writePlannerStatistics } from './planner-statistics.ts';
 import { createRequestCounter } from './request-counter.ts';
 
 export const SQLITE_FILE_NAME = 'crm.sqlite';
+
+const PAGE_CACHE_KIB = 16 * 1024;
 
 export async function openSqliteDatabase(dataDirectory: string): Promise<Database> {
   await mkdir(dataDirectory, { recursive: true, mode: 0o700 });
@@ -22,9 +25,12 @@ export async function openSqliteDatabase(dataDirectory: string): Promise<Databas
 
   // A separate connection never sees a write before its commit.
   const reader = openSqliteConnection(filePath, { readOnly: true });
-  await queue.runTransaction(({ db }) =>
-    migrateToLatest(db, (name) => backup(reader.handle, `${filePath}.before-${name}`)),
-  );
+  await queue.runTransaction(async ({ db }) => {
+    await migrateToLatest(db, (name) => backup(reader.handle, `${filePath}.before-${name}`));
+    writePlannerStatistics(writer.handle);
+  });
+  // This pragma reads the schema, so it has to follow the statistics.
+  for (const { handle } of [writer, reader]) handle.exec(`pragma cache_size = -${PAGE_CACHE_KIB}`);
 
   return {
     ...createChangeChannel(),
