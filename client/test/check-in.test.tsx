@@ -80,7 +80,7 @@ describe('door', () => {
     const { sync } = await renderDinner('check-in');
     await findButton('Check in Owen Ellis');
     await sync.stop();
-    await list.uninvite([list.owen], [list.dinner]);
+    await list.uninviteGuests([list.owen], [list.dinner]);
     await pressButton('Check in Owen Ellis');
 
     expect(await screen.findByText('Owen Ellis is not invited to Dinner.')).toBeOnTheScreen();
@@ -88,7 +88,7 @@ describe('door', () => {
   });
 
   test('an uninvited guest is marked, and checked in only after a confirmation', async () => {
-    await list.uninvite([list.owen], [list.dinner]);
+    await list.uninviteGuests([list.owen], [list.dinner]);
     await renderDinner('check-in');
     await typeSearch('owe');
     await screen.findByText('Not invited');

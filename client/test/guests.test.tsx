@@ -56,7 +56,7 @@ describe('the guest list', () => {
     await updateGuest(list.anil, { rsvp: 'yes', meal: 'Fish' });
     await updateGuest(list.sunita, { rsvp: 'no', meal: 'Fish' });
     await updateGuest(list.owen, { rsvp: 'yes', meal: 'Vegan' });
-    await list.uninvite([list.owen], [list.mehndi]);
+    await list.uninviteGuests([list.owen], [list.mehndi]);
     await renderTab('guests');
     await pressCheckbox(/^Mehndi/);
 
@@ -80,7 +80,7 @@ describe('the guest list', () => {
   });
 
   test("a selection's answer for a function also reaches a guest without invitations", async () => {
-    await list.invite([list.anil], [list.mehndi]);
+    await list.inviteGuests([list.anil], [list.mehndi]);
     await renderTab('guests');
     await pressCheckbox(/^Dinner/);
     await selectGuest(list.owen);
@@ -132,7 +132,7 @@ describe('a guest', () => {
   });
 
   test("gets a plus-one who is invited to the host's functions", async () => {
-    await list.uninvite([list.owen], [list.mehndi]);
+    await list.uninviteGuests([list.owen], [list.mehndi]);
     await renderApp(owner, `/guests/${list.owen.id}`);
     await pressButton('Add a plus-one');
     await pressButton('Save');
@@ -146,7 +146,7 @@ describe('a guest', () => {
 describe('RSVP links', () => {
   test('the list opens on the parties that have not answered', async () => {
     await updateGuest(list.owen, { rsvp: 'no' });
-    await list.invite([list.anil], [list.mehndi]);
+    await list.inviteGuests([list.anil], [list.mehndi]);
     await renderApp(owner, `/events/${list.eventId}/rsvp`);
 
     expect(await findButton(/^WhatsApp/)).toHaveAccessibleName(/Rao family/);

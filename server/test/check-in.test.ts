@@ -105,14 +105,14 @@ describe('several guests', () => {
   });
 
   test('an uninvited guest is refused by name, and nobody is checked in', async () => {
-    await list.uninvite([list.owen], [list.dinner]);
+    await list.uninviteGuests([list.owen], [list.dinner]);
     const response = await sendGuests('check-in', [list.anil, list.owen]);
     assert.equal(response.body.error.message, 'Owen Ellis is not invited to Dinner.');
     assert.deepEqual(await listArrivedIds(), new Set());
   });
 
   test('inviteMissing checks an uninvited guest in', async () => {
-    await list.uninvite([list.owen], [list.dinner]);
+    await list.uninviteGuests([list.owen], [list.dinner]);
     await sendGuests('check-in', [list.owen], { inviteMissing: true });
     assert.deepEqual(await listArrivedIds(), new Set([list.owen.id]));
   });
@@ -148,7 +148,7 @@ describe('walk-ins', () => {
   });
 
   test('where guests differ by function, a walk-in is invited to no other', async () => {
-    await list.uninvite([list.owen], [list.mehndi]);
+    await list.uninviteGuests([list.owen], [list.mehndi]);
     const { body: guest } = await sendWalkIn();
     assert.deepEqual(await list.getAnswers(guest), { Dinner: 'yes' });
   });

@@ -45,52 +45,52 @@ describe('who is invited', () => {
   });
 
   test('inviting a first selection un-invites nobody', async () => {
-    await list.invite([list.anil], [list.mehndi]);
+    await list.inviteGuests([list.anil], [list.mehndi]);
     assert.deepEqual(await listInvitedNames(list.mehndi), ALL_NAMES);
   });
 
   test('uninviteOthers affects only the named functions', async () => {
-    await list.invite([list.anil], [list.mehndi], { uninviteOthers: true });
+    await list.inviteGuests([list.anil], [list.mehndi], { uninviteOthers: true });
     assert.deepEqual(await listInvitedNames(list.mehndi), ['Anil Rao']);
     assert.deepEqual(await listInvitedNames(list.dinner), ALL_NAMES);
   });
 
   test('a repeated invite request keeps the answers', async () => {
     await createInvitation(list.anil, list.mehndi, { rsvp: 'no' });
-    await list.invite([list.anil], [list.mehndi, list.dinner]);
-    assert.equal((await list.invite([list.anil], [list.mehndi, list.dinner])).status, 204);
+    await list.inviteGuests([list.anil], [list.mehndi, list.dinner]);
+    assert.equal((await list.inviteGuests([list.anil], [list.mehndi, list.dinner])).status, 204);
     assert.deepEqual(await list.getAnswers(list.anil), { Mehndi: 'no', Dinner: 'pending' });
   });
 
   test('un-inviting from an event without invitations keeps the other guests', async () => {
-    await list.uninvite([list.owen], [list.mehndi]);
+    await list.uninviteGuests([list.owen], [list.mehndi]);
     assert.deepEqual(await listInvitedNames(list.mehndi), ['Anil Rao', 'Sunita Rao']);
   });
 
   test('the last invitation cannot be withdrawn, since that would invite everyone', async () => {
     await createInvitation(list.anil, list.mehndi);
-    assertError(await list.uninvite([list.anil], [list.mehndi]), 409, 'conflict');
+    assertError(await list.uninviteGuests([list.anil], [list.mehndi]), 409, 'conflict');
   });
 
   test('a new guest is invited while everyone is invited to everything', async () => {
-    await list.invite([list.anil], [list.mehndi]);
+    await list.inviteGuests([list.anil], [list.mehndi]);
     await list.createGuest('Zoe Ellis');
     assert.deepEqual(await listInvitedNames(list.dinner), [...ALL_NAMES, 'Zoe Ellis']);
   });
 
   test('a new function invites everyone while everyone is invited to everything', async () => {
-    await list.invite([list.anil], [list.mehndi]);
+    await list.inviteGuests([list.anil], [list.mehndi]);
     const brunch = await list.createFunction('Brunch', '09:00', '10:00');
     assert.deepEqual(await listInvitedNames(brunch), ALL_NAMES);
   });
 
   test('a new guest is not invited after someone was un-invited', async () => {
-    await list.uninvite([list.owen], [list.mehndi]);
+    await list.uninviteGuests([list.owen], [list.mehndi]);
     assert.deepEqual(await list.getAnswers(await list.createGuest('Hana Sato')), {});
   });
 
   test('an event with invitations can be deleted', async () => {
-    await list.invite([list.anil], [list.mehndi]);
+    await list.inviteGuests([list.anil], [list.mehndi]);
     await owner.deleteRecord('events', list.eventId);
     assert.deepEqual(await owner.listRecords('invitations', { guestId: list.anil.id }), []);
   });
@@ -99,7 +99,7 @@ describe('who is invited', () => {
 describe('while everyone is invited and only one guest has invitations', () => {
   beforeEach(async () => {
     await owner.updateRecord('guests', list.owen.id, { rsvp: 'yes' });
-    await list.invite([list.anil], [list.mehndi], { rsvp: 'yes' });
+    await list.inviteGuests([list.anil], [list.mehndi], { rsvp: 'yes' });
   });
 
   test('head counts include every guest once', async () => {
@@ -176,7 +176,7 @@ describe('references', () => {
 
   test("a selection cannot hold another event's guest", async () => {
     const otherGuest = await createValidRecord(owner, 'guests');
-    assertError(await list.invite([otherGuest], [list.mehndi]), 400, 'invalid');
+    assertError(await list.inviteGuests([otherGuest], [list.mehndi]), 400, 'invalid');
   });
 
   test("a guest cannot join another event's party", async () => {

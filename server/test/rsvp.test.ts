@@ -36,7 +36,7 @@ describe('the page', () => {
 
   test('shows no other guest, other function, note or tag', async () => {
     await updateGuest(list.anil, { notes: 'Difficult', tags: ['B-list'] });
-    await list.uninvite([list.anil, list.sunita], [list.mehndi]);
+    await list.uninviteGuests([list.anil, list.sunita], [list.mehndi]);
     assert.doesNotMatch(await readPage(), /Owen|Mehndi|Difficult|B-list/);
   });
 
@@ -51,7 +51,7 @@ describe('the page', () => {
   });
 
   test("has a calendar file of only the party's functions", async () => {
-    await list.uninvite([list.anil, list.sunita], [list.mehndi]);
+    await list.uninviteGuests([list.anil, list.sunita], [list.mehndi]);
     assert.deepEqual((await readPage('/calendar.ics')).match(/SUMMARY:\w+/g), ['SUMMARY:Dinner']);
   });
 });
@@ -137,7 +137,7 @@ describe('answers', () => {
   });
 
   test('are ignored for a function that the guest is not invited to', async () => {
-    await list.uninvite([list.anil], [list.mehndi]);
+    await list.uninviteGuests([list.anil], [list.mehndi]);
     await submitForm({ [getAnswerName(list.anil, list.mehndi)]: 'yes' });
     assert.deepEqual(await list.getAnswers(list.anil), { Dinner: 'pending' });
   });
@@ -206,7 +206,7 @@ describe('mail', () => {
   });
 
   test('is not sent to a party that is invited to nothing', async () => {
-    await list.uninvite([list.anil, list.sunita], [list.mehndi, list.dinner]);
+    await list.uninviteGuests([list.anil, list.sunita], [list.mehndi, list.dinner]);
     assert.partialDeepStrictEqual(await sendLinks(), { sentCount: 0, uninvitedCount: 1 });
   });
 

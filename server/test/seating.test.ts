@@ -81,7 +81,7 @@ describe('capacity', () => {
 
   test('editing an invitation cannot exceed it', async () => {
     await seatGuests([list.anil, list.sunita]);
-    await list.invite([list.owen], [list.dinner]);
+    await list.inviteGuests([list.owen], [list.dinner]);
     const filters = { guestId: list.owen.id, functionId: list.dinner.id };
     const [{ id }] = await owner.listRecords('invitations', filters);
     const response = await owner.send('PATCH', `/v1/invitations/${id}`, { tableId: table.id });
@@ -101,12 +101,12 @@ describe('printed guest list', () => {
   const readList = async (query?) => readPdfText((await requestList(query)).bytes);
 
   test("the event's list is sorted by name and shows each guest's functions", async () => {
-    await list.uninvite([list.owen], [list.mehndi]);
+    await list.uninviteGuests([list.owen], [list.mehndi]);
     assert.match(await readList(), /Anil Rao.*All.*Owen Ellis\s+Pending\s+Dinner\s+Sunita Rao/s);
   });
 
   test("a function's list leaves out those who are not invited", async () => {
-    await list.uninvite([list.owen], [list.mehndi]);
+    await list.uninviteGuests([list.owen], [list.mehndi]);
     const text = await readList({ functionId: list.mehndi.id });
     assert.match(text, /Anil Rao/);
     assert.doesNotMatch(text, /Owen/);

@@ -25,8 +25,9 @@ export async function createGuestList(owner) {
     owen: await createGuest('Owen Ellis'),
     createFunction,
     createGuest,
-    invite: (guests, functions, options?) => sendSelection('invite', guests, functions, options),
-    uninvite: (guests, functions) => sendSelection('uninvite', guests, functions),
+    inviteGuests: (guests, functions, options?) =>
+      sendSelection('invite', guests, functions, options),
+    uninviteGuests: (guests, functions) => sendSelection('uninvite', guests, functions),
     /** Maps the title of each function that the guest is invited to, to the answer. */
     async getAnswers(guest) {
       const invitations = await owner.listRecords('invitations', { guestId: guest.id });
