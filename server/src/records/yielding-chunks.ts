@@ -13,3 +13,13 @@ export async function processInChunks<Item>(
     await processChunk(chunk);
   }
 }
+
+/** A `for` loop that lets other requests run between chunks. */
+export function visitInChunks<Item>(
+  items: readonly Item[],
+  visitItem: (item: Item) => void,
+): Promise<void> {
+  return processInChunks(items, async (chunk) => {
+    for (const item of chunk) visitItem(item);
+  });
+}

@@ -3,7 +3,6 @@ import type { EntityName } from '@crm/domain/schema/registry';
 import { v7 as createUuid } from 'uuid';
 import type { Store } from '../../database/store.ts';
 import type { CreateInput, Transaction } from '../../records/transaction.ts';
-import { processInChunks } from '../../records/yielding-chunks.ts';
 
 /** Collects the records that an import would create. An import never changes an existing record. */
 export class ImportPlan {
@@ -47,14 +46,4 @@ export class ImportPlan {
   addWarning(row: number, message: string): void {
     this.warnings.push({ row, message });
   }
-}
-
-/** A `for` loop that lets other requests run between chunks. */
-export function visitInChunks<Item>(
-  items: readonly Item[],
-  visitItem: (item: Item) => void,
-): Promise<void> {
-  return processInChunks(items, async (chunk) => {
-    for (const item of chunk) visitItem(item);
-  });
 }

@@ -1,6 +1,7 @@
 import type { ImportField } from '@crm/domain/api/imports';
 import type { CreateInput } from '../../../records/transaction.ts';
-import { type ImportPlan, visitInChunks } from '../import-plan.ts';
+import { visitInChunks } from '../../../records/yielding-chunks.ts';
+import type { ImportPlan } from '../import-plan.ts';
 import type { Draft, Importer } from '../importer.ts';
 import { toMatchKey } from '../match-key.ts';
 import { ADDRESS_ALIASES, PERSON_ALIASES } from './person-columns.ts';

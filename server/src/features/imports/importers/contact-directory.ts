@@ -1,6 +1,7 @@
 import { formatContactName } from '@crm/domain/entities/contact';
 import type { ValuesOf } from '@crm/domain/schema/registry';
-import { type ImportPlan, visitInChunks } from '../import-plan.ts';
+import { visitInChunks } from '../../../records/yielding-chunks.ts';
+import type { ImportPlan } from '../import-plan.ts';
 import { toMatchKey } from '../match-key.ts';
 import type { Person } from './person-columns.ts';
 

@@ -1,7 +1,7 @@
 import type { ImportField } from '@crm/domain/api/imports';
 import { formatContactName } from '@crm/domain/entities/contact';
 import { billingAddressFields } from '@crm/domain/entities/shared-fields';
-import { visitInChunks } from '../import-plan.ts';
+import { visitInChunks } from '../../../records/yielding-chunks.ts';
 import type { Importer } from '../importer.ts';
 import { ContactDirectory, type KnownContact, type NewContact } from './contact-directory.ts';
 import { type Person, PERSON_ALIASES, readPerson } from './person-columns.ts';

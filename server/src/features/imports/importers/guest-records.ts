@@ -2,12 +2,13 @@ import type { Rsvp } from '@crm/domain/entities/guest';
 import { isEveryoneInvitedTo } from '@crm/domain/queries/invitations';
 import { deriveGuestRsvp } from '@crm/domain/rules/rsvp';
 import type { RecordOf, ValuesOf } from '@crm/domain/schema/registry';
+import { visitInChunks } from '../../../records/yielding-chunks.ts';
 import {
   assertInvitationCountAllowed,
   ensureInvitations,
   listFunctionIds,
 } from '../../guests/invitations.ts';
-import { type ImportPlan, visitInChunks } from '../import-plan.ts';
+import type { ImportPlan } from '../import-plan.ts';
 import type { Draft } from '../importer.ts';
 import { toMatchKey } from '../match-key.ts';
 

@@ -1,7 +1,8 @@
 import { createFieldError } from '@crm/domain/api/errors';
 import { describeDuplicatePhone } from '@crm/domain/queries/guest-phones';
 import type { RecordOf, ValuesOf } from '@crm/domain/schema/registry';
-import { type ImportPlan, visitInChunks } from '../import-plan.ts';
+import { visitInChunks } from '../../../records/yielding-chunks.ts';
+import type { ImportPlan } from '../import-plan.ts';
 import type { Draft } from '../importer.ts';
 import { toMatchKey } from '../match-key.ts';
 import {

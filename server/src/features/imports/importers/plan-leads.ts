@@ -1,7 +1,8 @@
 import { formatContactName } from '@crm/domain/entities/contact';
 import type { Store } from '../../../database/store.ts';
 import type { CreateInput } from '../../../records/transaction.ts';
-import { type ImportPlan, visitInChunks } from '../import-plan.ts';
+import { visitInChunks } from '../../../records/yielding-chunks.ts';
+import type { ImportPlan } from '../import-plan.ts';
 import type { Draft } from '../importer.ts';
 import { toMatchKey } from '../match-key.ts';
 import { ContactDirectory } from './contact-directory.ts';
