@@ -85,6 +85,14 @@ test('an invoice offers Delete only once it is void', async () => {
   expect(await findButton('Delete invoice')).toBeEnabled();
 });
 
+test("an invoice's PDF is shared under its number", async () => {
+  const invoice = await createIssuedInvoice(owner);
+  const { ports } = await renderApp(owner, `/invoices/${invoice.id}`);
+  await pressButton('Download PDF');
+  await waitFor(() => expect(ports.files.sharedFiles).toHaveLength(1));
+  expect(ports.files.sharedFiles[0].fileName).toMatch(/INV-0001.*\.pdf$/);
+});
+
 test('an event with an issued invoice says why it cannot be deleted', async () => {
   const { eventId } = await createIssuedInvoice(owner);
   await renderApp(owner, `/events/${eventId}?tab=billing`);
