@@ -76,9 +76,9 @@ describe('PostgreSQL gives 503 and recovers', POSTGRES_ONLY, () => {
 
   test('when it reports a full disk', () =>
     assertSqlOutageIsSurvived(
-      `create function fail() returns trigger language plpgsql as 'begin raise disk_full; end';
-       create trigger fail before insert on leads execute function fail()`,
-      'drop trigger fail on leads',
+      `create function raise_disk_full() returns trigger language plpgsql as 'begin raise disk_full; end';
+       create trigger raise_disk_full before insert on leads execute function raise_disk_full()`,
+      'drop trigger raise_disk_full on leads',
     ));
 
   test('when it drops connections', () =>

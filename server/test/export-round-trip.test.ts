@@ -13,7 +13,7 @@ const server = await startTestServer();
 server.clock.setTime('2031-01-10T15:00:00.000Z');
 const owner = await server.signUpOwner({ currency: 'KWD' });
 
-const optional = (arbitrary) => fc.option(arbitrary, { freq: 3 });
+const allowNull = (arbitrary) => fc.option(arbitrary, { freq: 3 });
 const text = fc
   .oneof(
     fc.constantFrom(
@@ -56,8 +56,8 @@ const instant = fc.oneof(
   fc.nat(60_000_000).map((minutes) => new Date(minutes * 60_000).toISOString()),
 );
 const addresses = {
-  phone: optional(fc.constantFrom('+1201555012', '+44740012345', '+35191234567')),
-  email: optional(fc.constantFrom('@example.com', '+tag@Example.org')),
+  phone: allowNull(fc.constantFrom('+1201555012', '+44740012345', '+35191234567')),
+  email: allowNull(fc.constantFrom('@example.com', '+tag@Example.org')),
 };
 
 const FIELDS_BY_ENTITY = {
@@ -66,29 +66,29 @@ const FIELDS_BY_ENTITY = {
     ...addresses,
     rsvp: fc.constantFrom(...RSVP_VALUES),
     tags: fc.subarray(['VIP', '+1', "Bride's side", 'Austin, TX', '"A"; B']),
-    meal: optional(text),
-    dietaryNeeds: optional(text),
-    notes: optional(multilineText),
-    room: optional(text),
-    arrivalDate: optional(date),
-    arrivalTime: optional(fc.constantFrom('00:00', '14:30')),
+    meal: allowNull(text),
+    dietaryNeeds: allowNull(text),
+    notes: allowNull(multilineText),
+    room: allowNull(text),
+    arrivalDate: allowNull(date),
+    arrivalTime: allowNull(fc.constantFrom('00:00', '14:30')),
   },
   contacts: {
-    firstName: optional(text),
+    firstName: allowNull(text),
     lastName: text,
     ...addresses,
-    address: optional(multilineText),
-    taxNumber: optional(text),
+    address: allowNull(multilineText),
+    taxNumber: allowNull(text),
   },
   leads: {
     title: text,
     stage: fc.constantFrom(...LEAD_STAGES),
     value: amount,
     currency: fc.constantFrom('USD', 'JPY', 'KWD'),
-    source: optional(text),
-    eventDate: optional(date),
-    guestCount: optional(fc.nat(1_000_000)),
-    followUpAt: optional(instant),
+    source: allowNull(text),
+    eventDate: allowNull(date),
+    guestCount: allowNull(fc.nat(1_000_000)),
+    followUpAt: allowNull(instant),
     lostReason: text,
   },
   vendors: { name: text, category: text, ...addresses },
