@@ -8,6 +8,9 @@ import { type Table, TableHeader, TableRow } from './table.tsx';
 /** With scroll anchoring on, FlashList jumps when rows are reordered. */
 export const NO_SCROLL_ANCHORING = { disabled: true };
 
+/** FlashList's default on phones. Its web default is twice that, which is slow for a wide table. */
+const DRAW_DISTANCE = 250;
+
 interface RecordListProps<Row> {
   /** Undefined while loading. */
   rows: readonly Row[] | undefined;
@@ -83,6 +86,7 @@ export function RecordList<Row extends { id: string }>({
         </>
       }
       ListEmptyComponent={emptyState}
+      drawDistance={DRAW_DISTANCE}
       onEndReached={loadMore}
       onEndReachedThreshold={1.5}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
