@@ -48,6 +48,18 @@ describe('starters', () => {
     assert.deepEqual(new Set(dueDates), new Set(['2030-01-10', '2030-01-15', '2030-01-22']));
   });
 
+  test("a venue abroad does not move the tasks out of the team's working hours", async () => {
+    async function listDueInstants(timeZone) {
+      const event = await createFromTemplate({ timeZone });
+      const tasks = await owner.listRecords('tasks');
+      return new Set(tasks.filter((task) => task.parentId === event.id).map((task) => task.dueAt));
+    }
+    assert.deepEqual(
+      await listDueInstants('Asia/Tokyo'),
+      await listDueInstants('America/New_York'),
+    );
+  });
+
   test('a repeated request creates nothing more', async () => {
     const id = randomUUID();
     await createFromTemplate({ id });

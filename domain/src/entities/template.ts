@@ -88,7 +88,7 @@ const serviceSchema = v.object(
 const taskSchema = v.object(
   {
     title: nameField.schema,
-    /** `time` is local to the event. */
+    /** `time` is in the workspace's zone, where the team works, not the venue's. */
     due: v.nullish(
       v.object(
         {

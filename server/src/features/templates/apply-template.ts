@@ -60,9 +60,10 @@ async function createCues(
 /** In an event booked at short notice, a task whose date has already passed is due today. */
 async function createTasks(
   transaction: Transaction,
-  { id, firstDay, timeZone, ownerId }: DatedEvent,
+  { id, firstDay, ownerId }: DatedEvent,
   plan: TemplatePlan,
 ): Promise<void> {
+  const { timeZone } = transaction.workspace;
   const today = getZonedDate(transaction.now, timeZone);
   function getDueDate(dayOffset: number): string {
     const date = addDays(firstDay, dayOffset);

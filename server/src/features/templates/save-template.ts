@@ -5,16 +5,16 @@ import { countDaysBetween } from '@crm/domain/rules/calendar-date';
 import { getZonedDate, getZonedTime } from '@crm/domain/rules/time-zone';
 import { idField, nameField } from '@crm/domain/schema/field-types';
 import type { RecordOf } from '@crm/domain/schema/registry';
-import type { Reader } from '@crm/domain/sql/reader';
 import { v7 as createUuid } from 'uuid';
 import * as v from 'valibot';
 import { defineRoute, type Route } from '../../http/route.ts';
 import { describeRecord } from '../../records/record-schemas.ts';
+import type { Transaction } from '../../records/transaction.ts';
 
 /** In an event without days, due dates are relative to nothing and so are left out. */
 async function buildPlanTasks(
-  db: Reader,
-  { id, firstDay, timeZone }: RecordOf<'events'>,
+  { db, workspace: { timeZone } }: Transaction,
+  { id, firstDay }: RecordOf<'events'>,
 ): Promise<TemplatePlan['tasks']> {
   const tasks = await db
     .selectFrom('tasks')
@@ -31,7 +31,11 @@ async function buildPlanTasks(
 }
 
 /** Records are passed whole: on save, the plan's schema keeps only the fields that it declares. */
-async function buildPlan(db: Reader, event: RecordOf<'events'>): Promise<TemplatePlan> {
+async function buildPlan(
+  transaction: Transaction,
+  event: RecordOf<'events'>,
+): Promise<TemplatePlan> {
+  const { db } = transaction;
   const toDayOffset = (date: string): number => countDaysBetween(event.firstDay ?? date, date);
   const days = await listEventDays(db, event.id);
   const functions = await listRunSheet(db, event.id, event.timeZone);
@@ -59,7 +63,7 @@ async function buildPlan(db: Reader, event: RecordOf<'events'>): Promise<Templat
       vendorDueDayOffset: line.vendorDueOn && event.firstDay ? toDayOffset(line.vendorDueOn) : null,
       headCountFunctionIndex: indexByFunctionId.get(line.headCountFunctionId ?? '') ?? null,
     })),
-    tasks: await buildPlanTasks(db, event),
+    tasks: await buildPlanTasks(transaction, event),
   };
 }
 
@@ -80,7 +84,7 @@ export const saveTemplateRoute: Route = defineRoute({
         id,
         name: body.name,
         currency: event.currency,
-        plan: await buildPlan(transaction.db, event),
+        plan: await buildPlan(transaction, event),
       });
       return http.json(template, 201);
     }),
