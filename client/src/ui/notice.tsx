@@ -41,5 +41,5 @@ const styles = StyleSheet.create({
     padding: 12,
   },
   // The action wraps below the message when it would leave less than `flexBasis` for it.
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 220, alignItems: 'flex-start' },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 200, alignItems: 'flex-start' },
 });

@@ -19,7 +19,7 @@ export function Section({ title, action, accessory, children }: SectionProps): R
     <View>
       <Row gap={0} style={{ minHeight: MIN_TARGET_SIZE, marginRight: action ? -12 : 0 }}>
         <Fill>
-          <Text variant="heading" role="heading" aria-level={2}>
+          <Text variant="heading" role="heading" aria-level={2} numberOfLines={3}>
             {title}
           </Text>
         </Fill>

@@ -11,7 +11,7 @@ import { View } from 'react-native';
 import { useClient } from '../../data/client-context.tsx';
 import { useOptimisticRow } from '../../data/optimistic-updates.ts';
 import { BadgeButton } from '../../ui/badge-button.tsx';
-import { useIsWide } from '../../ui/layout.ts';
+import { useFontScale, useIsWide } from '../../ui/layout.ts';
 import type { MenuAction } from '../../ui/menu-button.tsx';
 import { goBack, openRecord } from '../../ui/navigation.ts';
 import { createEditAction, useDeleteAction } from '../../ui/record-actions.ts';
@@ -108,7 +108,8 @@ function EventView({ storedEvent }: { storedEvent: RecordOf<'events'> }): ReactN
   const [height, setHeight] = useState(Infinity);
   const showsDetails = height >= MIN_HEIGHT_FOR_DETAILS;
   const tabMenuActions = showsDetails ? menuActions : [primaryAction, ...actions, ...menuActions];
-  const showsTiles = tab === EVENT_TABS[0] ? showsDetails : height >= MIN_HEIGHT_FOR_TILES;
+  const minHeightForTiles = tab === EVENT_TABS[0] ? MIN_HEIGHT_FOR_DETAILS : MIN_HEIGHT_FOR_TILES;
+  const showsTiles = height >= minHeightForTiles * useFontScale();
   const tiles = <ProgressTiles event={event} onSelectTab={selectTab} />;
 
   return (

@@ -105,6 +105,7 @@ export const expensesTab: EventTab = {
   key: 'expenses',
   label: 'Expenses',
   Content: Expenses,
+  hasOwnCounts: true,
   getActions: (event, client) => ({
     primaryAction: createAddAction('Add expense', 'expenses', { eventId: event.id }),
     menuActions: [

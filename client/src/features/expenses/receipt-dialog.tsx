@@ -1,14 +1,10 @@
 import type { RecordOf } from '@crm/domain/schema/registry';
-import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import type { ReactNode } from 'react';
 import type { LocalFile } from '../../data/files.ts';
 import { openDialog } from '../../ui/dialogs/dialog-host.tsx';
 import { FormDialog } from '../../ui/form/form-dialog.tsx';
 import { useRecordForm } from '../../ui/form/use-record-form.ts';
-import {
-  NO_STAGED_FILES,
-  StagedFilesSection,
-  useStagedFiles,
-} from '../attachments/staged-files.tsx';
+import { StagedFilesSection, useStagedFiles } from '../attachments/staged-files.tsx';
 import { ExpenseFields } from './expense-fields.tsx';
 
 interface SavedExpense {
@@ -24,18 +20,15 @@ interface ReceiptDialogProps {
 }
 
 function ReceiptDialog({ event, initialReceipts, onClose }: ReceiptDialogProps): ReactNode {
-  const form = useRecordForm('expenses', null, { eventId: event.id, ...NO_STAGED_FILES });
+  const initialValues = { eventId: event.id, stagedFiles: initialReceipts };
+  const form = useRecordForm('expenses', null, initialValues);
   const receipts = useStagedFiles(form);
-  // Set as a change rather than an initial value, so that dismissing asks before it drops them.
-  const stageInitialReceipts = useEffectEvent(() => receipts.setFiles(initialReceipts));
-  useEffect(() => {
-    stageInitialReceipts();
-  }, []);
 
   return (
     <FormDialog
       title={`Expense for ${event.name}`}
       form={form}
+      hasUnsavedInitialValues={initialReceipts.length > 0}
       onClose={(expense) => onClose(expense && { expense, receipts: receipts.files })}
     >
       <ExpenseFields form={form} eventCurrency={event.currency} autoFocus />

@@ -7,10 +7,22 @@ import { OwnerOnly } from '../../ui/screen/owner-only.tsx';
 import { RecordLoader } from '../../ui/screen/record-loader.tsx';
 import type { InventoryItem } from './inventory-queries.ts';
 
-export function ItemFields({ form }: { form: RecordForm<'inventory-items'> }): ReactNode {
+export function ItemFields({
+  form,
+  autoFocus = true,
+}: {
+  form: RecordForm<'inventory-items'>;
+  autoFocus?: boolean;
+}): ReactNode {
   return (
     <>
-      <TextField form={form} name="name" label="Name" placeholder="e.g. Round table" autoFocus />
+      <TextField
+        form={form}
+        name="name"
+        label="Name"
+        placeholder="e.g. Round table"
+        autoFocus={autoFocus}
+      />
       <IntegerField form={form} name="qtyOnHand" label="Quantity on hand" />
     </>
   );
@@ -26,7 +38,7 @@ export function ItemForm({ item }: { item?: InventoryItem }): ReactNode {
         form={form}
         backPath={item ? `/inventory-items/${item.id}` : '/inventory-items'}
       >
-        <ItemFields form={form} />
+        <ItemFields form={form} autoFocus={!item} />
       </FormScreen>
     </OwnerOnly>
   );

@@ -38,6 +38,7 @@ export const billingTab: EventTab = {
   key: 'billing',
   label: 'Billing',
   Content: Billing,
+  hasOwnCounts: true,
   getActions: (event, client) => ({
     primaryAction: createAddAction('Record payment', 'payments', { eventId: event.id }),
     menuActions: EXPORTED_ENTITY_NAMES.map((entityName) =>

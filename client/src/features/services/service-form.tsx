@@ -13,7 +13,13 @@ import { RecordLoader } from '../../ui/screen/record-loader.tsx';
 
 const COMMON_UNITS = ['each', 'guest', 'hour', 'day'];
 
-export function ServiceFields({ form }: { form: RecordForm<'services'> }): ReactNode {
+export function ServiceFields({
+  form,
+  autoFocus = true,
+}: {
+  form: RecordForm<'services'>;
+  autoFocus?: boolean;
+}): ReactNode {
   const { workspace } = useViewer();
   return (
     <>
@@ -22,7 +28,7 @@ export function ServiceFields({ form }: { form: RecordForm<'services'> }): React
         name="name"
         label="Name"
         placeholder="e.g. Three-course dinner"
-        autoFocus
+        autoFocus={autoFocus}
       />
       <MoneyField
         form={form}
@@ -51,7 +57,7 @@ export function ServiceForm({ service }: { service?: RecordOf<'services'> }): Re
         backPath="/services"
         menuActions={[deleteAction]}
       >
-        <ServiceFields form={form} />
+        <ServiceFields form={form} autoFocus={!service} />
       </FormScreen>
     </OwnerOnly>
   );

@@ -21,7 +21,7 @@ const PARENT_COLUMN: TableColumn<TaskSummary> = {
 const COLUMNS: TableColumn<TaskSummary>[] = [
   { title: 'Task', flex: 3, renderCell: (task) => task.title },
   PARENT_COLUMN,
-  { title: 'When', renderCell: (task) => <TaskTime task={task} /> },
+  { title: 'When', flex: 1.4, renderCell: (task) => <TaskTime task={task} /> },
   { title: 'Assigned to', renderCell: (task) => <AssigneeName task={task} /> },
 ];
 

@@ -11,11 +11,17 @@ import { listVendorCategories } from './vendor-queries.ts';
 
 const COMMON_CATEGORIES = ['Catering', 'Venue', 'Flowers', 'Music', 'Photography', 'Lighting'];
 
-export function VendorFields({ form }: { form: RecordForm<'vendors'> }): ReactNode {
+export function VendorFields({
+  form,
+  autoFocus = true,
+}: {
+  form: RecordForm<'vendors'>;
+  autoFocus?: boolean;
+}): ReactNode {
   const usedCategories = useLiveQuery(listVendorCategories) ?? [];
   return (
     <>
-      <TextField form={form} name="name" label="Name" kind="name" autoFocus />
+      <TextField form={form} name="name" label="Name" kind="name" autoFocus={autoFocus} />
       <SuggestedTextField
         form={form}
         name="category"
@@ -37,7 +43,7 @@ export function VendorForm({ vendor }: { vendor?: RecordOf<'vendors'> }): ReactN
         form={form}
         backPath={vendor ? `/vendors/${vendor.id}` : '/vendors'}
       >
-        <VendorFields form={form} />
+        <VendorFields form={form} autoFocus={!vendor} />
       </FormScreen>
     </OwnerOnly>
   );

@@ -9,6 +9,8 @@ interface FormDialogProps<V, Result> {
   title: string;
   form: Form<V, Result>;
   submitLabel?: string;
+  /** Dismissing asks first even when no field has changed. */
+  hasUnsavedInitialValues?: boolean;
   /** Receives the saved result, or null when cancelled. */
   onClose: (result: Result | null) => void;
   children: ReactNode;
@@ -19,10 +21,11 @@ export function FormDialog<V, Result>({
   title,
   form,
   submitLabel,
+  hasUnsavedInitialValues = false,
   onClose,
   children,
 }: FormDialogProps<V, Result>): ReactNode {
-  const hasUnsavedChanges = useHasUnsavedChanges(form);
+  const hasUnsavedChanges = useHasUnsavedChanges(form) || hasUnsavedInitialValues;
   useSavedEffect(form, onClose);
 
   async function dismissDialog(): Promise<void> {

@@ -10,7 +10,7 @@ import { goBack, openSearch } from '../navigation.ts';
 import { Row } from '../stack.tsx';
 import { Text } from '../text.tsx';
 
-/** Buttons that would leave the title less room than this wrap onto a row of their own. */
+/** Buttons that would leave a record's title less room than this wrap onto a row of their own. */
 const MIN_WIDE_TITLE_WIDTH = 280;
 
 export interface IconAction extends Action {
@@ -92,7 +92,9 @@ export function ScreenHeader({
             <IconButton label="Back" icon={ArrowLeft} onPress={() => goBack(backPath)} />
           </View>
         )}
-        <View style={{ flex: 1, minWidth: isWide ? MIN_WIDE_TITLE_WIDTH : 0 }}>
+        <View
+          style={{ flex: 1, minWidth: isWide && backPath !== undefined ? MIN_WIDE_TITLE_WIDTH : 0 }}
+        >
           {!hasOwnTitleRow && titleBlock}
         </View>
         <Row gap={isWide ? 8 : 0} style={!isWide && styles.iconButtons}>
