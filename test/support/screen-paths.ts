@@ -66,7 +66,7 @@ export async function listPublicPageUrls({ owner, eventIds }) {
       kind: 'rsvp',
       targetId: await findRecordId('guests', ({ eventId }) => eventId === eventIds.wedding),
     },
-    { kind: 'quote', targetId: await findRecordId('quotes', ({ status }) => status === 'sent') },
+    { kind: 'quote', targetId: await findRecordId('quotes', ({ status }) => status === 'issued') },
     {
       kind: 'invoice',
       targetId: await findRecordId('invoices', ({ status }) => status !== 'draft'),
