@@ -1,4 +1,4 @@
-import { AxeBuilder } from '@axe-core/playwright';
+import { listAxeViolations } from './support/axe.ts';
 import { expect, test } from './support/fixtures.ts';
 
 test('a delay reaches the shared run sheet, which is accessible @phone', async ({
@@ -25,5 +25,5 @@ test('a delay reaches the shared run sheet, which is accessible @phone', async (
   await expect(page.getByRole('listitem').filter({ hasText: 'Toast and cake' })).toContainText(
     '21:35',
   );
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  expect(await listAxeViolations(page)).toEqual([]);
 });
