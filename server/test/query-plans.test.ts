@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { StatementSync } from 'node:sqlite';
+import { constants, StatementSync } from 'node:sqlite';
 import { describe, test } from 'node:test';
 import { createSample } from '../../dev/sample/create-sample.mts';
 import { createIssuedInvoice, createIssuedQuote, submitAnswer } from './support/documents.ts';
@@ -118,4 +118,22 @@ describe('no query reads a whole workspace when', SQLITE_ONLY, async () => {
     await owner.createRecord('leads', { title: 'Gala' });
     await assertQueriesBounded(context, () => owner.call('GET', `/v1/sync?since=${cursor}`));
   });
+});
+
+test('repeating the commonest reads prepares no statement again', SQLITE_ONLY, async (context) => {
+  const server = await startTestServer();
+  const owner = await server.signUpOwner();
+  const { cursor } = await owner.call('GET', '/v1/sync');
+  const { id } = await owner.createRecord('leads', { title: 'Gala' });
+  const paths = [`/v1/leads/${id}`, '/v1/leads?stage=new', `/v1/sync?since=${cursor}`];
+  // SQLite calls the authorizer only while it prepares a statement.
+  const authorize = context.mock.fn(() => constants.SQLITE_OK);
+  server.database.reader.handle.setAuthorizer(authorize);
+  for (const path of paths) await owner.call('GET', path);
+  authorize.mock.resetCalls();
+
+  for (const path of paths) await owner.call('GET', path);
+
+  const preparedTables = new Set(authorize.mock.calls.map((call) => call.arguments[1]));
+  assert.deepEqual(preparedTables, new Set());
 });

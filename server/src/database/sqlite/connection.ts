@@ -1,13 +1,16 @@
 import { DatabaseSync, type StatementSync } from 'node:sqlite';
+import { setImmediate } from 'node:timers/promises';
 import { decodeRows, type SqlRow, toSqliteValue } from '@crm/domain/sql/rows';
 import { createSqliteDialect } from '@crm/domain/sql/sqlite-dialect';
 import { Kysely } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { type Connection, DatabaseUnavailableError } from '../database.ts';
+import { ReusableQueryCompiler } from './query-compiler.ts';
 
 // node:sqlite waits for a lock synchronously, so the timeout blocks every other request too.
 const BUSY_TIMEOUT_MS = 100;
 const MAX_CACHED_STATEMENTS = 500;
+const MAX_BLOCKED_MS = 20;
 
 // SQLITE_BUSY, LOCKED, NOMEM, READONLY, IOERR, CORRUPT, FULL, CANTOPEN, PROTOCOL and NOTADB.
 const UNAVAILABLE_RESULT_CODES = new Set([5, 6, 7, 8, 10, 11, 13, 14, 15, 26]);
@@ -61,17 +64,32 @@ export function openSqliteConnection(
     memoMethod: (sql): PreparedStatement => prepareStatement(handle, sql),
   });
 
+  let blockedMs = 0;
+
   async function execute(sql: string, parameters: readonly unknown[]): Promise<SqlRow[]> {
+    const startTime = performance.now();
     try {
       return decodeRows(runStatement(statements.memo(sql), parameters));
     } catch (error) {
       throw !handle.isOpen || isUnavailable(error) ? new DatabaseUnavailableError(error) : error;
+    } finally {
+      blockedMs += performance.now() - startTime;
+      // A long transaction lets the event loop answer reads between its statements.
+      if (blockedMs > MAX_BLOCKED_MS && !options.readOnly) {
+        blockedMs = 0;
+        await setImmediate();
+      }
     }
   }
 
   return {
     dialectName: 'sqlite',
-    db: new Kysely({ dialect: createSqliteDialect(execute) }),
+    db: new Kysely({
+      dialect: {
+        ...createSqliteDialect(execute),
+        createQueryCompiler: () => new ReusableQueryCompiler(),
+      },
+    }),
     execute,
     handle,
   };
