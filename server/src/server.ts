@@ -1,4 +1,3 @@
-import { setMaxListeners } from 'node:events';
 import { loadSigningKey } from './database/signing-key.ts';
 import { features } from './features/index.ts';
 import { closeHttpServer, openHttpServer } from './http/http-server.ts';
@@ -32,8 +31,6 @@ export async function createServer(settings: Settings, ports: ServerPorts): Prom
   const { httpServer, url } = await openHttpServer(settings, ports.logger);
 
   const shutdown = new AbortController();
-  // Every held sync listens to this signal.
-  setMaxListeners(0, shutdown.signal);
   const services: Services = {
     ...ports,
     settings,

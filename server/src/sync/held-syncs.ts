@@ -27,6 +27,33 @@ function acquireSlot(memberId: string): () => void {
   };
 }
 
+const listenersBySignal = new WeakMap<AbortSignal, Set<() => void>>();
+
+/** Replaces `addEventListener`, whose time grows with the number of listeners. */
+function getAbortListeners(signal: AbortSignal): Set<() => void> {
+  const existingListeners = listenersBySignal.get(signal);
+  if (existingListeners) return existingListeners;
+  const listeners = new Set<() => void>();
+  listenersBySignal.set(signal, listeners);
+  signal.addEventListener('abort', () => listeners.forEach((listener) => listener()));
+  return listeners;
+}
+
+const sharedPageByKey = new Map<string, Promise<SyncPage>>();
+
+/** The syncs that one change wakes usually have the same cursor, and then share one read. */
+function readSharedPage({ store, query: { since, limit } }: SyncRequest): Promise<SyncPage> {
+  const key = [store.workspaceId, limit, since].join();
+  let page = sharedPageByKey.get(key);
+  if (!page) {
+    page = readSyncPage(store, since, limit);
+    sharedPageByKey.set(key, page);
+    // A sync that wakes any later must read for itself, because this read may precede its change.
+    queueMicrotask(() => sharedPageByKey.delete(key));
+  }
+  return page;
+}
+
 /** Holds an empty page until a change, the timeout, a disconnect or a shutdown. */
 export async function waitForPage(request: SyncRequest): Promise<SyncPage> {
   const { services, session, store, query, http } = request;
@@ -43,14 +70,14 @@ export async function waitForPage(request: SyncRequest): Promise<SyncPage> {
   );
   const timeout = setTimeout(stopWaiting, query.wait * 1000);
   http.env.outgoing.once('close', stopWaiting);
-  services.shutdownSignal.addEventListener('abort', stopWaiting);
+  const shutdownListeners = getAbortListeners(services.shutdownSignal).add(stopWaiting);
   try {
     let page = await readSyncPage(store, query.since, query.limit);
     // Another process's notification may arrive after its change has been synced.
     while (isWaiting && page.cursor === query.since) {
       await wakeUp.promise;
       wakeUp = Promise.withResolvers();
-      page = await readSyncPage(store, query.since, query.limit).finally(() =>
+      page = await readSharedPage(request).finally(() =>
         requireActiveSession(services, session.id),
       );
     }
@@ -59,6 +86,6 @@ export async function waitForPage(request: SyncRequest): Promise<SyncPage> {
     releaseSlot();
     unsubscribe();
     clearTimeout(timeout);
-    services.shutdownSignal.removeEventListener('abort', stopWaiting);
+    shutdownListeners.delete(stopWaiting);
   }
 }
