@@ -1,5 +1,6 @@
 import type { EntityName, ValuesOf } from '@crm/domain/schema/registry';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import type { ApiRequest, ApiResponse } from './api.ts';
 import { useClient } from './client-context.tsx';
 import type { Client } from './client.ts';
@@ -84,10 +85,20 @@ export function useOptimisticRow<Row extends Identified>(row: Row): Row {
   return values ? { ...row, ...values } : row;
 }
 
+/** Returns the pending values of each of `ids`. Other records' updates cause no render. */
+export function usePendingValues(ids: readonly string[]): (object | undefined)[] {
+  const selectValues = useShallow((updates: PendingUpdates) =>
+    ids.map((id) => updates[id]?.values),
+  );
+  return useStore(useClient().pendingUpdates, selectValues);
+}
+
 /** `Row` is the type that callers pass to `updateOptimistically` for this entity. */
 export function usePendingUpdates<Row extends Identified>(
   entityName: EntityName,
 ): PendingUpdate<Row>[] {
-  const updates = Object.values(useStore(useClient().pendingUpdates));
-  return updates.filter((update) => update.entityName === entityName) as PendingUpdate<Row>[];
+  const selectUpdates = useShallow((updates: PendingUpdates) =>
+    Object.values(updates).filter((update) => update.entityName === entityName),
+  );
+  return useStore(useClient().pendingUpdates, selectUpdates) as PendingUpdate<Row>[];
 }

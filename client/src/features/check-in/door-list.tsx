@@ -13,7 +13,7 @@ import { joinNames, type PartyAttendee } from '../seating/party-members.ts';
 import { type ArrivalFilter, listDoorGuests } from './door-queries.ts';
 import { DoorRow } from './door-row.tsx';
 import { PartyButton } from './party-button.tsx';
-import { type Door, isAwaited, usePendingCheckIns } from './use-door.ts';
+import { type Door, isAwaited, useOptimisticParty } from './use-door.ts';
 
 const FIRST_PAGE_SIZE = 20;
 
@@ -33,23 +33,19 @@ const EMPTY_TEXTS: Record<ArrivalFilter, { title: string; message: string }> = {
 };
 
 function DoorListRow({ door, storedGuest }: { door: Door; storedGuest: PartyAttendee }): ReactNode {
-  const applyPendingCheckIn = usePendingCheckIns(door.key);
-  const guest = applyPendingCheckIn(storedGuest);
-  const companions = storedGuest.partyMembers
-    .filter(({ id }) => id !== guest.id)
-    .map(applyPendingCheckIn)
-    .filter(isAwaited);
+  const { guest, companions } = useOptimisticParty(door.key, storedGuest);
+  const awaitedCompanions = companions.filter(isAwaited);
   return (
     <>
       <DoorRow door={door} guest={guest} />
-      {isAwaited(guest) && companions.length > 0 && (
+      {isAwaited(guest) && awaitedCompanions.length > 0 && (
         <Row style={{ paddingLeft: 12, paddingRight: 4, marginTop: -8 }}>
           <Fill>
             <Text variant="secondary" numberOfLines={2}>
-              {`With ${joinNames(companions)}`}
+              {`With ${joinNames(awaitedCompanions)}`}
             </Text>
           </Fill>
-          <PartyButton door={door} guests={[guest, ...companions]} variant="text" />
+          <PartyButton door={door} guests={[guest, ...awaitedCompanions]} variant="text" />
         </Row>
       )}
     </>

@@ -43,6 +43,8 @@ function DoorView({ event, eventFunction }: FunctionProps): ReactNode {
   const [currentGuest, setCurrentGuest] = useState<CurrentGuest | null>(null);
   const [isScanning, setIsScanning] = useState(false);
   const { searchText } = parseDoorInput(inputText);
+  // Every row receives `handleCheckIn`, so it must not change with each keystroke.
+  const isSearching = searchText !== '';
 
   function showGuest(guest: CurrentGuest): void {
     setInputText('');
@@ -57,7 +59,7 @@ function DoorView({ event, eventFunction }: FunctionProps): ReactNode {
 
   /** Leaves the party and its table on screen, and focuses the search field for the next guest. */
   function handleCheckIn([firstGuest]: Attendee[]): void {
-    const guest = searchText === '' ? currentGuest : firstGuest;
+    const guest = isSearching ? firstGuest : currentGuest;
     if (!guest) return;
     showGuest({ id: guest.id, source: 'check-in' });
     if (!isScanning) searchRef.current?.focus();
@@ -111,7 +113,7 @@ function DoorView({ event, eventFunction }: FunctionProps): ReactNode {
             autoFocus={isWide}
             keepsFocusOnSubmit
           />
-          {isScanning && searchText === '' && (
+          {isScanning && !isSearching && (
             <PassScanner onScan={(id) => showGuest({ id, source: 'pass' })} />
           )}
         </Toolbar>

@@ -9,7 +9,7 @@ import type { PartyAttendee } from '../seating/party-members.ts';
 import { findDoorGuest } from './door-queries.ts';
 import { DoorRow } from './door-row.tsx';
 import { PartyButton } from './party-button.tsx';
-import { type Door, isAwaited, usePendingCheckIns } from './use-door.ts';
+import { type Door, isAwaited, useOptimisticParty } from './use-door.ts';
 
 /** The guest who is at the door: their pass was read, or they have just been checked in. */
 export interface CurrentGuest {
@@ -24,10 +24,8 @@ interface PartyProps {
 }
 
 function Party({ door, storedGuest, warnsOfSecondArrival }: PartyProps): ReactNode {
-  const applyPendingCheckIn = usePendingCheckIns(door.key);
-  const guest = applyPendingCheckIn(storedGuest);
-  const companions = storedGuest.partyMembers.filter(({ id }) => id !== guest.id);
-  const members = [guest, ...companions.map(applyPendingCheckIn)];
+  const { guest, companions } = useOptimisticParty(door.key, storedGuest);
+  const members = [guest, ...companions];
   const awaitedMembers = members.filter(isAwaited);
   const arrival = door.describeArrival(guest);
   return (

@@ -3,13 +3,13 @@ import { describeSecondArrival, formatCheckIn } from '@crm/domain/format/check-i
 import type { Attendee, FunctionKey } from '@crm/domain/queries/attendance';
 import { getZonedTime } from '@crm/domain/rules/time-zone';
 import { useClient } from '../../data/client-context.tsx';
-import { usePendingUpdates, writeOptimistically } from '../../data/optimistic-updates.ts';
+import { usePendingValues, writeOptimistically } from '../../data/optimistic-updates.ts';
 import { useViewer } from '../../data/viewer.ts';
 import { formatTime } from '../../ui/date-format.ts';
 import { confirmAction } from '../../ui/dialogs/confirm-action.tsx';
 import { showToast } from '../../ui/toast.tsx';
 import type { FunctionProps } from '../schedule/function-loader.tsx';
-import { joinNames } from '../seating/party-members.ts';
+import { joinNames, type PartyAttendee } from '../seating/party-members.ts';
 
 type CheckIn = Pick<Attendee, 'checkedInAt' | 'checkedInBy'>;
 
@@ -26,11 +26,19 @@ function getPendingId(functionId: string, guest: Attendee): string {
   return `${functionId}/${guest.id}`;
 }
 
-/** Returns a function that applies this device's unconfirmed check-in or undo to a guest. */
-export function usePendingCheckIns({ functionId }: FunctionKey): (guest: Attendee) => Attendee {
-  const updates = usePendingUpdates<CheckIn & { id: string }>('invitations');
-  const valuesById = new Map(updates.map(({ row, values }) => [row.id, values]));
-  return (guest) => ({ ...guest, ...valuesById.get(getPendingId(functionId, guest)) });
+/** Returns a guest and the rest of their party, with this device's unconfirmed check-ins and undos. */
+export function useOptimisticParty(
+  { functionId }: FunctionKey,
+  guest: PartyAttendee,
+): { guest: Attendee; companions: Attendee[] } {
+  const companions = guest.partyMembers.filter(({ id }) => id !== guest.id);
+  const [guestValues, ...companionValues] = usePendingValues(
+    [guest, ...companions].map((member) => getPendingId(functionId, member)),
+  );
+  return {
+    guest: { ...guest, ...guestValues },
+    companions: companions.map((companion, index) => ({ ...companion, ...companionValues[index] })),
+  };
 }
 
 export function isAwaited(guest: Attendee): boolean {
