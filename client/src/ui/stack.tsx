@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 interface StackProps extends ViewProps {
   gap?: number;
@@ -10,10 +10,15 @@ export function Column({ gap = 12, style, ...props }: StackProps): ReactNode {
 }
 
 export function Row({ gap = 8, style, ...props }: StackProps): ReactNode {
-  return <View {...props} style={[{ flexDirection: 'row', alignItems: 'center', gap }, style]} />;
+  return <View {...props} style={[styles.row, { gap }, style]} />;
 }
 
 /** Takes the remaining space of a row or column. */
 export function Fill({ children }: { children?: ReactNode }): ReactNode {
-  return <View style={{ flex: 1, minWidth: 0 }}>{children}</View>;
+  return <View style={styles.fill}>{children}</View>;
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1, minWidth: 0 },
+});

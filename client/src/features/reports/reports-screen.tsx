@@ -9,6 +9,7 @@ import { type ReactNode, useState } from 'react';
 import { useLiveQuery } from '../../data/use-live-query.ts';
 import { useViewer } from '../../data/viewer.ts';
 import { useToday } from '../../ui/clock.ts';
+import { Deferred } from '../../ui/deferred.tsx';
 import { MemberFilter } from '../../ui/filter-button.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { ScrollBody, SecondaryScreen } from '../../ui/screen/screen.tsx';
@@ -58,31 +59,33 @@ function ReportContent({ filter }: { filter: ReportFilter }): ReactNode {
           }))}
         />
       </SectionColumns>
-      <ProfitTable report={report} />
-      <CashTable filter={filter} />
-      <BalanceSections ownerId={filter.ownerId} />
-      <SectionColumns>
-        <ConversionChart
-          title="Conversion by source"
-          conversions={report.conversionBySource.map((row) => ({
-            ...row,
-            label: row.source ?? 'No source',
-          }))}
-        />
-        {filter.ownerId === null && (
+      <Deferred>
+        <ProfitTable report={report} />
+        <CashTable filter={filter} />
+        <BalanceSections ownerId={filter.ownerId} />
+        <SectionColumns>
           <ConversionChart
-            title="Conversion by member"
-            conversions={report.conversionByMember.map((row) => ({
+            title="Conversion by source"
+            conversions={report.conversionBySource.map((row) => ({
               ...row,
-              label: row.displayName,
+              label: row.source ?? 'No source',
             }))}
           />
-        )}
-        <CountChart
-          title="Why leads were lost"
-          counts={report.lostReasons.map(({ reason, count }) => ({ label: reason, count }))}
-        />
-      </SectionColumns>
+          {filter.ownerId === null && (
+            <ConversionChart
+              title="Conversion by member"
+              conversions={report.conversionByMember.map((row) => ({
+                ...row,
+                label: row.displayName,
+              }))}
+            />
+          )}
+          <CountChart
+            title="Why leads were lost"
+            counts={report.lostReasons.map(({ reason, count }) => ({ label: reason, count }))}
+          />
+        </SectionColumns>
+      </Deferred>
     </>
   );
 }
