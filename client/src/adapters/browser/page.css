@@ -18,11 +18,11 @@ body {
 
 /*
  * The router hides a covered screen with `display: none`. Its lists would then measure every row
- * as 0 px high, and render them all. This keeps the sizes, and still skips layout and paint.
+ * as 0 px high, and render them all. This hides the screen and keeps the sizes.
  */
 [role='main'] [inert] {
   display: flex !important;
-  content-visibility: hidden;
+  visibility: hidden;
 }
 
 /* Drawn inside the element, because cards clip their content. The colour suits both themes. */
