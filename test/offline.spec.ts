@@ -35,6 +35,7 @@ test('an open form keeps its text while the server is down @phone', async ({
 }) => {
   await app.openSignedIn(owner, '/leads/new');
   await app.fillFields({ Title: 'Winter ball' });
+  await waitForServiceWorker(app.page);
   await server.stop();
   await expect(app.getText(/^Offline/)).toBeVisible();
   await server.start();
