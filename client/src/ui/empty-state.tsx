@@ -75,6 +75,7 @@ const useStyles = createStyles(({ colors }) => ({
   container: {
     alignItems: 'center',
     alignSelf: 'center',
+    width: '100%',
     maxWidth: 420,
     paddingHorizontal: 16,
     paddingVertical: 40,
@@ -86,7 +87,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: 999,
     backgroundColor: colors.primaryContainer,
   },
-  centered: { textAlign: 'center' },
+  centered: { alignSelf: 'stretch', textAlign: 'center' },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

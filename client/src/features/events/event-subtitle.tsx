@@ -48,15 +48,11 @@ export function EventSubtitle({ event }: EventTabProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // Negative margins keep the header compact around the link's touch target.
-  row: {
-    flexWrap: 'wrap',
-    alignContent: 'center',
-    minHeight: MIN_TARGET_SIZE,
-    marginTop: -6,
-    marginBottom: -8,
-  },
+  row: { flexWrap: 'wrap', marginTop: 6, marginBottom: 4 },
   link: {
+    // The touch target is taller than the text, but must not make its line taller.
+    marginVertical: -13,
+    paddingVertical: 13,
     justifyContent: 'center',
     minWidth: MIN_TARGET_SIZE,
     maxWidth: '100%',

@@ -1,5 +1,5 @@
 import { usePathname } from 'expo-router';
-import { Fragment, type ReactNode, useEffect } from 'react';
+import { createContext, type ReactNode, useEffect } from 'react';
 import { Keyboard, View } from 'react-native';
 import { create } from 'zustand';
 
@@ -8,6 +8,9 @@ interface OpenDialog {
   element: ReactNode;
   dismiss: () => void;
 }
+
+/** False within a dialog that a later one covers. */
+export const IsTopDialogContext = createContext(true);
 
 const useDialogStore = create<{ dialogs: OpenDialog[] }>(() => ({ dialogs: [] }));
 let nextDialogId = 0;
@@ -37,7 +40,11 @@ function dismissAllDialogs(): void {
 /** Unmounts on every navigation, because a dialog belongs to the screen that opened it. */
 function DialogStack({ dialogs }: { dialogs: OpenDialog[] }): ReactNode {
   useEffect(() => dismissAllDialogs, []);
-  return dialogs.map(({ id, element }) => <Fragment key={id}>{element}</Fragment>);
+  return dialogs.map(({ id, element }, index) => (
+    <IsTopDialogContext key={id} value={index === dialogs.length - 1}>
+      {element}
+    </IsTopDialogContext>
+  ));
 }
 
 export function DialogHost({ children }: { children: ReactNode }): ReactNode {

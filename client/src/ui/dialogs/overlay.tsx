@@ -1,5 +1,6 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, use, useEffect } from 'react';
 import { BackHandler, KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { IsTopDialogContext } from './dialog-host.tsx';
 
 export interface OverlayProps {
   label: string;
@@ -9,6 +10,7 @@ export interface OverlayProps {
 
 /** Not a native modal: iOS cannot present a picker or share sheet while one is being dismissed. */
 export function Overlay({ label, onDismiss, children }: OverlayProps): ReactNode {
+  const isTopDialog = use(IsTopDialogContext);
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onDismiss();
@@ -21,7 +23,8 @@ export function Overlay({ label, onDismiss, children }: OverlayProps): ReactNode
     <KeyboardAvoidingView
       role="dialog"
       aria-label={label}
-      aria-modal
+      aria-modal={isTopDialog}
+      aria-hidden={!isTopDialog}
       onAccessibilityEscape={onDismiss}
       behavior="padding"
       style={StyleSheet.absoluteFill}

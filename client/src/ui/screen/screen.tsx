@@ -97,6 +97,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: 16,
     backgroundColor: colors.primary,
   },
-  disabledFloatingButton: { backgroundColor: colors.surfaceDisabled },
+  disabledFloatingButton: { backgroundColor: colors.surfaceVariant },
   floatingButtonTarget: { padding: 16, borderRadius: 16 },
 }));
