@@ -37,6 +37,15 @@ test('a held sync returns the next change', async () => {
   assert.deepEqual((await heldPage).changes, { leads: [lead] });
 });
 
+test('syncs that one change wakes each keep their own limit', async () => {
+  const { eventId } = await createValidRecord(owner, 'guests');
+  const { cursor } = await readPage();
+  const heldPages = [1, 2, 2].map((limit) => readPage({ since: cursor, wait: 30, limit }));
+  await owner.deleteRecord('events', eventId);
+  const tombstoneCounts = (await Promise.all(heldPages)).map((page) => page.tombstones.length);
+  assert.deepEqual(tombstoneCounts, [1, 2, 2]);
+});
+
 test('a held sync returns an empty page at its timeout', async () => {
   const { cursor } = await readPage();
   assert.deepEqual(await readPage({ since: cursor, wait: 1 }), {
