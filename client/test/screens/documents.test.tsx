@@ -4,10 +4,10 @@ import {
   createIssuedInvoice,
   createIssuedQuote,
   getDocumentUrl,
-} from '../../server/test/support/documents.ts';
-import { PHOTO_FILE } from '../../server/test/support/sample-files.ts';
-import { fillFields, findButton, pressButton, renderApp } from './support/render-app.tsx';
-import { createOwner } from './support/test-server.ts';
+} from '../../../server/test/support/documents.ts';
+import { PHOTO_FILE } from '../../../server/test/support/sample-files.ts';
+import { fillFields, findButton, pressButton, renderApp } from '../support/render-app.tsx';
+import { createOwner } from '../support/test-server.ts';
 
 let owner;
 

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { chooseMenuAction, fillFields, pressButton, renderApp } from './support/render-app.tsx';
-import { createOwner } from './support/test-server.ts';
+import { chooseMenuAction, fillFields, pressButton, renderApp } from '../support/render-app.tsx';
+import { createOwner } from '../support/test-server.ts';
 
 const OWNER_RECORDS = [
   { entityName: 'vendors', label: 'Name', values: { name: 'Olive', category: 'Catering' } },

@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import { createEventWithDays } from '../../server/test/support/events.ts';
+import { createEventWithDays } from '../../../server/test/support/events.ts';
 import {
   fillFields,
   findButton,
   pickOption,
   pressButton,
   renderApp,
-} from './support/render-app.tsx';
-import { createOwner } from './support/test-server.ts';
+} from '../support/render-app.tsx';
+import { createOwner } from '../support/test-server.ts';
 
 let owner;
 let itemId;

@@ -1,14 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { TEST_PASSWORD } from '../../server/test/support/api-client.ts';
-import { signOut } from '../src/data/session.ts';
+import { TEST_PASSWORD } from '../../../server/test/support/api-client.ts';
+import { signOut } from '../../src/data/session.ts';
 import {
   fillFields,
   findButton,
   pickOption,
   pressButton,
   renderApp,
-} from './support/render-app.tsx';
-import { createOwner } from './support/test-server.ts';
+} from '../support/render-app.tsx';
+import { createOwner } from '../support/test-server.ts';
 
 async function signIn({ member }) {
   await findButton('Sign in');

@@ -4,24 +4,24 @@ import { listGuestInvitations } from '@crm/domain/queries/invitations';
 import { listPayables } from '@crm/domain/queries/payables';
 import { sumReceivables } from '@crm/domain/queries/receivables';
 import { buildReport } from '@crm/domain/queries/report';
-import { Copy } from '../src/data/copy/copy.ts';
-import { listDayAppointments } from '../src/features/appointments/appointment-queries.ts';
-import { listDoorGuests } from '../src/features/check-in/door-queries.ts';
-import { listChecklistItems } from '../src/features/checklist/checklist-queries.ts';
-import { listCompanyContacts, listContacts } from '../src/features/contacts/contact-queries.ts';
-import { listUpcomingEvents } from '../src/features/events/event-queries.ts';
-import { loadGuestOverview } from '../src/features/guests/guest-overview.ts';
-import { listGuests } from '../src/features/guests/guest-queries.ts';
+import { Copy } from '../../src/data/copy/copy.ts';
+import { listDayAppointments } from '../../src/features/appointments/appointment-queries.ts';
+import { listDoorGuests } from '../../src/features/check-in/door-queries.ts';
+import { listChecklistItems } from '../../src/features/checklist/checklist-queries.ts';
+import { listCompanyContacts, listContacts } from '../../src/features/contacts/contact-queries.ts';
+import { listUpcomingEvents } from '../../src/features/events/event-queries.ts';
+import { loadGuestOverview } from '../../src/features/guests/guest-overview.ts';
+import { listGuests } from '../../src/features/guests/guest-queries.ts';
 import {
   listStageLeads,
   listStageTotals,
   NO_PIPELINE_FILTER,
-} from '../src/features/leads/pipeline-queries.ts';
-import { listReminders } from '../src/features/reminders/reminder-queries.ts';
-import { searchWorkspace } from '../src/features/search/search-queries.ts';
-import { countTasks, listTasks } from '../src/features/tasks/task-queries.ts';
-import { listPaidTotals } from '../src/features/vendors/vendor-queries.ts';
-import { createTestPorts } from './support/test-ports.tsx';
+} from '../../src/features/leads/pipeline-queries.ts';
+import { listReminders } from '../../src/features/reminders/reminder-queries.ts';
+import { searchWorkspace } from '../../src/features/search/search-queries.ts';
+import { countTasks, listTasks } from '../../src/features/tasks/task-queries.ts';
+import { listPaidTotals } from '../../src/features/vendors/vendor-queries.ts';
+import { createTestPorts } from '../support/test-ports.tsx';
 
 const ID = '01900000-0000-7000-8000-000000000000';
 const DATE = '2031-06-13';

@@ -1,11 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { listContacts } from '../src/features/contacts/contact-queries.ts';
+import { listContacts } from '../../src/features/contacts/contact-queries.ts';
 import {
   listContactsByAddress,
   listDuplicatePairs,
-} from '../src/features/contacts/duplicate-queries.ts';
-import { listPaidTotals, listVendorEvents } from '../src/features/vendors/vendor-queries.ts';
+} from '../../src/features/contacts/duplicate-queries.ts';
+import { listPaidTotals, listVendorEvents } from '../../src/features/vendors/vendor-queries.ts';
 import {
   chooseMenuAction,
   fillFields,
@@ -13,9 +13,9 @@ import {
   pickOption,
   pressButton,
   renderApp,
-} from './support/render-app.tsx';
-import { createSyncedCopy } from './support/synced-copy.ts';
-import { createOwner } from './support/test-server.ts';
+} from '../support/render-app.tsx';
+import { createSyncedCopy } from '../support/synced-copy.ts';
+import { createOwner } from '../support/test-server.ts';
 
 const LIMIT = 50;
 const phone = '+12015550123';

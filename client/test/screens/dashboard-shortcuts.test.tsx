@@ -1,8 +1,8 @@
 import { MILLISECONDS_PER_DAY } from '@crm/domain/rules/durations';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { PHOTO_FILE } from '../../server/test/support/sample-files.ts';
-import { fillFields, findButton, pressButton, renderApp } from './support/render-app.tsx';
-import { createOwner } from './support/test-server.ts';
+import { PHOTO_FILE } from '../../../server/test/support/sample-files.ts';
+import { fillFields, findButton, pressButton, renderApp } from '../support/render-app.tsx';
+import { createOwner } from '../support/test-server.ts';
 
 let owner;
 

@@ -1,14 +1,14 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { createGuestList } from '../../server/test/support/guest-list.ts';
+import { createGuestList } from '../../../server/test/support/guest-list.ts';
 import {
   fillFields,
   findButton,
   pickOption,
   pressButton,
   renderApp,
-} from './support/render-app.tsx';
-import { createOwner } from './support/test-server.ts';
+} from '../support/render-app.tsx';
+import { createOwner } from '../support/test-server.ts';
 
 let owner;
 let list;

@@ -1,18 +1,18 @@
 import { toSafeFileName } from '@crm/domain/rules/safe-file-name';
-import { TEST_PASSWORD } from '../../server/test/support/api-client.ts';
-import { createAttachment } from '../../server/test/support/attachments.ts';
-import { PDF_FILE } from '../../server/test/support/sample-files.ts';
-import { createValidRecord } from '../../server/test/support/valid-values.ts';
-import { recoverPhotos, runRecoverablePicker } from '../src/data/attachments/photo-recovery.ts';
-import { sendAttachment } from '../src/data/attachments/send-attachment.ts';
-import { UploadQueue } from '../src/data/attachments/upload-queue.ts';
-import { createClient } from '../src/data/client.ts';
-import { downloadAndShare, toServerPath } from '../src/data/file-transfers.ts';
-import { endSession, restoreSession, signOut, startSession } from '../src/data/session.ts';
-import { ConnectionError } from '../src/data/transport.ts';
-import { waitForState } from '../src/data/wait.ts';
-import { createRecordId, deleteRecord } from '../src/data/writes.ts';
-import { createDevice, createOwner } from './support/test-server.ts';
+import { TEST_PASSWORD } from '../../../server/test/support/api-client.ts';
+import { createAttachment } from '../../../server/test/support/attachments.ts';
+import { PDF_FILE } from '../../../server/test/support/sample-files.ts';
+import { createValidRecord } from '../../../server/test/support/valid-values.ts';
+import { recoverPhotos, runRecoverablePicker } from '../../src/data/attachments/photo-recovery.ts';
+import { sendAttachment } from '../../src/data/attachments/send-attachment.ts';
+import { UploadQueue } from '../../src/data/attachments/upload-queue.ts';
+import { createClient } from '../../src/data/client.ts';
+import { downloadAndShare, toServerPath } from '../../src/data/file-transfers.ts';
+import { endSession, restoreSession, signOut, startSession } from '../../src/data/session.ts';
+import { ConnectionError } from '../../src/data/transport.ts';
+import { waitForState } from '../../src/data/wait.ts';
+import { createRecordId, deleteRecord } from '../../src/data/writes.ts';
+import { createDevice, createOwner } from '../support/test-server.ts';
 
 const TIMEOUT_MS = 20_000;
 

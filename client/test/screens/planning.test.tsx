@@ -1,13 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { ConnectionError } from '../src/data/transport.ts';
+import { ConnectionError } from '../../src/data/transport.ts';
 import {
   chooseMenuAction,
   fillFields,
   findButton,
   pressButton,
   renderApp,
-} from './support/render-app.tsx';
-import { createOwner } from './support/test-server.ts';
+} from '../support/render-app.tsx';
+import { createOwner } from '../support/test-server.ts';
 
 let owner;
 beforeEach(async () => {

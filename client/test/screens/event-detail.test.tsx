@@ -5,8 +5,8 @@ import {
   pickOption,
   pressButton,
   renderApp,
-} from './support/render-app.tsx';
-import { createOwner } from './support/test-server.ts';
+} from '../support/render-app.tsx';
+import { createOwner } from '../support/test-server.ts';
 
 let owner;
 let eventId;

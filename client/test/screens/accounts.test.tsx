@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { ApiClient, TEST_PASSWORD } from '../../server/test/support/api-client.ts';
-import { fillFields, findButton, pressButton, renderApp } from './support/render-app.tsx';
-import { createOwner } from './support/test-server.ts';
+import { ApiClient, TEST_PASSWORD } from '../../../server/test/support/api-client.ts';
+import { fillFields, findButton, pressButton, renderApp } from '../support/render-app.tsx';
+import { createOwner } from '../support/test-server.ts';
 
 function signIn({ url, member }, password = TEST_PASSWORD) {
   return new ApiClient(url).send('POST', '/v1/auth/sign-in', { email: member.email, password });

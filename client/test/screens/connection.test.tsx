@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createPinnedTransport, PinningError } from '../src/data/pinning.ts';
-import { ConnectionError } from '../src/data/transport.ts';
-import { fillFields, findButton, pressButton, renderOnDevice } from './support/render-app.tsx';
-import { createDevice, createOwner } from './support/test-server.ts';
+import { createPinnedTransport, PinningError } from '../../src/data/pinning.ts';
+import { ConnectionError } from '../../src/data/transport.ts';
+import { fillFields, findButton, pressButton, renderOnDevice } from '../support/render-app.tsx';
+import { createDevice, createOwner } from '../support/test-server.ts';
 
 const PINNING_MESSAGE = 'Secure connection could not be verified';
 const HEALTH_REQUEST = { method: 'GET', path: '/v1/health', headers: {}, timeoutMs: 20_000 };

@@ -1,11 +1,11 @@
 import { MILLISECONDS_PER_MINUTE } from '@crm/domain/rules/durations';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { createClient } from '../src/data/client.ts';
-import { signOut } from '../src/data/session.ts';
-import { runBackgroundSync } from '../src/features/reminders/background-sync.ts';
-import { getDeviceDate, getDeviceTime } from '../src/ui/device-time.ts';
-import { fillFields, pickOption, pressButton, renderOnDevice } from './support/render-app.tsx';
-import { createDevice, createOwner } from './support/test-server.ts';
+import { createClient } from '../../src/data/client.ts';
+import { signOut } from '../../src/data/session.ts';
+import { runBackgroundSync } from '../../src/features/reminders/background-sync.ts';
+import { getDeviceDate, getDeviceTime } from '../../src/ui/device-time.ts';
+import { fillFields, pickOption, pressButton, renderOnDevice } from '../support/render-app.tsx';
+import { createDevice, createOwner } from '../support/test-server.ts';
 
 let owner, lead, ports, notifications, startTimestamp;
 beforeEach(async () => {

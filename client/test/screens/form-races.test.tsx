@@ -1,13 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { openNewForm, openRecord } from '../src/ui/navigation.ts';
+import { openNewForm, openRecord } from '../../src/ui/navigation.ts';
 import {
   chooseMenuAction,
   fillFields,
   findButton,
   pressButton,
   renderApp,
-} from './support/render-app.tsx';
-import { createOwner } from './support/test-server.ts';
+} from '../support/render-app.tsx';
+import { createOwner } from '../support/test-server.ts';
 
 let owner;
 beforeEach(async () => {

@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
-import { phoneFiles } from '../src/adapters/phone/files.ts';
+import { phoneFiles } from '../../src/adapters/phone/files.ts';
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
 // Encoding returns the source file unchanged.

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { fillFields, renderApp } from './support/render-app.tsx';
-import { createOwner } from './support/test-server.ts';
+import { fillFields, renderApp } from '../support/render-app.tsx';
+import { createOwner } from '../support/test-server.ts';
 
 let owner, eventId;
 beforeEach(async () => {

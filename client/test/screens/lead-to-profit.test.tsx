@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { TEST_PASSWORD } from '../../server/test/support/api-client.ts';
+import { TEST_PASSWORD } from '../../../server/test/support/api-client.ts';
 import {
   fillFields,
   findButton,
@@ -7,8 +7,8 @@ import {
   pressButton,
   renderApp,
   renderOnDevice,
-} from './support/render-app.tsx';
-import { createOwner } from './support/test-server.ts';
+} from '../support/render-app.tsx';
+import { createOwner } from '../support/test-server.ts';
 
 let owner;
 beforeEach(async () => {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { fillFields, findButton, pressButton, renderApp } from './support/render-app.tsx';
-import { createOwner } from './support/test-server.ts';
+import { fillFields, findButton, pressButton, renderApp } from '../support/render-app.tsx';
+import { createOwner } from '../support/test-server.ts';
 
 let owner;
 beforeEach(async () => {

@@ -1,14 +1,14 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { getPageRange } from '../src/features/appointments/calendar-page.ts';
-import { fromDeviceTime } from '../src/ui/device-time.ts';
+import { getPageRange } from '../../src/features/appointments/calendar-page.ts';
+import { fromDeviceTime } from '../../src/ui/device-time.ts';
 import {
   fillFields,
   findButton,
   pickOption,
   pressButton,
   renderApp,
-} from './support/render-app.tsx';
-import { createOwner } from './support/test-server.ts';
+} from '../support/render-app.tsx';
+import { createOwner } from '../support/test-server.ts';
 
 const PAST_INSTANT = '2020-01-01T12:00:00Z';
 const FUTURE_DATE = '2091-05-09';

@@ -1,15 +1,15 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { createBillableEvent, issueInvoice } from '../../server/test/support/payments.ts';
-import { PHOTO_FILE } from '../../server/test/support/sample-files.ts';
-import { createValidRecord } from '../../server/test/support/valid-values.ts';
+import { createBillableEvent, issueInvoice } from '../../../server/test/support/payments.ts';
+import { PHOTO_FILE } from '../../../server/test/support/sample-files.ts';
+import { createValidRecord } from '../../../server/test/support/valid-values.ts';
 import {
   fillFields,
   findButton,
   pickOption,
   pressButton,
   renderApp,
-} from './support/render-app.tsx';
-import { createOwner } from './support/test-server.ts';
+} from '../support/render-app.tsx';
+import { createOwner } from '../support/test-server.ts';
 
 const OVERDUE_DEPOSIT = { instalments: [{ percent: 30, dueOn: '2020-01-01' }] };
 

@@ -2,15 +2,15 @@ import { formatGuestPass } from '@crm/domain/rules/guest-pass';
 import { getZonedDate } from '@crm/domain/rules/time-zone';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { createGuestList } from '../../server/test/support/guest-list.ts';
+import { createGuestList } from '../../../server/test/support/guest-list.ts';
 import {
   chooseMenuAction,
   fillFields,
   findButton,
   pressButton,
   renderApp,
-} from './support/render-app.tsx';
-import { createOwner } from './support/test-server.ts';
+} from '../support/render-app.tsx';
+import { createOwner } from '../support/test-server.ts';
 
 let owner;
 let list;

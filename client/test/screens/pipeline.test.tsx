@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { fillFields, pickOption, pressButton, renderApp } from './support/render-app.tsx';
-import { createOwner } from './support/test-server.ts';
+import { fillFields, pickOption, pressButton, renderApp } from '../support/render-app.tsx';
+import { createOwner } from '../support/test-server.ts';
 
 let owner, member, gala, picnic;
 beforeEach(async () => {

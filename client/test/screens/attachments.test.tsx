@@ -1,19 +1,19 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createAttachment } from '../../server/test/support/attachments.ts';
+import { createAttachment } from '../../../server/test/support/attachments.ts';
 import {
   buildPdfFileOfSize,
   PDF_FILE,
   PHOTO_FILE,
-} from '../../server/test/support/sample-files.ts';
-import { createValidRecord } from '../../server/test/support/valid-values.ts';
+} from '../../../server/test/support/sample-files.ts';
+import { createValidRecord } from '../../../server/test/support/valid-values.ts';
 import {
   fillFields,
   findButton,
   pressButton,
   renderApp,
   renderOnDevice,
-} from './support/render-app.tsx';
-import { createOwner } from './support/test-server.ts';
+} from '../support/render-app.tsx';
+import { createOwner } from '../support/test-server.ts';
 
 async function attachFile({ ports }, sourceLabel, file) {
   ports.files.nextPickedFiles = [file];

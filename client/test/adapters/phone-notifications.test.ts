@@ -1,6 +1,6 @@
 import * as ExpoNotifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { phoneNotifications } from '../src/adapters/phone/notifications.ts';
+import { phoneNotifications } from '../../src/adapters/phone/notifications.ts';
 
 jest.mock('expo-notifications', () => ({
   AndroidImportance: {},

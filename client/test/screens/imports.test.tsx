@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { fillFields, findButton, pressButton, renderOnDevice } from './support/render-app.tsx';
-import { createDevice, createOwner } from './support/test-server.ts';
+import { fillFields, findButton, pressButton, renderOnDevice } from '../support/render-app.tsx';
+import { createDevice, createOwner } from '../support/test-server.ts';
 
 let owner;
 let ports;

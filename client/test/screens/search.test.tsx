@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { searchRecords } from '../src/data/record-queries.ts';
-import { listContacts } from '../src/features/contacts/contact-queries.ts';
-import { searchWorkspace } from '../src/features/search/search-queries.ts';
-import { fillFields, findButton, pressButton, renderApp } from './support/render-app.tsx';
-import { createSyncedCopy } from './support/synced-copy.ts';
-import { createOwner } from './support/test-server.ts';
+import { searchRecords } from '../../src/data/record-queries.ts';
+import { listContacts } from '../../src/features/contacts/contact-queries.ts';
+import { searchWorkspace } from '../../src/features/search/search-queries.ts';
+import { fillFields, findButton, pressButton, renderApp } from '../support/render-app.tsx';
+import { createSyncedCopy } from '../support/synced-copy.ts';
+import { createOwner } from '../support/test-server.ts';
 
 const LIMIT = 50;
 const SEARCH_LABEL = 'Search by name, phone or e-mail';

@@ -1,8 +1,8 @@
-import { TEST_PASSWORD } from '../../server/test/support/api-client.ts';
-import { createClient } from '../src/data/client.ts';
-import { endSession, restoreSession, startSession } from '../src/data/session.ts';
-import { waitForState } from '../src/data/wait.ts';
-import { createDevice, createOwner } from './support/test-server.ts';
+import { TEST_PASSWORD } from '../../../server/test/support/api-client.ts';
+import { createClient } from '../../src/data/client.ts';
+import { endSession, restoreSession, startSession } from '../../src/data/session.ts';
+import { waitForState } from '../../src/data/wait.ts';
+import { createDevice, createOwner } from '../support/test-server.ts';
 
 let owner;
 let client;

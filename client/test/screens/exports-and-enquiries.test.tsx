@@ -1,16 +1,16 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { createAttachment } from '../../server/test/support/attachments.ts';
-import { openEnquiryForm } from '../../server/test/support/enquiries.ts';
-import { buildPdfFileOfSize } from '../../server/test/support/sample-files.ts';
+import { createAttachment } from '../../../server/test/support/attachments.ts';
+import { openEnquiryForm } from '../../../server/test/support/enquiries.ts';
+import { buildPdfFileOfSize } from '../../../server/test/support/sample-files.ts';
 import {
   chooseMenuAction,
   fillFields,
   findButton,
   pressButton,
   renderOnDevice,
-} from './support/render-app.tsx';
-import { createDevice, createOwner } from './support/test-server.ts';
+} from '../support/render-app.tsx';
+import { createDevice, createOwner } from '../support/test-server.ts';
 
 let owner;
 let ports;
