@@ -3,10 +3,10 @@ import { once } from 'node:events';
 import { cp } from 'node:fs/promises';
 import { join } from 'node:path';
 import { createDiskFileStore } from '@crm/server/adapters/disk-file-store';
+import { readSettings } from '@crm/server/config/settings';
 import { openDatabase } from '@crm/server/database/open-database';
 import { createLogger } from '@crm/server/logger';
 import { createServer } from '@crm/server/server';
-import { readSettings } from '@crm/server/settings';
 import { startMailbox } from './mailbox.mts';
 
 const appPort = process.env.APP_PORT ?? '8081';

@@ -1,10 +1,10 @@
 import { createDiskFileStore } from './adapters/disk-file-store.ts';
 import { createSmtpMailer } from './adapters/smtp-mailer.ts';
+import { readSettings } from './config/settings.ts';
 import { openDatabase } from './database/open-database.ts';
 import { createLogger } from './logger.ts';
 import { runCommand } from './operator-error.ts';
 import { createServer } from './server.ts';
-import { readSettings } from './settings.ts';
 
 const SHUTDOWN_TIMEOUT_MS = 9000;
 

@@ -1,3 +1,4 @@
+import type { Settings } from './config/settings.ts';
 import { loadSigningKey } from './database/signing-key.ts';
 import { features } from './features/index.ts';
 import { closeHttpServer, openHttpServer } from './http/http-server.ts';
@@ -7,7 +8,6 @@ import type { Route } from './http/route.ts';
 import { batchRoute } from './records/batch-route.ts';
 import { recordRoutes } from './records/record-routes.ts';
 import type { ServerPorts, Services } from './services.ts';
-import type { Settings } from './settings.ts';
 import { syncRoute } from './sync/sync-route.ts';
 
 export interface RunningServer {

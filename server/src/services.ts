@@ -1,10 +1,10 @@
 import type { KeyObject } from 'node:crypto';
 import type { Logger } from 'pino';
+import type { Settings } from './config/settings.ts';
 import type { Database } from './database/database.ts';
 import type { FileStore } from './file-store.ts';
 import type { Mailer } from './mailer.ts';
 import type { Hooks } from './records/hooks.ts';
-import type { Settings } from './settings.ts';
 
 export interface Clock {
   now(): Date;

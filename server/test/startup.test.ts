@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { get as sendGetRequest } from 'node:http';
 import { createServer } from 'node:net';
 import { test } from 'node:test';
-import { readSettings } from '../src/settings.ts';
+import { readSettings } from '../src/config/settings.ts';
 import { signUpOwner } from './support/api-client.ts';
 import {
   createTemporaryDirectory,

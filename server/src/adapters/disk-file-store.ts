@@ -3,7 +3,7 @@ import { createReadStream, openAsBlob } from 'node:fs';
 import { link, mkdir, open, readdir, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { MILLISECONDS_PER_HOUR } from '@crm/domain/rules/durations';
-import { DIRECTORY_OPTIONS, FILES_DIRECTORY_NAME } from '../data-directory.ts';
+import { DIRECTORY_OPTIONS, FILES_DIRECTORY_NAME } from '../config/data-directory.ts';
 import { type BlobAddress, type FileStore, FileStoreUnavailableError } from '../file-store.ts';
 
 const UNAVAILABLE_ERROR_CODES = ['ENOSPC', 'EDQUOT', 'EFBIG', 'EROFS', 'EACCES', 'EIO', 'EMFILE'];

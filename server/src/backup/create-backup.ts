@@ -1,6 +1,6 @@
 import { rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { FILES_DIRECTORY_NAME } from '../data-directory.ts';
+import { FILES_DIRECTORY_NAME } from '../config/data-directory.ts';
 import { assertKnownMigrations } from '../database/migrate.ts';
 import type { DatabaseLocation } from '../database/open-database.ts';
 import type { Snapshot, SnapshotWork } from '../database/snapshot.ts';

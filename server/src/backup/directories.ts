@@ -1,6 +1,6 @@
 import { copyFile, mkdir, open, readdir, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { DIRECTORY_OPTIONS } from '../data-directory.ts';
+import { DIRECTORY_OPTIONS } from '../config/data-directory.ts';
 import { OperatorError } from '../operator-error.ts';
 
 export async function copyIntoDirectory(

@@ -1,6 +1,6 @@
 import { resolve } from 'node:path';
+import { readSettings, type Settings } from '../config/settings.ts';
 import { describeCause, OperatorError, runCommand } from '../operator-error.ts';
-import { readSettings, type Settings } from '../settings.ts';
 import { createBackup } from './create-backup.ts';
 import { restoreBackup } from './restore-backup.ts';
 

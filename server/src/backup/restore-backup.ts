@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { cp, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { FILES_DIRECTORY_NAME } from '../data-directory.ts';
+import { FILES_DIRECTORY_NAME } from '../config/data-directory.ts';
 import type { DatabaseLocation } from '../database/open-database.ts';
 import { markWorkspacesRestored } from '../database/restore-marker.ts';
 import { openSqliteDatabase, SQLITE_FILE_NAME } from '../database/sqlite/open-database.ts';

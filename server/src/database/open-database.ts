@@ -1,5 +1,5 @@
+import type { Settings } from '../config/settings.ts';
 import { describeCause, OperatorError } from '../operator-error.ts';
-import type { Settings } from '../settings.ts';
 import type { Database } from './database.ts';
 import { openSqliteDatabase } from './sqlite/open-database.ts';
 

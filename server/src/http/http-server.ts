@@ -2,8 +2,8 @@ import { once } from 'node:events';
 import { createServer, type Server, type ServerOptions } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { Logger } from 'pino';
+import type { Settings } from '../config/settings.ts';
 import { describeCause, OperatorError } from '../operator-error.ts';
-import type { Settings } from '../settings.ts';
 import { createTlsServer } from './tls.ts';
 
 const SERVER_OPTIONS: ServerOptions = {

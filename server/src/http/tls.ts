@@ -2,8 +2,8 @@ import { readFileSync, unwatchFile, watchFile } from 'node:fs';
 import { createServer, type Server, type ServerOptions } from 'node:https';
 import { createSecureContext, type SecureContextOptions } from 'node:tls';
 import type { Logger } from 'pino';
+import type { TlsFiles } from '../config/settings.ts';
 import { describeCause, OperatorError } from '../operator-error.ts';
-import type { TlsFiles } from '../settings.ts';
 
 const POLL_INTERVAL_MS = 1000;
 

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import { ENTITY_NAMES } from '@crm/domain/schema/registry';
 import { restoreBackup } from '../../src/backup/restore-backup.ts';
-import { readSettings } from '../../src/settings.ts';
+import { readSettings } from '../../src/config/settings.ts';
 import { ApiClient } from '../support/api-client.ts';
 import { downloadAttachment } from '../support/attachments.ts';
 import { createTemporaryEnvironment, openTemporaryDatabase } from '../support/processes.ts';

@@ -2,9 +2,9 @@ import { after } from 'node:test';
 import { pino } from 'pino';
 import { createDiskFileStore } from '../../src/adapters/disk-file-store.ts';
 import { createSmtpMailer } from '../../src/adapters/smtp-mailer.ts';
+import { readSettings } from '../../src/config/settings.ts';
 import { openDatabase } from '../../src/database/open-database.ts';
 import { createServer } from '../../src/server.ts';
-import { readSettings } from '../../src/settings.ts';
 import { ApiClient, signUpOwner } from './api-client.ts';
 import { createTestEnvironment } from './test-environment.ts';
 

@@ -1,8 +1,8 @@
 import { resolve } from 'node:path';
 import * as v from 'valibot';
+import { OperatorError } from '../operator-error.ts';
 import { type Environment, environmentSchema } from './environment.ts';
 import { isLoopbackHost } from './loopback.ts';
-import { OperatorError } from './operator-error.ts';
 
 export interface TlsFiles {
   certificateFile: string;
