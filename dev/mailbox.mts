@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import type { Mailer, MailMessage } from '@crm/server/mailer';
+import type { Mailer, MailMessage } from '@crm/server/ports/mailer';
 import { html } from 'hono/html';
 
 const MAX_MESSAGE_COUNT = 200;

@@ -2,8 +2,8 @@ import type { KeyObject } from 'node:crypto';
 import type { Logger } from 'pino';
 import type { Settings } from './config/settings.ts';
 import type { Database } from './database/database.ts';
-import type { FileStore } from './file-store.ts';
-import type { Mailer } from './mailer.ts';
+import type { FileStore } from './ports/file-store.ts';
+import type { Mailer } from './ports/mailer.ts';
 import type { Hooks } from './records/hooks.ts';
 
 export interface Clock {

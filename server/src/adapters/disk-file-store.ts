@@ -4,7 +4,11 @@ import { link, mkdir, open, readdir, rm, stat, writeFile } from 'node:fs/promise
 import { dirname, join } from 'node:path';
 import { MILLISECONDS_PER_HOUR } from '@crm/domain/rules/durations';
 import { DIRECTORY_OPTIONS, FILES_DIRECTORY_NAME } from '../config/data-directory.ts';
-import { type BlobAddress, type FileStore, FileStoreUnavailableError } from '../file-store.ts';
+import {
+  type BlobAddress,
+  type FileStore,
+  FileStoreUnavailableError,
+} from '../ports/file-store.ts';
 
 const UNAVAILABLE_ERROR_CODES = ['ENOSPC', 'EDQUOT', 'EFBIG', 'EROFS', 'EACCES', 'EIO', 'EMFILE'];
 /** Longer than any pause in a live upload, which another process may be receiving. */

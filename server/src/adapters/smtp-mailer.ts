@@ -2,7 +2,7 @@ import type { Transporter } from 'nodemailer';
 import * as v from 'valibot';
 import { isLoopbackHost } from '../config/loopback.ts';
 import type { Settings } from '../config/settings.ts';
-import { type Mailer, MailRejectedError } from '../mailer.ts';
+import { type Mailer, MailRejectedError } from '../ports/mailer.ts';
 
 // Enhanced status codes that concern the sender: an exhausted quota, or no permission to relay.
 const SENDER_FAULT_PATTERN = /^\d{3}[ -]5\.(?:4\.5|7\.\d+)\b/;

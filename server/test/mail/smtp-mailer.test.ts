@@ -3,7 +3,7 @@ import { after, describe, test } from 'node:test';
 import { createTransport } from 'nodemailer';
 import { generate as generateCertificate } from 'selfsigned';
 import { createSmtpMailer, parseSmtpUrl } from '../../src/adapters/smtp-mailer.ts';
-import { MailRejectedError } from '../../src/mailer.ts';
+import { MailRejectedError } from '../../src/ports/mailer.ts';
 import { startSmtpServer } from '../support/smtp-server.ts';
 
 const HOST_NAME = 'mail.example.com';

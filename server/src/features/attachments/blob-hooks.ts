@@ -1,6 +1,6 @@
 import { createFieldError } from '@crm/domain/api/errors';
 import type { RecordOf } from '@crm/domain/schema/registry';
-import type { BlobAddress } from '../../file-store.ts';
+import type { BlobAddress } from '../../ports/file-store.ts';
 import type { Change } from '../../records/hooks.ts';
 import type { Transaction } from '../../records/transaction.ts';
 import { findBlob, updateBlob } from './blobs.ts';

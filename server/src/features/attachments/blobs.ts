@@ -1,6 +1,6 @@
 import type { Connection } from '../../database/database.ts';
 import type { ServerTables } from '../../database/tables.ts';
-import type { BlobAddress } from '../../file-store.ts';
+import type { BlobAddress } from '../../ports/file-store.ts';
 
 export type BlobRow = ServerTables['blobs'];
 

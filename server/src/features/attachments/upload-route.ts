@@ -1,8 +1,8 @@
 import { createHash, type Hash } from 'node:crypto';
 import type { IncomingMessage } from 'node:http';
 import { ApiError } from '@crm/domain/api/errors';
-import { type BlobAddress, FileStoreUnavailableError } from '../../file-store.ts';
 import { definePublicRoute, type Route } from '../../http/route.ts';
+import { type BlobAddress, FileStoreUnavailableError } from '../../ports/file-store.ts';
 import type { Services } from '../../services.ts';
 import { type BlobRow, findBlob, updateBlob } from './blobs.ts';
 import { assertFileType, assertNotOversized, validateChunks } from './content-checks.ts';

@@ -1,6 +1,6 @@
 import { addMilliseconds, MILLISECONDS_PER_MINUTE } from '@crm/domain/rules/durations';
 import type { ServerTables } from '../../database/tables.ts';
-import { type Mailer, MailRejectedError } from '../../mailer.ts';
+import { type Mailer, MailRejectedError } from '../../ports/mailer.ts';
 import type { Services } from '../../services.ts';
 import { decryptMail } from './mail-encryption.ts';
 import { renderMail } from './render-mail.ts';

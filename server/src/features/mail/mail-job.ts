@@ -1,5 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
-import type { Mailer } from '../../mailer.ts';
+import type { Mailer } from '../../ports/mailer.ts';
 import type { Services } from '../../services.ts';
 import { deliverDueMails, type QueueName } from './deliver-mails.ts';
 

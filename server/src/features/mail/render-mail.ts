@@ -1,5 +1,5 @@
 import { html } from 'hono/html';
-import type { MailMessage } from '../../mailer.ts';
+import type { MailMessage } from '../../ports/mailer.ts';
 
 /** Every value is plain text, and is escaped for the HTML part. */
 export interface Mail {

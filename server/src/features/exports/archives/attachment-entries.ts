@@ -1,7 +1,7 @@
 import { getDownloadName } from '@crm/domain/rules/attachment-files';
 import { toSafeFileName } from '@crm/domain/rules/safe-file-name';
 import type { RecordOf } from '@crm/domain/schema/registry';
-import type { FileStore } from '../../../file-store.ts';
+import type { FileStore } from '../../../ports/file-store.ts';
 import type { ZipEntry } from '../files/zip-file.ts';
 
 /** Leaves room in a file name for the attachment's own name. */

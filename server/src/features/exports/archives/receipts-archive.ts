@@ -1,6 +1,6 @@
 import { groupBy } from '@crm/domain/collections';
-import type { FileStore } from '../../../file-store.ts';
 import type { Route } from '../../../http/route.ts';
+import type { FileStore } from '../../../ports/file-store.ts';
 import { type Column, type ExportScope, loadExportScope } from '../columns/column.ts';
 import { createEntitySheet } from '../entity-sheet.ts';
 import { streamCsv } from '../files/csv-file.ts';

@@ -1,7 +1,7 @@
 import { ENTITY_BY_PARENT_TYPE } from '@crm/domain/entities/attachment';
 import { ENTITY_NAMES, type EntityName } from '@crm/domain/schema/registry';
-import type { FileStore } from '../../../file-store.ts';
 import type { Route } from '../../../http/route.ts';
+import type { FileStore } from '../../../ports/file-store.ts';
 import { type ExportScope, loadExportScope } from '../columns/column.ts';
 import { formatRecordName } from '../columns/related-records.ts';
 import { createEntitySheet } from '../entity-sheet.ts';
