@@ -1,7 +1,7 @@
-import { createFairQueue } from '../fair-queue.ts';
 import { buildDownloadHeaders } from '../http/download-headers.ts';
 import type { HttpContext } from '../http/route.ts';
-import { MAX_THREAD_COUNT, runInWorker } from '../run-in-worker.ts';
+import { createFairQueue } from '../workers/fair-queue.ts';
+import { MAX_THREAD_COUNT, runInWorker } from '../workers/run-in-worker.ts';
 import type { PdfDocument } from './pdf-document.ts';
 import type { renderPdf } from './render-pdf.ts';
 

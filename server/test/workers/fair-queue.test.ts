@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createFairQueue } from '../../src/fair-queue.ts';
+import { createFairQueue } from '../../src/workers/fair-queue.ts';
 
 const createQueue = () =>
   createFairQueue({ concurrency: 1, maxTaskCount: 6, busyMessage: 'Busy.' });

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { ApiError } from '@crm/domain/api/errors';
-import { runInWorker } from '../../src/run-in-worker.ts';
+import { runInWorker } from '../../src/workers/run-in-worker.ts';
 
 const moduleUrl = import.meta.resolve('../support/worker-tasks.ts');
 

@@ -9,11 +9,11 @@ import {
 } from '@crm/domain/api/imports';
 import { getEntity } from '@crm/domain/schema/registry';
 import type { Store } from '../../database/store.ts';
-import { createFairQueue } from '../../fair-queue.ts';
 import { readBody } from '../../http/request-body.ts';
 import { defineRoute, type MemberRequest, type Route } from '../../http/route.ts';
 import { requireWriter } from '../../records/client-writes.ts';
-import { runInWorker } from '../../run-in-worker.ts';
+import { createFairQueue } from '../../workers/fair-queue.ts';
+import { runInWorker } from '../../workers/run-in-worker.ts';
 import { ImportPlan } from './import-plan.ts';
 import { importers } from './importers/index.ts';
 import type { ParsedImport, parseImport } from './parse-import.ts';

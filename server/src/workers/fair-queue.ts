@@ -1,6 +1,6 @@
 import { ApiError } from '@crm/domain/api/errors';
 import pLimit, { type LimitFunction } from 'p-limit';
-import { RateLimitError } from './http/rate-limit-error.ts';
+import { RateLimitError } from '../http/rate-limit-error.ts';
 
 const RETRY_DELAY_MS = 5000;
 
