@@ -1,5 +1,5 @@
 import type { KeyObject } from 'node:crypto';
-import { createSignature, isValidSignature } from '../signature.ts';
+import { createSignature, isValidSignature } from '../crypto/signature.ts';
 
 const ACCESS_TOKEN_LIFETIME_SECONDS = 15 * 60;
 

@@ -1,7 +1,7 @@
 // Node does not run JSX, so elements are created by function calls.
 import { Link, Text, View } from '@react-pdf/renderer';
 import { createElement, type ReactElement } from 'react';
-import { linkWebAddresses } from '../web-addresses.ts';
+import { linkWebAddresses } from '../format/web-addresses.ts';
 import type { PdfBlock, PdfLine, PdfTable } from './pdf-document.ts';
 import { styles } from './pdf-styles.ts';
 

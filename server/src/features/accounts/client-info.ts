@@ -1,6 +1,6 @@
+import { createSignature } from '../../crypto/signature.ts';
 import { getClientAddress } from '../../http/client-address.ts';
 import type { PublicRequest } from '../../http/route.ts';
-import { createSignature } from '../../signature.ts';
 
 const MAX_USER_AGENT_LENGTH = 300;
 

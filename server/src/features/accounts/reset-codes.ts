@@ -1,10 +1,10 @@
 import { RESET_CODE_LIFETIME_MINUTES } from '@crm/domain/api/accounts';
 import { addMilliseconds, MILLISECONDS_PER_MINUTE } from '@crm/domain/rules/durations';
+import { generateCode, normalizeCode } from '../../crypto/random-code.ts';
+import { createSignature } from '../../crypto/signature.ts';
 import type { Connection } from '../../database/database.ts';
-import { generateCode, normalizeCode } from '../../random-code.ts';
 import type { Transaction } from '../../records/transaction.ts';
 import type { Services } from '../../services.ts';
-import { createSignature } from '../../signature.ts';
 import { queueRecoveryMail } from '../mail/queue-mails.ts';
 import type { ClientInfo } from './client-info.ts';
 import type { Account } from './sessions.ts';

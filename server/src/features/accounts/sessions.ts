@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { Tokens } from '@crm/domain/api/accounts';
 import { MILLISECONDS_PER_DAY } from '@crm/domain/rules/durations';
+import { createSignature, isValidSignature } from '../../crypto/signature.ts';
 import type { Connection } from '../../database/database.ts';
 import type { ServerTables } from '../../database/tables.ts';
 import { createAccessToken } from '../../http/access-token.ts';
 import type { Transaction } from '../../records/transaction.ts';
 import type { Services } from '../../services.ts';
-import { createSignature, isValidSignature } from '../../signature.ts';
 import { saveKnownAddress } from './account-throttles.ts';
 import type { ClientInfo } from './client-info.ts';
 

@@ -3,9 +3,9 @@ import { DOCUMENT_STATE_LABELS, DOCUMENT_STATE_TONES } from '@crm/domain/format/
 import type { AddressBlock, DocumentView, LabelledText } from '@crm/domain/queries/document-view';
 import type { DocumentState } from '@crm/domain/rules/document-states';
 import { html } from 'hono/html';
+import { linkWebAddresses } from '../../format/web-addresses.ts';
 import { type FormState, renderField } from '../../pages/form.ts';
 import type { Html } from '../../pages/page.ts';
-import { linkWebAddresses } from '../../web-addresses.ts';
 
 const NOTICES: Partial<Record<DocumentState, string>> = {
   accepted: 'Thank you. This quote is accepted, and we will be in touch.',

@@ -2,7 +2,7 @@ import type { BillingDocument } from '@crm/domain/queries/document-context';
 import { buildDocumentView, type DocumentView } from '@crm/domain/queries/document-view';
 import { getZonedDate } from '@crm/domain/rules/time-zone';
 import type { Store } from '../../database/store.ts';
-import { formatLongDate, formatLongInstant } from '../../format-date.ts';
+import { formatLongDate, formatLongInstant } from '../../format/format-date.ts';
 import type { Services } from '../../services.ts';
 
 /** Amounts are written as in the workspace's country, whoever reads them. */

@@ -3,7 +3,7 @@ import { ApiError } from '@crm/domain/api/errors';
 import { describeSecondArrival, formatCheckIn } from '@crm/domain/format/check-in';
 import { getZonedDate, getZonedTime } from '@crm/domain/rules/time-zone';
 import type { RecordOf } from '@crm/domain/schema/registry';
-import { formatLongDate } from '../../format-date.ts';
+import { formatLongDate } from '../../format/format-date.ts';
 import type { Transaction } from '../../records/transaction.ts';
 
 type Invitation = RecordOf<'invitations'>;

@@ -3,7 +3,7 @@ import { formatNumber } from '@crm/domain/format/count';
 import { formatMoney } from '@crm/domain/format/money';
 import { formatPhone } from '@crm/domain/rules/phone';
 import type { RecordOf } from '@crm/domain/schema/registry';
-import { formatLongDate } from '../../format-date.ts';
+import { formatLongDate } from '../../format/format-date.ts';
 import type { Enquiry } from './parse-enquiry.ts';
 
 type Workspace = RecordOf<'workspaces'>;

@@ -1,6 +1,6 @@
 import { ApiError } from '@crm/domain/api/errors';
 import { MILLISECONDS_PER_DAY } from '@crm/domain/rules/durations';
-import { createSignature, isValidSignature } from '../../signature.ts';
+import { createSignature, isValidSignature } from '../../crypto/signature.ts';
 import type { LinkRequest } from '../links/link-route.ts';
 
 const TOKEN_LIFETIME_MS = MILLISECONDS_PER_DAY;

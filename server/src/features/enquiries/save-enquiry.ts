@@ -3,9 +3,9 @@ import { MILLISECONDS_PER_DAY, MILLISECONDS_PER_HOUR } from '@crm/domain/rules/d
 import type { RecordOf } from '@crm/domain/schema/registry';
 import { sql } from 'kysely';
 import { v7 as createUuid } from 'uuid';
+import { createSignature } from '../../crypto/signature.ts';
 import { hasTombstone } from '../../database/change-log.ts';
 import type { Transaction } from '../../records/transaction.ts';
-import { createSignature } from '../../signature.ts';
 import { queueNotifications } from '../mail/queue-mails.ts';
 import { consumeThrottle } from '../throttles/throttle.ts';
 import { formatLeadNote, formatLeadTitle, listMailParagraphs } from './describe-enquiry.ts';

@@ -2,7 +2,7 @@ import { createFieldError } from '@crm/domain/api/errors';
 import { groupBy, listDistinct } from '@crm/domain/collections';
 import type { RecordOf } from '@crm/domain/schema/registry';
 import { queryInChunks } from '@crm/domain/sql/reader';
-import { formatLongDate } from '../../format-date.ts';
+import { formatLongDate } from '../../format/format-date.ts';
 import type { Transaction } from '../../records/transaction.ts';
 
 type Day = Pick<RecordOf<'event-days'>, 'eventId' | 'date'>;

@@ -2,7 +2,7 @@
 import { createFieldError } from '@crm/domain/api/errors';
 import { groupBy } from '@crm/domain/collections';
 import { type Demand, describeShortage, listShortages } from '@crm/domain/queries/availability';
-import { formatLongDate } from '../../format-date.ts';
+import { formatLongDate } from '../../format/format-date.ts';
 import { type Change, hasChanged, listCurrentRecords } from '../../records/hooks.ts';
 import type { Transaction } from '../../records/transaction.ts';
 

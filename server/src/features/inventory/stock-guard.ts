@@ -3,7 +3,7 @@ import { findPeakUsage, listDailyUsage } from '@crm/domain/queries/availability'
 import { getWorkspaceDate } from '@crm/domain/rules/time-zone';
 import type { RecordOf } from '@crm/domain/schema/registry';
 import { sumColumn } from '@crm/domain/sql/reader';
-import { formatLongDate } from '../../format-date.ts';
+import { formatLongDate } from '../../format/format-date.ts';
 import type { Change } from '../../records/hooks.ts';
 import type { Transaction } from '../../records/transaction.ts';
 

@@ -1,6 +1,6 @@
 // Mail carries codes and secret links, which must not appear in SQL logs or in freed disk pages.
 import { createCipheriv, createDecipheriv, type KeyObject, randomBytes } from 'node:crypto';
-import { createSignature } from '../../signature.ts';
+import { createSignature } from '../../crypto/signature.ts';
 import type { Mail } from './render-mail.ts';
 
 const ALGORITHM = 'aes-256-gcm';

@@ -1,4 +1,4 @@
-import { formatLongInstant } from '../../format-date.ts';
+import { formatLongInstant } from '../../format/format-date.ts';
 import type { Session } from '../../http/authenticate.ts';
 import type { Transaction } from '../../records/transaction.ts';
 import { queueMails } from '../mail/queue-mails.ts';

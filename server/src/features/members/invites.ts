@@ -1,8 +1,8 @@
 import type { Invite } from '@crm/domain/api/accounts';
 import { type ApiError, createFieldError } from '@crm/domain/api/errors';
 import { addMilliseconds, MILLISECONDS_PER_DAY } from '@crm/domain/rules/durations';
+import { generateCode, normalizeCode } from '../../crypto/random-code.ts';
 import type { Connection } from '../../database/database.ts';
-import { generateCode, normalizeCode } from '../../random-code.ts';
 import type { Transaction } from '../../records/transaction.ts';
 import { canMailOutsiders } from '../mail/queue-mails.ts';
 

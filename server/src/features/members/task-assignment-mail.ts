@@ -1,7 +1,7 @@
 import { groupBy } from '@crm/domain/collections';
 import { formatCount, formatNumber } from '@crm/domain/format/count';
 import type { RecordOf } from '@crm/domain/schema/registry';
-import { formatLongInstant } from '../../format-date.ts';
+import { formatLongInstant } from '../../format/format-date.ts';
 import { type Change, hasChanged, listCurrentRecords } from '../../records/hooks.ts';
 import type { Transaction } from '../../records/transaction.ts';
 import { queueNotifications } from '../mail/queue-mails.ts';

@@ -7,7 +7,7 @@ import { booleanField, dateField, defineInteger } from '@crm/domain/schema/field
 import type { RecordOf } from '@crm/domain/schema/registry';
 import * as v from 'valibot';
 import type { Store } from '../../database/store.ts';
-import { formatLongDate } from '../../format-date.ts';
+import { formatLongDate } from '../../format/format-date.ts';
 import { defineRoute, type Route } from '../../http/route.ts';
 import type { Transaction } from '../../records/transaction.ts';
 

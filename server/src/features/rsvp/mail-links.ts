@@ -7,7 +7,7 @@ import { getRsvpSubjectId } from '@crm/domain/queries/parties';
 import { MILLISECONDS_PER_MINUTE } from '@crm/domain/rules/durations';
 import type { RecordOf } from '@crm/domain/schema/registry';
 import * as v from 'valibot';
-import { formatLongDate } from '../../format-date.ts';
+import { formatLongDate } from '../../format/format-date.ts';
 import { defineRoute, type Route } from '../../http/route.ts';
 import type { Transaction } from '../../records/transaction.ts';
 import { processInChunks } from '../../records/yielding-chunks.ts';

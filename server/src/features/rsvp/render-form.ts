@@ -1,6 +1,6 @@
 import type { RecordOf } from '@crm/domain/schema/registry';
 import { html } from 'hono/html';
-import { formatLongDate } from '../../format-date.ts';
+import { formatLongDate } from '../../format/format-date.ts';
 import { type FormState, renderField } from '../../pages/form.ts';
 import type { Html } from '../../pages/page.ts';
 import {

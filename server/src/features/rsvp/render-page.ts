@@ -3,7 +3,7 @@ import type { ScheduledFunction } from '@crm/domain/queries/schedule';
 import { formatGuestPass } from '@crm/domain/rules/guest-pass';
 import { html, raw } from 'hono/html';
 import { renderSVG } from 'uqr';
-import { formatLongDate } from '../../format-date.ts';
+import { formatLongDate } from '../../format/format-date.ts';
 import type { FormState } from '../../pages/form.ts';
 import type { Html, Page } from '../../pages/page.ts';
 import { buildSavedValues } from './answer-form.ts';

@@ -2,7 +2,7 @@ import { ApiError } from '@crm/domain/api/errors';
 import { listDistinct, sumBy } from '@crm/domain/collections';
 import { formatCount } from '@crm/domain/format/count';
 import type { RecordOf } from '@crm/domain/schema/registry';
-import { formatLongDate } from '../../format-date.ts';
+import { formatLongDate } from '../../format/format-date.ts';
 import type { WorkspaceRequest } from '../../http/route.ts';
 import type { PdfBlock, PdfLine } from '../../pdf/pdf-document.ts';
 import { sendPdf } from '../../pdf/send-pdf.ts';

@@ -10,7 +10,7 @@ import {
 } from '@crm/domain/rules/run-sheet';
 import { getZonedDate, getZonedTime } from '@crm/domain/rules/time-zone';
 import { html } from 'hono/html';
-import { formatLongDate } from '../../format-date.ts';
+import { formatLongDate } from '../../format/format-date.ts';
 import type { Html, Page } from '../../pages/page.ts';
 import { describeFunction, formatVenueTime, type RunSheetView } from './run-sheet-view.ts';
 

@@ -1,7 +1,7 @@
 import { joinDetails } from '@crm/domain/format/labels';
 import type { RunSheetFunction } from '@crm/domain/queries/run-sheet';
 import { formatCueDuration, formatResponsible, formatZoneName } from '@crm/domain/rules/run-sheet';
-import { formatLongInstant } from '../../format-date.ts';
+import { formatLongInstant } from '../../format/format-date.ts';
 import type { WorkspaceRequest } from '../../http/route.ts';
 import type { PdfBlock, PdfLine } from '../../pdf/pdf-document.ts';
 import { sendEventPdf } from './event-pdf.ts';

@@ -4,7 +4,7 @@ import { listRunSheet, type RunSheetFunction } from '@crm/domain/queries/run-she
 import { filterRunSheet } from '@crm/domain/rules/run-sheet';
 import type { RecordOf } from '@crm/domain/schema/registry';
 import type { Store } from '../../database/store.ts';
-import { formatLongDate } from '../../format-date.ts';
+import { formatLongDate } from '../../format/format-date.ts';
 
 export interface RunSheetView {
   event: RecordOf<'events'>;

@@ -7,7 +7,7 @@ import { defineEnum, idField } from '@crm/domain/schema/field-types';
 import type { RecordOf } from '@crm/domain/schema/registry';
 import type { Reader } from '@crm/domain/sql/reader';
 import * as v from 'valibot';
-import { formatLongDate } from '../../format-date.ts';
+import { formatLongDate } from '../../format/format-date.ts';
 import { defineRoute, type Route } from '../../http/route.ts';
 import type { PdfBlock, PdfTable } from '../../pdf/pdf-document.ts';
 import { sendPdf } from '../../pdf/send-pdf.ts';

@@ -5,10 +5,10 @@ import {
   MILLISECONDS_PER_MINUTE,
 } from '@crm/domain/rules/durations';
 import { sql } from 'kysely';
+import { createSignature } from '../../crypto/signature.ts';
 import type { Connection } from '../../database/database.ts';
 import { RateLimitError } from '../../http/rate-limit-error.ts';
 import type { Services } from '../../services.ts';
-import { createSignature } from '../../signature.ts';
 
 /** Allows `limit` uses in a window that starts with the first. All processes share the count. */
 export interface Throttle {
