@@ -3,7 +3,7 @@ import { create as createContentDisposition } from 'content-disposition';
 import * as v from 'valibot';
 import { createNotFoundError, Store } from '../../database/store.ts';
 import { definePublicRoute, defineRoute, type Route } from '../../http/route.ts';
-import { assertSignedUrl, createSignedUrl, signatureQuerySchema } from './signed-urls.ts';
+import { assertSignedUrl, createSignedUrl, signatureQuerySchema } from '../../http/signed-urls.ts';
 
 export const downloadRoutes: Route[] = [
   defineRoute({

@@ -2,11 +2,15 @@ import { createHash, type Hash } from 'node:crypto';
 import type { IncomingMessage } from 'node:http';
 import { ApiError } from '@crm/domain/api/errors';
 import { definePublicRoute, type Route } from '../../http/route.ts';
+import {
+  assertSignedUrl,
+  createExpiredUrlError,
+  signatureQuerySchema,
+} from '../../http/signed-urls.ts';
 import { type BlobAddress, FileStoreUnavailableError } from '../../ports/file-store.ts';
 import type { Services } from '../../services.ts';
 import { type BlobRow, findBlob, updateBlob } from './blobs.ts';
 import { assertFileType, assertNotOversized, validateChunks } from './content-checks.ts';
-import { assertSignedUrl, createExpiredUrlError, signatureQuerySchema } from './signed-urls.ts';
 
 /** Yields the body, and feeds it to `hash`. */
 async function* readChunks(request: IncomingMessage, hash: Hash): AsyncGenerator<Uint8Array> {

@@ -10,10 +10,10 @@ import { v7 as createUuid } from 'uuid';
 import * as v from 'valibot';
 import { toObjectSchema } from '../../http/request-schemas.ts';
 import { defineRoute, type Route } from '../../http/route.ts';
+import { createSignedUrl } from '../../http/signed-urls.ts';
 import { buildCreatedRecord } from '../../records/build-record.ts';
 import { assertReferencesExist } from '../../records/references.ts';
 import type { Transaction } from '../../records/transaction.ts';
-import { createSignedUrl } from './signed-urls.ts';
 
 const MAX_WORKSPACE_BYTES = 50 * GIGABYTE;
 const MAX_WORKSPACE_FILE_COUNT = 100_000;

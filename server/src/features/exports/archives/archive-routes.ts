@@ -10,7 +10,7 @@ import {
   assertSignedUrl,
   createSignedUrl,
   signatureQuerySchema,
-} from '../../attachments/signed-urls.ts';
+} from '../../../http/signed-urls.ts';
 import { streamZip, type ZipEntry } from '../files/zip-file.ts';
 import { sendExport } from '../send-export.ts';
 

@@ -1,8 +1,8 @@
 import { ApiError } from '@crm/domain/api/errors';
 import * as v from 'valibot';
-import { createSignature, isValidSignature } from '../../crypto/signature.ts';
-import type { PublicRequest } from '../../http/route.ts';
-import type { Services } from '../../services.ts';
+import { createSignature, isValidSignature } from '../crypto/signature.ts';
+import type { Services } from '../services.ts';
+import type { PublicRequest } from './route.ts';
 
 const URL_LIFETIME_SECONDS = 10 * 60;
 
