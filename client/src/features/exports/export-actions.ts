@@ -12,9 +12,9 @@ import type { CopyQuery } from '../../data/query-cache.ts';
 import { isInitialSync } from '../../data/sync-loop.ts';
 import { getDeviceToday } from '../../ui/device-time.ts';
 import { chooseOption } from '../../ui/dialogs/choose-option.tsx';
+import { downloadExport } from '../../ui/dialogs/download-export.tsx';
 import type { Option } from '../../ui/options.ts';
 import type { IconAction } from '../../ui/screen/screen-header.tsx';
-import { downloadExport } from './download-export.tsx';
 
 const FORMAT_OPTIONS: Option<ExportFormat>[] = [
   {

@@ -9,10 +9,10 @@ import type { Client } from '../../data/client.ts';
 import { isInitialSync } from '../../data/sync-loop.ts';
 import { useViewer } from '../../data/viewer.ts';
 import { confirmAction } from '../../ui/dialogs/confirm-action.tsx';
+import { downloadExport } from '../../ui/dialogs/download-export.tsx';
 import { openExternalUrl } from '../../ui/external-url.ts';
 import { ListRow } from '../../ui/list/list-row.tsx';
 import type { IconAction } from '../../ui/screen/screen-header.tsx';
-import { downloadExport } from './download-export.tsx';
 
 /** The app holds a download in memory, so it leaves a larger one to the browser. */
 const MAX_IN_APP_BYTES = 50 * MEGABYTE;

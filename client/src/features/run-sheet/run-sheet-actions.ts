@@ -8,9 +8,9 @@ import Printer from 'lucide-react-native/icons/printer';
 import type { Client } from '../../data/client.ts';
 import { formatLongDate } from '../../ui/date-format.ts';
 import { chooseOption } from '../../ui/dialogs/choose-option.tsx';
+import { downloadExport } from '../../ui/dialogs/download-export.tsx';
 import { openNewForm } from '../../ui/navigation.ts';
 import type { IconAction } from '../../ui/screen/screen-header.tsx';
-import { downloadExport } from '../exports/download-export.tsx';
 
 const DEFAULT_CUE_INTERVAL_MINUTES = 15;
 

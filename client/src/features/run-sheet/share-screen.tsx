@@ -6,12 +6,12 @@ import type { ReactNode } from 'react';
 import { useClient } from '../../data/client-context.tsx';
 import { useRecord } from '../../data/record-queries.ts';
 import { useLiveQuery } from '../../data/use-live-query.ts';
+import { downloadExport } from '../../ui/dialogs/download-export.tsx';
 import { FORM_MAX_WIDTH } from '../../ui/form/form-screen.tsx';
 import { RecordLoader } from '../../ui/screen/record-loader.tsx';
 import { Screen, ScrollBody } from '../../ui/screen/screen.tsx';
 import { Section } from '../../ui/section.tsx';
 import { Text } from '../../ui/text.tsx';
-import { downloadExport } from '../exports/download-export.tsx';
 import { LinkCard } from '../links/link-card.tsx';
 import { useSharedLinks } from '../links/shared-links.ts';
 

@@ -1,6 +1,6 @@
 import type { Client } from '../../data/client.ts';
+import { downloadExport } from '../../ui/dialogs/download-export.tsx';
 import type { IconAction } from '../../ui/screen/screen-header.tsx';
-import { downloadExport } from '../exports/download-export.tsx';
 import { createSpreadsheetAction } from '../exports/export-actions.ts';
 import type { FunctionProps } from '../schedule/function-loader.tsx';
 

@@ -6,9 +6,9 @@ import type { Reader } from '@crm/domain/sql/reader';
 import Printer from 'lucide-react-native/icons/printer';
 import type { Client } from '../../data/client.ts';
 import { chooseOption } from '../../ui/dialogs/choose-option.tsx';
+import { downloadExport } from '../../ui/dialogs/download-export.tsx';
 import type { Option } from '../../ui/options.ts';
 import type { IconAction } from '../../ui/screen/screen-header.tsx';
-import { downloadExport } from '../exports/download-export.tsx';
 
 interface ListScope {
   title: string;

@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { createStore, type StoreApi, useStore } from 'zustand';
 import type { Client } from '../../data/client.ts';
 import { downloadAndShare, type DownloadRequest } from '../../data/file-transfers.ts';
-import { Button } from '../../ui/button.tsx';
-import { openDialog } from '../../ui/dialogs/dialog-host.tsx';
-import { Dialog } from '../../ui/dialogs/dialog.tsx';
-import { Spinner } from '../../ui/spinner.tsx';
-import { Fill, Row } from '../../ui/stack.tsx';
-import { Text } from '../../ui/text.tsx';
-import { showError } from '../../ui/toast.tsx';
+import { Button } from '../button.tsx';
+import { Spinner } from '../spinner.tsx';
+import { Fill, Row } from '../stack.tsx';
+import { Text } from '../text.tsx';
+import { showError } from '../toast.tsx';
+import { openDialog } from './dialog-host.tsx';
+import { Dialog } from './dialog.tsx';
 
 interface ProgressDialogProps {
   fileName: string;
