@@ -4,7 +4,7 @@ import { listContacts } from '../../src/features/contacts/contact-queries.ts';
 import {
   listContactsByAddress,
   listDuplicatePairs,
-} from '../../src/features/contacts/duplicate-queries.ts';
+} from '../../src/features/contacts/duplicates/duplicate-queries.ts';
 import { listPaidTotals, listVendorEvents } from '../../src/features/vendors/vendor-queries.ts';
 import {
   chooseMenuAction,

@@ -9,7 +9,7 @@ import {
 import type { CreationDialogProps } from '../../ui/form/record-picker.tsx';
 import { useRecordForm } from '../../ui/form/use-record-form.ts';
 import { ContactFields } from './contact-form.tsx';
-import { DuplicateWarning } from './duplicate-warning.tsx';
+import { DuplicateWarning } from './duplicates/duplicate-warning.tsx';
 
 function NewContactDialog({ searchText, onClose }: CreationDialogProps): ReactNode {
   const [firstName, ...otherNames] = searchText.split(/\s+/);

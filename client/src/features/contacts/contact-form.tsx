@@ -8,8 +8,8 @@ import { type RecordForm, useRecordForm } from '../../ui/form/use-record-form.ts
 import { openRecord } from '../../ui/navigation.ts';
 import { RecordLoader } from '../../ui/screen/record-loader.tsx';
 import { BillingAddressFields } from '../billing/billing-address.tsx';
-import { CompanyField } from './company-field.tsx';
-import { DuplicateWarning } from './duplicate-warning.tsx';
+import { CompanyField } from './companies/company-field.tsx';
+import { DuplicateWarning } from './duplicates/duplicate-warning.tsx';
 
 interface ContactFieldsProps {
   form: RecordForm<'contacts'>;

@@ -12,8 +12,8 @@ import { Section, SectionColumns } from '../../ui/section.tsx';
 import { renderBillingAddressRows } from '../billing/billing-address.tsx';
 import { EmailRow, PhoneRow } from './address-row.tsx';
 import { CreationRow } from './creation-row.tsx';
+import { useMergeAction } from './duplicates/merge-action.ts';
 import { HistorySections } from './history-sections.tsx';
-import { useMergeAction } from './merge-action.ts';
 
 function ContactView({ contact }: { contact: RecordOf<'contacts'> }): ReactNode {
   const { id: contactId, companyId, phone, email } = contact;

@@ -9,7 +9,7 @@ import { SearchField } from '../../ui/search-field.tsx';
 import { SegmentedControl } from '../../ui/segmented-control.tsx';
 import { useExportAction } from '../exports/export-actions.ts';
 import { createImportAction } from '../imports/import-actions.ts';
-import { CompanyList } from './company-list.tsx';
+import { CompanyList } from './companies/company-list.tsx';
 import { ContactList } from './contact-list.tsx';
 import { listContacts } from './contact-queries.ts';
 

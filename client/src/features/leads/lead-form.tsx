@@ -12,7 +12,7 @@ import { SuggestedTextField } from '../../ui/form/suggested-text-field.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { useRecordForm } from '../../ui/form/use-record-form.ts';
 import { RecordLoader } from '../../ui/screen/record-loader.tsx';
-import { CompanyField } from '../contacts/company-field.tsx';
+import { CompanyField } from '../contacts/companies/company-field.tsx';
 import { ContactField } from '../contacts/contact-field.tsx';
 import { listUsedValues } from './pipeline-queries.ts';
 

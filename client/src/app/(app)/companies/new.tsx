@@ -1,1 +1,1 @@
-export { CompanyForm as default } from '../../../features/contacts/company-form.tsx';
+export { CompanyForm as default } from '../../../features/contacts/companies/company-form.tsx';

@@ -1,1 +1,1 @@
-export { DuplicatesScreen as default } from '../../../features/contacts/duplicates-screen.tsx';
+export { DuplicatesScreen as default } from '../../../features/contacts/duplicates/duplicates-screen.tsx';

@@ -1,1 +1,1 @@
-export { EditCompanyScreen as default } from '../../../../features/contacts/company-form.tsx';
+export { EditCompanyScreen as default } from '../../../../features/contacts/companies/company-form.tsx';

@@ -1,1 +1,1 @@
-export { CompanyScreen as default } from '../../../../features/contacts/company-screen.tsx';
+export { CompanyScreen as default } from '../../../../features/contacts/companies/company-screen.tsx';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import type { FieldProps } from '../../ui/form/field-frame.tsx';
-import { FormDialog } from '../../ui/form/form-dialog.tsx';
-import { createEntitySource, RecordField } from '../../ui/form/record-field.tsx';
-import type { CreationDialogProps } from '../../ui/form/record-picker.tsx';
-import { TextField } from '../../ui/form/text-field.tsx';
-import { useRecordForm } from '../../ui/form/use-record-form.ts';
+import type { FieldProps } from '../../../ui/form/field-frame.tsx';
+import { FormDialog } from '../../../ui/form/form-dialog.tsx';
+import { createEntitySource, RecordField } from '../../../ui/form/record-field.tsx';
+import type { CreationDialogProps } from '../../../ui/form/record-picker.tsx';
+import { TextField } from '../../../ui/form/text-field.tsx';
+import { useRecordForm } from '../../../ui/form/use-record-form.ts';
 
 function NewCompanyDialog({ searchText, onClose }: CreationDialogProps): ReactNode {
   const form = useRecordForm('companies', null, { name: searchText });

@@ -1,11 +1,11 @@
 import type { RecordOf } from '@crm/domain/schema/registry';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { FormScreen } from '../../ui/form/form-screen.tsx';
-import { TextField } from '../../ui/form/text-field.tsx';
-import { useRecordForm } from '../../ui/form/use-record-form.ts';
-import { RecordLoader } from '../../ui/screen/record-loader.tsx';
-import { BillingAddressFields } from '../billing/billing-address.tsx';
+import { FormScreen } from '../../../ui/form/form-screen.tsx';
+import { TextField } from '../../../ui/form/text-field.tsx';
+import { useRecordForm } from '../../../ui/form/use-record-form.ts';
+import { RecordLoader } from '../../../ui/screen/record-loader.tsx';
+import { BillingAddressFields } from '../../billing/billing-address.tsx';
 
 export const COMPANY_LIST_PATH = '/contacts?segment=companies';
 

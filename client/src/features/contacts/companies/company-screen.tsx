@@ -1,22 +1,22 @@
 import { formatContactName } from '@crm/domain/entities/contact';
 import type { RecordOf } from '@crm/domain/schema/registry';
 import type { ReactNode } from 'react';
-import { CardList } from '../../ui/card.tsx';
-import { DetailRow } from '../../ui/list/list-row.tsx';
-import { ListSection } from '../../ui/list/list-section.tsx';
-import { goBack } from '../../ui/navigation.ts';
-import { createAddAction, createEditAction, useDeleteAction } from '../../ui/record-actions.ts';
-import { RecordLoader } from '../../ui/screen/record-loader.tsx';
-import { Screen, ScrollBody } from '../../ui/screen/screen.tsx';
-import { Section, SectionColumns } from '../../ui/section.tsx';
-import { Column } from '../../ui/stack.tsx';
-import { renderBillingAddressRows } from '../billing/billing-address.tsx';
-import { EmailRow, PhoneRow } from './address-row.tsx';
+import { CardList } from '../../../ui/card.tsx';
+import { DetailRow } from '../../../ui/list/list-row.tsx';
+import { ListSection } from '../../../ui/list/list-section.tsx';
+import { goBack } from '../../../ui/navigation.ts';
+import { createAddAction, createEditAction, useDeleteAction } from '../../../ui/record-actions.ts';
+import { RecordLoader } from '../../../ui/screen/record-loader.tsx';
+import { Screen, ScrollBody } from '../../../ui/screen/screen.tsx';
+import { Section, SectionColumns } from '../../../ui/section.tsx';
+import { Column } from '../../../ui/stack.tsx';
+import { renderBillingAddressRows } from '../../billing/billing-address.tsx';
+import { EmailRow, PhoneRow } from '../address-row.tsx';
+import { listCompanyContacts } from '../contact-queries.ts';
+import { CreationRow } from '../creation-row.tsx';
+import { DirectoryRow } from '../directory-row.tsx';
+import { HistorySections } from '../history-sections.tsx';
 import { COMPANY_LIST_PATH } from './company-form.tsx';
-import { listCompanyContacts } from './contact-queries.ts';
-import { CreationRow } from './creation-row.tsx';
-import { DirectoryRow } from './directory-row.tsx';
-import { HistorySections } from './history-sections.tsx';
 
 function CompanyView({ company }: { company: RecordOf<'companies'> }): ReactNode {
   const { id: companyId, name, phone, email, notes } = company;

@@ -2,7 +2,7 @@ import type { Addresses, AddressField } from '@crm/domain/rules/contact-merge';
 import type { EntityTables, RecordOf } from '@crm/domain/schema/registry';
 import { queryInChunks, type Reader } from '@crm/domain/sql/reader';
 import { type SelectQueryBuilder, sql } from 'kysely';
-import { getSortKey } from '../../data/copy/search.ts';
+import { getSortKey } from '../../../data/copy/search.ts';
 
 type Contact = RecordOf<'contacts'>;
 

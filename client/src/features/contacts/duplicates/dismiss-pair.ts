@@ -1,6 +1,6 @@
-import type { Client } from '../../data/client.ts';
-import { sendBatch } from '../../data/writes.ts';
-import { showToast } from '../../ui/toast.tsx';
+import type { Client } from '../../../data/client.ts';
+import { sendBatch } from '../../../data/writes.ts';
+import { showToast } from '../../../ui/toast.tsx';
 import type { DuplicatePair } from './duplicate-queries.ts';
 
 function setPairDistinct(

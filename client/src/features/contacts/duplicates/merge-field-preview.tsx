@@ -5,13 +5,13 @@ import { formatPhone } from '@crm/domain/rules/phone';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import type { ReactNode } from 'react';
-import { useRecord } from '../../data/record-queries.ts';
-import { useViewer } from '../../data/viewer.ts';
-import { Badge } from '../../ui/badge.tsx';
-import { CardList } from '../../ui/card.tsx';
-import { ListRow } from '../../ui/list/list-row.tsx';
-import { Column } from '../../ui/stack.tsx';
-import { Text } from '../../ui/text.tsx';
+import { useRecord } from '../../../data/record-queries.ts';
+import { useViewer } from '../../../data/viewer.ts';
+import { Badge } from '../../../ui/badge.tsx';
+import { CardList } from '../../../ui/card.tsx';
+import { ListRow } from '../../../ui/list/list-row.tsx';
+import { Column } from '../../../ui/stack.tsx';
+import { Text } from '../../../ui/text.tsx';
 
 function useValueText(fieldName: MergedField, value: string): string {
   const { region } = useViewer().workspace;

@@ -3,11 +3,11 @@ import { describeSharedAddresses } from '@crm/domain/rules/contact-merge';
 import { parsePhone } from '@crm/domain/rules/phone';
 import type { RecordOf } from '@crm/domain/schema/registry';
 import type { ReactNode } from 'react';
-import { usePagedQuery } from '../../data/use-live-query.ts';
-import { useViewer } from '../../data/viewer.ts';
-import { useFormValue } from '../../ui/form/use-form.ts';
-import type { RecordForm } from '../../ui/form/use-record-form.ts';
-import { Notice } from '../../ui/notice.tsx';
+import { usePagedQuery } from '../../../data/use-live-query.ts';
+import { useViewer } from '../../../data/viewer.ts';
+import { useFormValue } from '../../../ui/form/use-form.ts';
+import type { RecordForm } from '../../../ui/form/use-record-form.ts';
+import { Notice } from '../../../ui/notice.tsx';
 import { listContactsByAddress } from './duplicate-queries.ts';
 
 const MAX_WARNING_COUNT = 2;

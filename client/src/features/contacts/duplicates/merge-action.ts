@@ -3,12 +3,12 @@ import { resolveMergePair } from '@crm/domain/rules/contact-merge';
 import type { RecordOf } from '@crm/domain/schema/registry';
 import { router } from 'expo-router';
 import Merge from 'lucide-react-native/icons/merge';
-import { useClient } from '../../data/client-context.tsx';
-import { findRecord } from '../../data/record-queries.ts';
-import { useViewer } from '../../data/viewer.ts';
-import { pickRecord, type RecordSource } from '../../ui/form/record-picker.tsx';
-import type { MenuAction } from '../../ui/menu-button.tsx';
-import { CONTACT_SOURCE } from './contact-field.tsx';
+import { useClient } from '../../../data/client-context.tsx';
+import { findRecord } from '../../../data/record-queries.ts';
+import { useViewer } from '../../../data/viewer.ts';
+import { pickRecord, type RecordSource } from '../../../ui/form/record-picker.tsx';
+import type { MenuAction } from '../../../ui/menu-button.tsx';
+import { CONTACT_SOURCE } from '../contact-field.tsx';
 import { openMergeDialog } from './merge-dialog.tsx';
 
 export const MERGE_FORBIDDEN_MESSAGE =

@@ -7,14 +7,14 @@ import {
 } from '@crm/domain/rules/contact-merge';
 import type { RecordOf } from '@crm/domain/schema/registry';
 import { type ReactNode, useState } from 'react';
-import { useClient } from '../../data/client-context.tsx';
-import { useRecord } from '../../data/record-queries.ts';
-import { sendWrite } from '../../data/writes.ts';
-import { openDialog } from '../../ui/dialogs/dialog-host.tsx';
-import { FormDialog } from '../../ui/form/form-dialog.tsx';
-import { useForm } from '../../ui/form/use-form.ts';
-import { Text } from '../../ui/text.tsx';
-import { showToast } from '../../ui/toast.tsx';
+import { useClient } from '../../../data/client-context.tsx';
+import { useRecord } from '../../../data/record-queries.ts';
+import { sendWrite } from '../../../data/writes.ts';
+import { openDialog } from '../../../ui/dialogs/dialog-host.tsx';
+import { FormDialog } from '../../../ui/form/form-dialog.tsx';
+import { useForm } from '../../../ui/form/use-form.ts';
+import { Text } from '../../../ui/text.tsx';
+import { showToast } from '../../../ui/toast.tsx';
 import { MergeFieldPreview } from './merge-field-preview.tsx';
 
 type Contact = RecordOf<'contacts'>;
