@@ -6,7 +6,7 @@ import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import type { Draft } from '../../ui/form/use-form.ts';
 import { type RecordForm, useRecordForm } from '../../ui/form/use-record-form.ts';
-import { LinesField } from './lines-field.tsx';
+import { LinesField } from './lines/lines-field.tsx';
 
 interface DocumentFormProps<Name extends DocumentEntityName> {
   entityName: Name;

@@ -14,7 +14,7 @@ import { Column } from '../../ui/stack.tsx';
 import { DocumentBadge } from './document-badge.tsx';
 import { DocumentDetails } from './document-details.tsx';
 import { DraftActions } from './draft-actions.tsx';
-import { DocumentLineRow, TotalRows } from './line-rows.tsx';
+import { DocumentLineRow, TotalRows } from './lines/line-rows.tsx';
 import { SendSection } from './send-section.tsx';
 import { useDocumentView } from './use-document-view.ts';
 

@@ -9,8 +9,8 @@ import { confirmAction } from '../../ui/dialogs/confirm-action.tsx';
 import { RecordLoader } from '../../ui/screen/record-loader.tsx';
 import { showToast } from '../../ui/toast.tsx';
 import { InvoicePayments } from '../payments/invoice-payments.tsx';
+import { RestoreNotice } from './business/invoice-numbering.tsx';
 import { DocumentScreen } from './document-screen.tsx';
-import { RestoreNotice } from './invoice-numbering.tsx';
 import { addOwnLinesToServices, listOwnLines } from './issue-document.ts';
 
 function InvoiceView({ invoice }: { invoice: RecordOf<'invoices'> }): ReactNode {

@@ -1,1 +1,1 @@
-export { BusinessScreen as default } from '../../../features/billing/business-screen.tsx';
+export { BusinessScreen as default } from '../../../features/billing/business/business-screen.tsx';

@@ -3,18 +3,18 @@ import { resolveMimeType } from '@crm/domain/rules/attachment-files';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
-import { sendAttachment } from '../../data/attachments/send-attachment.ts';
-import { useClient, useIsOnline } from '../../data/client-context.tsx';
-import type { Client } from '../../data/client.ts';
-import type { LocalFile } from '../../data/files.ts';
-import { useRecord } from '../../data/record-queries.ts';
-import { useViewer } from '../../data/viewer.ts';
-import { createRecordId, deleteRecord, sendWrite } from '../../data/writes.ts';
-import { IconButton } from '../../ui/button.tsx';
-import { confirmAction } from '../../ui/dialogs/confirm-action.tsx';
-import { ListRow } from '../../ui/list/list-row.tsx';
-import { pickFiles } from '../attachments/attach-files.ts';
-import { AttachmentThumbnail } from '../attachments/thumbnail.tsx';
+import { sendAttachment } from '../../../data/attachments/send-attachment.ts';
+import { useClient, useIsOnline } from '../../../data/client-context.tsx';
+import type { Client } from '../../../data/client.ts';
+import type { LocalFile } from '../../../data/files.ts';
+import { useRecord } from '../../../data/record-queries.ts';
+import { useViewer } from '../../../data/viewer.ts';
+import { createRecordId, deleteRecord, sendWrite } from '../../../data/writes.ts';
+import { IconButton } from '../../../ui/button.tsx';
+import { confirmAction } from '../../../ui/dialogs/confirm-action.tsx';
+import { ListRow } from '../../../ui/list/list-row.tsx';
+import { pickFiles } from '../../attachments/attach-files.ts';
+import { AttachmentThumbnail } from '../../attachments/thumbnail.tsx';
 
 async function uploadLogo(
   client: Client,

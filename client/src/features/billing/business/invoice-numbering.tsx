@@ -2,16 +2,16 @@ import { type InvoiceNumbering, invoiceNumberingFields } from '@crm/domain/api/b
 import { formatDocumentNumber } from '@crm/domain/format/documents';
 import Hash from 'lucide-react-native/icons/hash';
 import type { ReactNode } from 'react';
-import { useClient } from '../../data/client-context.tsx';
-import { useServerQuery } from '../../data/use-server-query.ts';
-import { useViewer } from '../../data/viewer.ts';
-import { sendWrite } from '../../data/writes.ts';
-import { openDialog } from '../../ui/dialogs/dialog-host.tsx';
-import { FormDialog } from '../../ui/form/form-dialog.tsx';
-import { IntegerField } from '../../ui/form/number-field.tsx';
-import { useForm } from '../../ui/form/use-form.ts';
-import { ListRow } from '../../ui/list/list-row.tsx';
-import { Notice } from '../../ui/notice.tsx';
+import { useClient } from '../../../data/client-context.tsx';
+import { useServerQuery } from '../../../data/use-server-query.ts';
+import { useViewer } from '../../../data/viewer.ts';
+import { sendWrite } from '../../../data/writes.ts';
+import { openDialog } from '../../../ui/dialogs/dialog-host.tsx';
+import { FormDialog } from '../../../ui/form/form-dialog.tsx';
+import { IntegerField } from '../../../ui/form/number-field.tsx';
+import { useForm } from '../../../ui/form/use-form.ts';
+import { ListRow } from '../../../ui/list/list-row.tsx';
+import { Notice } from '../../../ui/notice.tsx';
 
 const NUMBERING_PATH = '/v1/invoice-numbering';
 

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { useViewer } from '../../data/viewer.ts';
-import { CardList } from '../../ui/card.tsx';
-import { FormScreen } from '../../ui/form/form-screen.tsx';
-import { QuantityField } from '../../ui/form/number-field.tsx';
-import { TextField } from '../../ui/form/text-field.tsx';
-import { OwnerOnly } from '../../ui/screen/owner-only.tsx';
-import { useWorkspaceForm } from '../settings/use-workspace-form.ts';
-import { BillingAddressFields } from './billing-address.tsx';
+import { useViewer } from '../../../data/viewer.ts';
+import { CardList } from '../../../ui/card.tsx';
+import { FormScreen } from '../../../ui/form/form-screen.tsx';
+import { QuantityField } from '../../../ui/form/number-field.tsx';
+import { TextField } from '../../../ui/form/text-field.tsx';
+import { OwnerOnly } from '../../../ui/screen/owner-only.tsx';
+import { useWorkspaceForm } from '../../settings/use-workspace-form.ts';
+import { BillingAddressFields } from '../billing-address.tsx';
 import { NextNumberRow, RestoreNotice } from './invoice-numbering.tsx';
 import { LogoRow } from './logo-row.tsx';
 

@@ -1,12 +1,12 @@
 import type { DocumentLine } from '@crm/domain/entities/billing-document';
 import { buildLineValues } from '@crm/domain/rules/catalog';
 import { applyDiscount, findDiscount, listItemLines } from '@crm/domain/rules/discount';
-import { useClient } from '../../data/client-context.tsx';
-import { findRecord } from '../../data/record-queries.ts';
-import { useViewer } from '../../data/viewer.ts';
-import { pickRecord } from '../../ui/form/record-picker.tsx';
-import type { Draft } from '../../ui/form/use-form.ts';
-import { SERVICE_SOURCE } from '../services/service-field.tsx';
+import { useClient } from '../../../data/client-context.tsx';
+import { findRecord } from '../../../data/record-queries.ts';
+import { useViewer } from '../../../data/viewer.ts';
+import { pickRecord } from '../../../ui/form/record-picker.tsx';
+import type { Draft } from '../../../ui/form/use-form.ts';
+import { SERVICE_SOURCE } from '../../services/service-field.tsx';
 import { openDiscountDialog } from './discount-dialog.tsx';
 import { openLineDialog } from './line-dialog.tsx';
 

@@ -2,12 +2,12 @@ import type { Discount } from '@crm/domain/entities/billing-document';
 import { percentField } from '@crm/domain/entities/shared-fields';
 import { amountField, defineEnum } from '@crm/domain/schema/field-types';
 import type { ReactNode } from 'react';
-import { openDialog } from '../../ui/dialogs/dialog-host.tsx';
-import { SegmentedField } from '../../ui/form/choice-field.tsx';
-import { FormDialog } from '../../ui/form/form-dialog.tsx';
-import { MoneyField, QuantityField } from '../../ui/form/number-field.tsx';
-import { useForm, useFormValue } from '../../ui/form/use-form.ts';
-import { toOptions } from '../../ui/options.ts';
+import { openDialog } from '../../../ui/dialogs/dialog-host.tsx';
+import { SegmentedField } from '../../../ui/form/choice-field.tsx';
+import { FormDialog } from '../../../ui/form/form-dialog.tsx';
+import { MoneyField, QuantityField } from '../../../ui/form/number-field.tsx';
+import { useForm, useFormValue } from '../../../ui/form/use-form.ts';
+import { toOptions } from '../../../ui/options.ts';
 
 const KIND_OPTIONS = toOptions<Discount['kind']>({ percent: 'Percentage', amount: 'Fixed amount' });
 const DISCOUNT_FIELDS = {

@@ -1,11 +1,11 @@
 import { type DocumentLine, lineFields } from '@crm/domain/entities/billing-document';
 import type { ReactNode } from 'react';
-import { openDialog } from '../../ui/dialogs/dialog-host.tsx';
-import { FieldRow } from '../../ui/form/field-row.tsx';
-import { FormDialog } from '../../ui/form/form-dialog.tsx';
-import { MoneyField, QuantityField } from '../../ui/form/number-field.tsx';
-import { TextField } from '../../ui/form/text-field.tsx';
-import { type Draft, useForm } from '../../ui/form/use-form.ts';
+import { openDialog } from '../../../ui/dialogs/dialog-host.tsx';
+import { FieldRow } from '../../../ui/form/field-row.tsx';
+import { FormDialog } from '../../../ui/form/form-dialog.tsx';
+import { MoneyField, QuantityField } from '../../../ui/form/number-field.tsx';
+import { TextField } from '../../../ui/form/text-field.tsx';
+import { type Draft, useForm } from '../../../ui/form/use-form.ts';
 
 interface LineDialogOptions {
   title: string;

@@ -1,8 +1,8 @@
 import type { LineRow, TotalRow } from '@crm/domain/format/document-lines';
 import type { ReactNode } from 'react';
-import { RowFrame } from '../../ui/list/list-row.tsx';
-import { Column, Fill, Row } from '../../ui/stack.tsx';
-import { Text } from '../../ui/text.tsx';
+import { RowFrame } from '../../../ui/list/list-row.tsx';
+import { Column, Fill, Row } from '../../../ui/stack.tsx';
+import { Text } from '../../../ui/text.tsx';
 
 interface DocumentLineRowProps {
   row: LineRow;
