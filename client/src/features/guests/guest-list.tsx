@@ -14,7 +14,7 @@ import { type GuestFilter, type GuestRow, listGuests } from './guest-queries.ts'
 import { InvitationButton } from './invitation-button.tsx';
 import { RowControl } from './row-control.tsx';
 import { RsvpButton } from './rsvp-button.tsx';
-import type { GuestSelection } from './use-guest-selection.ts';
+import type { GuestSelection } from './selection/use-guest-selection.ts';
 
 interface GuestListProps {
   filter: GuestFilter;

@@ -19,8 +19,8 @@ import { GuestFilters } from './guest-filters.tsx';
 import { GuestList } from './guest-list.tsx';
 import { loadGuestOverview } from './guest-overview.ts';
 import { type GuestFilter, listGuests } from './guest-queries.ts';
-import { SelectionBar } from './selection-bar.tsx';
-import { useGuestSelection } from './use-guest-selection.ts';
+import { SelectionBar } from './selection/selection-bar.tsx';
+import { useGuestSelection } from './selection/use-guest-selection.ts';
 
 function Guests({ event }: EventTabProps): ReactNode {
   const client = useClient();

@@ -4,18 +4,18 @@ import { joinDetails } from '@crm/domain/format/labels';
 import type { ScheduledFunction } from '@crm/domain/queries/schedule';
 import { booleanField, defineJson } from '@crm/domain/schema/field-types';
 import type { ReactNode } from 'react';
-import { useClient } from '../../data/client-context.tsx';
-import { Checkbox } from '../../ui/checkbox.tsx';
-import { formatDate, formatTime } from '../../ui/date-format.ts';
-import { FieldFrame, type FieldProps, useField } from '../../ui/form/field-frame.tsx';
-import { FormDialog } from '../../ui/form/form-dialog.tsx';
-import { SwitchField } from '../../ui/form/switch-field.tsx';
-import { useForm, useFormValue } from '../../ui/form/use-form.ts';
-import { Notice } from '../../ui/notice.tsx';
-import { Fill } from '../../ui/stack.tsx';
-import { Text } from '../../ui/text.tsx';
-import type { GuestOverview } from './guest-overview.ts';
-import { changeInvitations, type InvitationAction } from './invitation-writes.ts';
+import { useClient } from '../../../data/client-context.tsx';
+import { Checkbox } from '../../../ui/checkbox.tsx';
+import { formatDate, formatTime } from '../../../ui/date-format.ts';
+import { FieldFrame, type FieldProps, useField } from '../../../ui/form/field-frame.tsx';
+import { FormDialog } from '../../../ui/form/form-dialog.tsx';
+import { SwitchField } from '../../../ui/form/switch-field.tsx';
+import { useForm, useFormValue } from '../../../ui/form/use-form.ts';
+import { Notice } from '../../../ui/notice.tsx';
+import { Fill } from '../../../ui/stack.tsx';
+import { Text } from '../../../ui/text.tsx';
+import type { GuestOverview } from '../guest-overview.ts';
+import { changeInvitations, type InvitationAction } from '../invitation-writes.ts';
 
 const FIELDS = {
   functionIds: defineJson(inviteSchema.entries.functionIds),

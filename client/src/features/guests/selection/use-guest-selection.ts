@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useClient } from '../../data/client-context.tsx';
-import { type GuestFilter, listGuestIds } from './guest-queries.ts';
+import { useClient } from '../../../data/client-context.tsx';
+import { type GuestFilter, listGuestIds } from '../guest-queries.ts';
 
 export interface GuestSelection {
   /** Null while the user is not selecting. A selection outlives changes to the filter. */

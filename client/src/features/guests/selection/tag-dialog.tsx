@@ -1,8 +1,8 @@
 import { nameField } from '@crm/domain/schema/field-types';
 import type { ReactNode } from 'react';
-import { FormDialog } from '../../ui/form/form-dialog.tsx';
-import { SuggestedTextField } from '../../ui/form/suggested-text-field.tsx';
-import { useForm } from '../../ui/form/use-form.ts';
+import { FormDialog } from '../../../ui/form/form-dialog.tsx';
+import { SuggestedTextField } from '../../../ui/form/suggested-text-field.tsx';
+import { useForm } from '../../../ui/form/use-form.ts';
 
 interface TagDialogProps<Result> {
   suggestions: string[];

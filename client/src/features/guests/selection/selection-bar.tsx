@@ -3,16 +3,17 @@ import { type Actor, canDelete } from '@crm/domain/rules/permissions';
 import type { Reader } from '@crm/domain/sql/reader';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { useClient } from '../../data/client-context.tsx';
-import { useLiveQuery } from '../../data/use-live-query.ts';
-import { useViewer } from '../../data/viewer.ts';
-import { type Action, Button, IconButton } from '../../ui/button.tsx';
-import { useContentWidth, useGutter, useIsWide } from '../../ui/layout.ts';
-import { MenuButton } from '../../ui/menu-button.tsx';
-import { Fill, Row } from '../../ui/stack.tsx';
-import { Text } from '../../ui/text.tsx';
-import { createStyles } from '../../ui/theme.ts';
-import { showToast } from '../../ui/toast.tsx';
+import { useClient } from '../../../data/client-context.tsx';
+import { useLiveQuery } from '../../../data/use-live-query.ts';
+import { useViewer } from '../../../data/viewer.ts';
+import { type Action, Button, IconButton } from '../../../ui/button.tsx';
+import { useContentWidth, useGutter, useIsWide } from '../../../ui/layout.ts';
+import { MenuButton } from '../../../ui/menu-button.tsx';
+import { Fill, Row } from '../../../ui/stack.tsx';
+import { Text } from '../../../ui/text.tsx';
+import { createStyles } from '../../../ui/theme.ts';
+import { showToast } from '../../../ui/toast.tsx';
+import { findGuests } from '../guest-queries.ts';
 import {
   addTag,
   type BulkAction,
@@ -24,7 +25,6 @@ import {
   removeTag,
   setRsvp,
 } from './bulk-actions.tsx';
-import { findGuests } from './guest-queries.ts';
 import type { GuestSelection } from './use-guest-selection.ts';
 
 const MIN_WIDTH_FOR_BUTTONS = 800;
