@@ -10,11 +10,11 @@ import { Draggable, DropZone } from '../../ui/drag-and-drop';
 import { createRenameAction } from '../../ui/form/rename-action.tsx';
 import { RowFrame } from '../../ui/list/list-row.tsx';
 import { MenuButton } from '../../ui/menu-button.tsx';
-import { useDeleteAction } from '../../ui/record-actions.ts';
 import type { IconAction } from '../../ui/screen/screen-header.tsx';
 import { Fill } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
 import { runAction } from '../../ui/toast.tsx';
+import { useDeleteAction } from '../../ui/use-delete-action.ts';
 import type { ChecklistItem } from './checklist-queries.ts';
 import { moveChecklistItem } from './move-item.ts';
 

@@ -5,8 +5,8 @@ import { useClient } from '../../data/client-context.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { useRecordForm } from '../../ui/form/use-record-form.ts';
 import { goBack } from '../../ui/navigation.ts';
-import { useDeleteAction } from '../../ui/record-actions.ts';
 import { runAction } from '../../ui/toast.tsx';
+import { useDeleteAction } from '../../ui/use-delete-action.ts';
 import { attachFiles } from '../attachments/attach-files.ts';
 import { AttachmentsSection } from '../attachments/attachments-section.tsx';
 import {

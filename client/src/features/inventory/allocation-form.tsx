@@ -12,8 +12,8 @@ import { RecordField } from '../../ui/form/record-field.tsx';
 import { useForm, useFormValue } from '../../ui/form/use-form.ts';
 import { useNewRecordId } from '../../ui/form/use-record-form.ts';
 import { goBack } from '../../ui/navigation.ts';
-import { useDeleteAction } from '../../ui/record-actions.ts';
 import { RecordLoader } from '../../ui/screen/record-loader.tsx';
+import { useDeleteAction } from '../../ui/use-delete-action.ts';
 import { EVENT_PICKER_SOURCE } from '../events/event-picker-source.ts';
 import {
   assertAllocationFits,

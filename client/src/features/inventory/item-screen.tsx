@@ -11,10 +11,11 @@ import { formatLongDate } from '../../ui/date-format.ts';
 import { ListRow } from '../../ui/list/list-row.tsx';
 import { ListSection } from '../../ui/list/list-section.tsx';
 import { goBack, openRecord } from '../../ui/navigation.ts';
-import { createAddAction, createEditAction, useDeleteAction } from '../../ui/record-actions.ts';
+import { createAddAction, createEditAction } from '../../ui/record-actions.ts';
 import { RecordLoader } from '../../ui/screen/record-loader.tsx';
 import { Screen, ScrollBody } from '../../ui/screen/screen.tsx';
 import { SectionColumns } from '../../ui/section.tsx';
+import { useDeleteAction } from '../../ui/use-delete-action.ts';
 import { formatEventDates } from '../events/format-event-dates.ts';
 import {
   type InventoryItem,

@@ -18,11 +18,11 @@ import { CardList } from '../../ui/card.tsx';
 import { useToday } from '../../ui/clock.ts';
 import { formatInstant } from '../../ui/date-format.ts';
 import { MenuButton } from '../../ui/menu-button.tsx';
-import { useDeleteAction } from '../../ui/record-actions.ts';
 import { Section } from '../../ui/section.tsx';
 import { Fill, Row } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useAppTheme } from '../../ui/theme.ts';
+import { useDeleteAction } from '../../ui/use-delete-action.ts';
 import { openActivityDialog } from './activity-dialog.tsx';
 
 const ACTIVITY_ICONS: Record<ActivityType, LucideIcon> = {

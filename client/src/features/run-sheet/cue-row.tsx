@@ -15,9 +15,9 @@ import { formatTime } from '../../ui/date-format.ts';
 import { RowFrame } from '../../ui/list/list-row.tsx';
 import { MenuButton } from '../../ui/menu-button.tsx';
 import { openEditForm, openRecord } from '../../ui/navigation.ts';
-import { useDeleteAction } from '../../ui/record-actions.ts';
 import { Fill } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
+import { useDeleteAction } from '../../ui/use-delete-action.ts';
 
 export interface CueListProps {
   nowAndNext: NowAndNext;

@@ -11,9 +11,10 @@ import { useIsLargeText } from '../../ui/layout.ts';
 import { ListRow } from '../../ui/list/list-row.tsx';
 import { MenuButton } from '../../ui/menu-button.tsx';
 import { openEditForm } from '../../ui/navigation.ts';
-import { createAddAction, useDeleteAction } from '../../ui/record-actions.ts';
+import { createAddAction } from '../../ui/record-actions.ts';
 import { Section } from '../../ui/section.tsx';
 import { Text } from '../../ui/text.tsx';
+import { useDeleteAction } from '../../ui/use-delete-action.ts';
 import { openDayDialog } from './day-dialog.tsx';
 import { FunctionButtons } from './function-buttons.tsx';
 

@@ -10,8 +10,8 @@ import { SwitchField } from '../../ui/form/switch-field.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { useRecordForm } from '../../ui/form/use-record-form.ts';
 import { goBack } from '../../ui/navigation.ts';
-import { useDeleteAction } from '../../ui/record-actions.ts';
 import { RecordLoader } from '../../ui/screen/record-loader.tsx';
+import { useDeleteAction } from '../../ui/use-delete-action.ts';
 
 function FunctionForm({
   day,

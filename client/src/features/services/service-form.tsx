@@ -7,9 +7,9 @@ import { SuggestedTextField } from '../../ui/form/suggested-text-field.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { type RecordForm, useRecordForm } from '../../ui/form/use-record-form.ts';
 import { goBack } from '../../ui/navigation.ts';
-import { useDeleteAction } from '../../ui/record-actions.ts';
 import { OwnerOnly } from '../../ui/screen/owner-only.tsx';
 import { RecordLoader } from '../../ui/screen/record-loader.tsx';
+import { useDeleteAction } from '../../ui/use-delete-action.ts';
 
 const COMMON_UNITS = ['each', 'guest', 'hour', 'day'];
 

@@ -10,10 +10,10 @@ import { ListRow } from '../../ui/list/list-row.tsx';
 import { ListSection } from '../../ui/list/list-section.tsx';
 import { MenuButton } from '../../ui/menu-button.tsx';
 import { openNewForm } from '../../ui/navigation.ts';
-import { useDeleteAction } from '../../ui/record-actions.ts';
 import { Screen, ScrollBody } from '../../ui/screen/screen.tsx';
 import { Section } from '../../ui/section.tsx';
 import { Text } from '../../ui/text.tsx';
+import { useDeleteAction } from '../../ui/use-delete-action.ts';
 import { describePlan, listTemplates } from './template-queries.ts';
 
 const INITIAL_ROW_COUNT = 20;
