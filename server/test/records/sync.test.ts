@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
-import { assertError } from './support/api-client.ts';
-import { startTestServer } from './support/test-server.ts';
-import { createValidRecord } from './support/valid-values.ts';
+import { assertError } from '../support/api-client.ts';
+import { startTestServer } from '../support/test-server.ts';
+import { createValidRecord } from '../support/valid-values.ts';
 
 const server = await startTestServer();
 let owner;

@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { constants, StatementSync } from 'node:sqlite';
 import { describe, test } from 'node:test';
-import { createSample } from '../../dev/sample/create-sample.mts';
-import { createIssuedInvoice, createIssuedQuote, submitAnswer } from './support/documents.ts';
-import { createEnquiryLink, openEnquiryForm } from './support/enquiries.ts';
-import { importFile } from './support/import-files.ts';
-import { SQLITE_ONLY } from './support/test-environment.ts';
-import { startTestServer } from './support/test-server.ts';
+import { createSample } from '../../../dev/sample/create-sample.mts';
+import { createIssuedInvoice, createIssuedQuote, submitAnswer } from '../support/documents.ts';
+import { createEnquiryLink, openEnquiryForm } from '../support/enquiries.ts';
+import { importFile } from '../support/import-files.ts';
+import { SQLITE_ONLY } from '../support/test-environment.ts';
+import { startTestServer } from '../support/test-server.ts';
 
 /** These hold a few rows per workspace, whatever its age. */
 const SMALL_TABLES = new Set(['workspaces', 'members', 'change-counters', 'server-state']);
