@@ -26,6 +26,8 @@ interface FetchOptions {
 export interface SyncState extends SyncStatus {
   /** The change number of this device's latest write. */
   awaitedPosition: number;
+  /** The tables that changed with the latest status. */
+  changedTables: string[];
 }
 
 /** While this is true the copy lacks records, so its counts and totals are too low. */
@@ -39,6 +41,7 @@ const INITIAL_STATE: SyncState = {
   progress: null,
   position: 0,
   awaitedPosition: 0,
+  changedTables: [],
 };
 
 /**
@@ -121,7 +124,7 @@ export class SyncLoop {
 
   async #applyStatus(status: SyncStatus, changedTables: string[]): Promise<void> {
     await this.#queries.invalidateTables(new Set(changedTables));
-    this.store.setState(status);
+    this.store.setState({ ...status, changedTables });
   }
 
   async #publishStatus({

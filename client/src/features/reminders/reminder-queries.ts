@@ -9,6 +9,9 @@ export interface ReminderRow extends Reminder {
   detail: string | null;
 }
 
+/** The tables that `listReminders` reads. */
+export const REMINDER_TABLES = new Set(['tasks', 'appointments', 'leads', 'events']);
+
 /** `computeFireTimestamp` in SQL, so that the limit applies before any row is read. */
 const FIRE_TIMESTAMP = sql<number>`(unixepoch("dueAt", 'subsec') - "reminderMinutes" * 60) * 1000`;
 
