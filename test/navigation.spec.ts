@@ -22,3 +22,12 @@ test('leaving a changed form asks first @phone', async ({ app, owner }) => {
   await app.pressButton('Discard');
   await expect(app.page).toHaveURL(/\/events$/);
 });
+
+// A list whose rows measure 0 px renders all of them.
+test("a covered list keeps its rows' height @phone", async ({ app, owner }) => {
+  await owner.createRecord('contacts', { firstName: 'Lena' });
+  await app.openSignedIn(owner, '/contacts');
+  await app.openRow('Lena');
+  const coveredRow = app.page.locator('[inert]').getByText('Lena');
+  expect(await coveredRow.evaluate((row) => row.clientHeight)).toBeGreaterThan(0);
+});

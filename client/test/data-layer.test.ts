@@ -1,6 +1,7 @@
 import { createClient } from '../src/data/client.ts';
 import { updateOptimistically } from '../src/data/optimistic-updates.ts';
 import { restoreSession, signOut } from '../src/data/session.ts';
+import { ConnectionError } from '../src/data/transport.ts';
 import { waitForState } from '../src/data/wait.ts';
 import { createRecord, createRecordId } from '../src/data/writes.ts';
 import { createDevice, createOwner } from './support/test-server.ts';
@@ -73,6 +74,23 @@ describe('copy', () => {
     await startSyncedClient();
     await createRecord(client, 'leads', { id: createRecordId(client), title: 'Gala' });
     expect(await listLeadTitles()).toEqual(['Gala']);
+  });
+
+  test('an initial sync resumes after a page fails to arrive', async () => {
+    const expectedTitles = ['Ball', 'Gala', 'Launch', 'Picnic', 'Retreat'];
+    for (const title of expectedTitles) await owner.createRecord('leads', { title });
+    const ports = await createDevice(owner);
+    const sendRequest = ports.transport.send.bind(ports.transport);
+    const paths = [];
+    ports.transport.send = async (request) => {
+      paths.push(request.path);
+      if (paths.length === 3) throw new ConnectionError();
+      return sendRequest({ ...request, path: `${request.path}&limit=2` });
+    };
+    await startClient(ports);
+    await waitUntilSynced();
+    expect(paths[3]).toBe(paths[2]);
+    expect((await listLeadTitles()).sort()).toEqual(expectedTitles);
   });
 
   test('an unknown cursor refills the copy and drops the rows that the server lacks', async () => {
