@@ -1,10 +1,10 @@
-import { createClient } from '../src/data/client.ts';
-import { updateOptimistically } from '../src/data/optimistic-updates.ts';
-import { restoreSession, signOut } from '../src/data/session.ts';
-import { ConnectionError } from '../src/data/transport.ts';
-import { waitForState } from '../src/data/wait.ts';
-import { createRecord, createRecordId } from '../src/data/writes.ts';
-import { createDevice, createOwner } from './support/test-server.ts';
+import { createClient } from '../../src/data/client.ts';
+import { updateOptimistically } from '../../src/data/optimistic-updates.ts';
+import { restoreSession, signOut } from '../../src/data/session.ts';
+import { ConnectionError } from '../../src/data/transport.ts';
+import { waitForState } from '../../src/data/wait.ts';
+import { createRecord, createRecordId } from '../../src/data/writes.ts';
+import { createDevice, createOwner } from '../support/test-server.ts';
 
 const TIMEOUT_MS = 20_000;
 
