@@ -1,4 +1,4 @@
-import type { AddressBook, AddressBookContact } from '../client/src/data/address-book.ts';
+import type { AddressBook, AddressBookContact } from '../client/src/data/ports/address-book.ts';
 
 const FIRST_NAMES = 'Amara Bruno Chloé Dev Elif Farid Greta Hana Inês Jonas'.split(' ');
 const LAST_NAMES = 'Adeyemi Berg Costa Dubois Ito Khan Moreno Novak Okafor Rao'.split(' ');

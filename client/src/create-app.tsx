@@ -2,7 +2,7 @@ import { ExpoRoot } from 'expo-router';
 import type { ComponentType, ReactNode } from 'react';
 import { ClientProvider } from './data/client-context.tsx';
 import { createClient } from './data/client.ts';
-import type { Ports } from './data/ports.ts';
+import type { Ports } from './data/ports/ports.ts';
 import { runBackgroundSync } from './features/reminders/background-sync.ts';
 
 const routes = require.context('./app');

@@ -1,5 +1,5 @@
 import { createOperationQueue, type EnqueueOperation } from '../data/operation-queue.ts';
-import type { Tabs } from '../data/tabs.ts';
+import type { Tabs } from '../data/ports/tabs.ts';
 
 /** For an app that shares its copy with no other instance. */
 export function createSingleTab(): Tabs {

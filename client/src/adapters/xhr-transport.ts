@@ -1,4 +1,4 @@
-import { ConnectionError, type Transport, type TransportRequest } from '../data/transport.ts';
+import { ConnectionError, type Transport, type TransportRequest } from '../data/ports/transport.ts';
 
 function toRequestBody(body: TransportRequest['body']): XMLHttpRequestBodyInit | undefined {
   if (typeof body !== 'object') return body;

@@ -2,8 +2,8 @@ import type { Tokens } from '@crm/domain/api/accounts';
 import { ApiError, type ErrorBody } from '@crm/domain/api/errors';
 import { CHANGE_NUMBER_HEADER } from '@crm/domain/api/sync';
 import { type Credentials, loadCredentials, saveCredentials } from './credentials.ts';
-import type { Ports } from './ports.ts';
-import { ConnectionError, type HttpMethod, type TransportResponse } from './transport.ts';
+import type { Ports } from './ports/ports.ts';
+import { ConnectionError, type HttpMethod, type TransportResponse } from './ports/transport.ts';
 
 const DEFAULT_TIMEOUT_MS = 20_000;
 

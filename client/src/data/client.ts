@@ -1,12 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { Api } from './api.ts';
-import { storeAppFilesAfterSync } from './app-cache.ts';
 import { AttachmentCache } from './attachments/attachment-cache.ts';
 import { sendAttachment } from './attachments/send-attachment.ts';
 import { UploadQueue } from './attachments/upload-queue.ts';
 import { Copy } from './copy/copy.ts';
 import type { PendingUpdates } from './optimistic-updates.ts';
-import type { Ports } from './ports.ts';
+import { storeAppFilesAfterSync } from './ports/app-cache.ts';
+import type { Ports } from './ports/ports.ts';
 import { QueryCache } from './query-cache.ts';
 import { endSession, type SessionState } from './session.ts';
 import { SyncLoop } from './sync-loop.ts';

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import type { SecretStore } from './ports.ts';
+import type { SecretStore } from './ports/ports.ts';
 
 const credentialsSchema = v.pipe(
   v.string(),

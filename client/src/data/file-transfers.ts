@@ -1,8 +1,8 @@
 import { MILLISECONDS_PER_MINUTE } from '@crm/domain/rules/durations';
 import { type ApiResponse, parseResponse } from './api.ts';
 import type { Client } from './client.ts';
-import { type LocalFile, UNKNOWN_MIME_TYPE } from './files.ts';
-import { ConnectionError, type Transport, type TransportRequest } from './transport.ts';
+import { type LocalFile, UNKNOWN_MIME_TYPE } from './ports/files.ts';
+import { ConnectionError, type Transport, type TransportRequest } from './ports/transport.ts';
 import { runWrite } from './writes.ts';
 
 /** On Android the timeout covers the whole transfer: this allows 20 MB at 300 kbit/s. */

@@ -1,4 +1,4 @@
-import { ConnectionError, type Transport } from './transport.ts';
+import { ConnectionError, type Transport } from './ports/transport.ts';
 import { waitForTimeout } from './wait.ts';
 
 /** A mismatch fails the request like any network error; the event that explains it may follow. */

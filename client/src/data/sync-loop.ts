@@ -4,8 +4,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { type Api, isApiError } from './api.ts';
 import type { Copy } from './copy/copy.ts';
 import { PinningError } from './pinning.ts';
+import type { SyncStatus, TabEvent, Tabs } from './ports/tabs.ts';
 import type { QueryCache } from './query-cache.ts';
-import type { SyncStatus, TabEvent, Tabs } from './tabs.ts';
 import { waitForAbort, waitForState, waitForTimeout } from './wait.ts';
 
 const LONG_POLL_SECONDS = 25;

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useClient, useIsOnline } from './client-context.tsx';
-import { ConnectionError } from './transport.ts';
+import { ConnectionError } from './ports/transport.ts';
 
 export interface ServerQuery<Body> {
   /** Undefined until the first response arrives. */

@@ -9,8 +9,8 @@ import { pickUpdateValues } from '@crm/domain/schema/update-values';
 import { v7 as createUuid } from 'uuid';
 import { type ApiRequest, type ApiResponse, isApiError } from './api.ts';
 import type { Client } from './client.ts';
+import { ConnectionError } from './ports/transport.ts';
 import { isInitialSync } from './sync-loop.ts';
-import { ConnectionError } from './transport.ts';
 
 const SYNC_TIMEOUT_MS = 1500;
 

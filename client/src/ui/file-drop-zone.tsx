@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useClient, useIsOnline } from '../data/client-context.tsx';
-import type { FileDropTargetProps, LocalFile } from '../data/files.ts';
+import type { FileDropTargetProps, LocalFile } from '../data/ports/files.ts';
 import { Text } from './text.tsx';
 import { createStyles, RADIUS } from './theme.ts';
 import { runAction } from './toast.tsx';

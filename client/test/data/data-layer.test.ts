@@ -1,7 +1,7 @@
 import { createClient } from '../../src/data/client.ts';
 import { updateOptimistically } from '../../src/data/optimistic-updates.ts';
+import { ConnectionError } from '../../src/data/ports/transport.ts';
 import { restoreSession, signOut } from '../../src/data/session.ts';
-import { ConnectionError } from '../../src/data/transport.ts';
 import { waitForState } from '../../src/data/wait.ts';
 import { createRecord, createRecordId } from '../../src/data/writes.ts';
 import { createDevice, createOwner } from '../support/test-server.ts';

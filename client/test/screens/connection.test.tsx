@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createPinnedTransport, PinningError } from '../../src/data/pinning.ts';
-import { ConnectionError } from '../../src/data/transport.ts';
+import { ConnectionError } from '../../src/data/ports/transport.ts';
 import { fillFields, findButton, pressButton, renderOnDevice } from '../support/render-app.tsx';
 import { createDevice, createOwner } from '../support/test-server.ts';
 

@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { ConnectionError } from '../../src/data/transport.ts';
+import { ConnectionError } from '../../src/data/ports/transport.ts';
 import {
   chooseMenuAction,
   fillFields,

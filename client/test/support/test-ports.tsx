@@ -4,7 +4,7 @@ import { DatabaseSync } from 'node:sqlite';
 import { buffer as readBuffer } from 'node:stream/consumers';
 import { TextInput } from 'react-native';
 import { createSingleTab } from '../../src/adapters/single-tab.ts';
-import { ConnectionError } from '../../src/data/transport.ts';
+import { ConnectionError } from '../../src/data/ports/transport.ts';
 import { TestAddressBook } from './test-address-book.ts';
 import { testFileViewers } from './test-file-viewers.tsx';
 import { TestFiles } from './test-files.ts';

@@ -1,4 +1,4 @@
-import type { AppCache } from '../../data/app-cache.ts';
+import type { AppCache } from '../../data/ports/app-cache.ts';
 
 /** Runs only while the page loads, so the reload cannot discard typed text. */
 async function applyDownloadedUpdate(): Promise<void> {

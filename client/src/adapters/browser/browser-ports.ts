@@ -1,4 +1,4 @@
-import type { Ports, SecretStore } from '../../data/ports.ts';
+import type { Ports, SecretStore } from '../../data/ports/ports.ts';
 import { getRegion } from '../device-region.ts';
 import { createXhrTransport } from '../xhr-transport.ts';
 import { createBrowserTabs } from './browser-tabs.ts';

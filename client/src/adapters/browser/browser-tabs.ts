@@ -1,5 +1,5 @@
 import type { StoreApi } from 'zustand/vanilla';
-import type { TabMessage, Tabs } from '../../data/tabs.ts';
+import type { TabMessage, Tabs } from '../../data/ports/tabs.ts';
 import { createSingleTab } from '../single-tab.ts';
 import type { TabRole } from './tab-role.ts';
 

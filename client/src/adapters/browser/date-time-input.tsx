@@ -1,5 +1,5 @@
 import { type ReactNode, useImperativeHandle, useRef } from 'react';
-import type { DateTimeInputProps } from '../../data/ports.ts';
+import type { DateTimeInputProps } from '../../data/ports/ports.ts';
 import { FONT_FAMILY, useAppTheme } from '../../ui/theme.ts';
 
 export function BrowserDateTimeInput({

@@ -1,5 +1,5 @@
 import type { DragEvent, ReactNode } from 'react';
-import type { FileDropTargetProps } from '../../data/files.ts';
+import type { FileDropTargetProps } from '../../data/ports/files.ts';
 import { toLocalFile } from './file-pickers.ts';
 
 function hasFiles(event: DragEvent): boolean {

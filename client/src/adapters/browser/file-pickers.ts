@@ -5,7 +5,7 @@ import {
   PHOTO_MAX_SIDE_PIXELS,
   toJpegName,
   UNKNOWN_MIME_TYPE,
-} from '../../data/files.ts';
+} from '../../data/ports/files.ts';
 
 const pickedUrls: string[] = [];
 

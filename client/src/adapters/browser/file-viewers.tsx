@@ -8,7 +8,7 @@ import {
   useRef,
   useState,
 } from 'react';
-import type { FileViewers, PdfViewProps } from '../../data/file-viewers.ts';
+import type { FileViewers, PdfViewProps } from '../../data/ports/file-viewers.ts';
 import type * as PdfRenderer from '../pdf/browser-entry.ts';
 
 const PDF_RENDERER_URL = '/generated/pdf-renderer.js';

@@ -1,5 +1,5 @@
 import { createStore, del, get, keys, set } from 'idb-keyval';
-import type { FileContent, FileDirectory, Files } from '../../data/files.ts';
+import type { FileContent, FileDirectory, Files } from '../../data/ports/files.ts';
 import { FileDropTarget } from './file-drop-target.tsx';
 import { pickDocuments, pickPhotos, releasePickedFiles, takePhoto } from './file-pickers.ts';
 

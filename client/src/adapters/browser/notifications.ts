@@ -2,7 +2,7 @@ import type {
   LocalNotification,
   NotificationPermission,
   Notifications,
-} from '../../data/notifications.ts';
+} from '../../data/ports/notifications.ts';
 import { ACTION_TOAST_DURATION_MS, showToast } from '../../ui/toast.tsx';
 
 /** The clock is polled, because a long timeout pauses during sleep and overflows after 24 days. */

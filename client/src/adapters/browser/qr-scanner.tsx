@@ -1,6 +1,6 @@
 // expo-camera's web build is not used, because it loads its decoder from a CDN.
 import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
-import type { QrCameraProps, QrScanner } from '../../data/qr-scanner.ts';
+import type { QrCameraProps, QrScanner } from '../../data/ports/qr-scanner.ts';
 import { waitForTimeout } from '../../data/wait.ts';
 import type * as QrDecoder from './qr-decoder.ts';
 

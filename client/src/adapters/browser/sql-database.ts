@@ -2,7 +2,7 @@ import type { SqlRow } from '@crm/domain/sql/rows';
 import { v7 as createUuid } from 'uuid';
 import type { StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
-import type { SqlDatabase, SqlStatement } from '../../data/ports.ts';
+import type { SqlDatabase, SqlStatement } from '../../data/ports/ports.ts';
 import type { SqlCommand, SqlRequest, SqlResponse } from './sql-messages.ts';
 import { SqlWorkerClient } from './sql-worker-client.ts';
 import type { TabRole } from './tab-role.ts';

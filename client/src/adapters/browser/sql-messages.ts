@@ -1,5 +1,5 @@
 import type { SqlRow } from '@crm/domain/sql/rows';
-import type { SqlStatement } from '../../data/ports.ts';
+import type { SqlStatement } from '../../data/ports/ports.ts';
 
 /** Where the worker keeps the database. It is passed as the worker's name. */
 export type SqlStorage = 'file' | 'memory';

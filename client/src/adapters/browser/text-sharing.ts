@@ -1,4 +1,4 @@
-import type { TextSharing } from '../../data/text-sharing.ts';
+import type { TextSharing } from '../../data/ports/text-sharing.ts';
 
 async function shareText(text: string): Promise<void> {
   try {

@@ -1,6 +1,6 @@
 import { Contact, ContactField, ContactsSortOrder, requestPermissionsAsync } from 'expo-contacts';
 import { Linking } from 'react-native';
-import type { AddressBook } from '../../data/address-book.ts';
+import type { AddressBook } from '../../data/ports/address-book.ts';
 
 const FIELDS = [
   ContactField.FULL_NAME,

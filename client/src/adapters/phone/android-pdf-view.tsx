@@ -2,7 +2,7 @@ import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import type { WebView } from 'react-native-webview';
-import type { PdfViewProps } from '../../data/file-viewers.ts';
+import type { PdfViewProps } from '../../data/ports/file-viewers.ts';
 import { END_MESSAGE, READY_MESSAGE } from '../pdf/page-messages.ts';
 import { LocalWebView } from './local-web-view.tsx';
 

@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { type ReactNode, useState } from 'react';
 import { Platform } from 'react-native';
-import type { DateTimeInputProps } from '../../data/ports.ts';
+import type { DateTimeInputProps } from '../../data/ports/ports.ts';
 import { Button } from '../../ui/button.tsx';
 import { formatFullDate, formatTime } from '../../ui/date-format.ts';
 import { fromDeviceTime, getDeviceDate, getDeviceTime } from '../../ui/device-time.ts';

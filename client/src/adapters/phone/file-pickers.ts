@@ -9,7 +9,7 @@ import {
   PHOTO_MAX_SIDE_PIXELS,
   toJpegName,
   UNKNOWN_MIME_TYPE,
-} from '../../data/files.ts';
+} from '../../data/ports/files.ts';
 
 /** Where expo-image-picker has the camera write, inside the cache directory. */
 export const IMAGE_PICKER_DIRECTORY_NAME = 'ImagePicker';

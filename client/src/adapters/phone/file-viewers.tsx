@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
-import type { FileViewers, PdfViewProps } from '../../data/file-viewers.ts';
+import type { FileViewers, PdfViewProps } from '../../data/ports/file-viewers.ts';
 import { AndroidPdfView } from './android-pdf-view.tsx';
 import { LocalWebView } from './local-web-view.tsx';
 import { ZoomView } from './zoom-view.tsx';

@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
-import type { FileContent, FileDirectory, Files } from '../../data/files.ts';
+import type { FileContent, FileDirectory, Files } from '../../data/ports/files.ts';
 import {
   findPhotosTakenSince,
   IMAGE_PICKER_DIRECTORY_NAME,

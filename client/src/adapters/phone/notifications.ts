@@ -1,7 +1,7 @@
 import { PermissionStatus } from 'expo';
 import * as ExpoNotifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
-import type { NotificationPermission, Notifications } from '../../data/notifications.ts';
+import type { NotificationPermission, Notifications } from '../../data/ports/notifications.ts';
 
 const CHANNEL_ID = 'reminders';
 

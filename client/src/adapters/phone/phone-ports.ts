@@ -1,5 +1,5 @@
 import { getRandomBytes } from 'expo-crypto';
-import type { Ports } from '../../data/ports.ts';
+import type { Ports } from '../../data/ports/ports.ts';
 import { getRegion } from '../device-region.ts';
 import { createSingleTab } from '../single-tab.ts';
 import { phoneAddressBook } from './address-book.ts';

@@ -3,7 +3,7 @@ import {
   initializeSslPinning,
 } from 'react-native-ssl-public-key-pinning';
 import { createPinnedTransport } from '../../data/pinning.ts';
-import type { Transport } from '../../data/transport.ts';
+import type { Transport } from '../../data/ports/transport.ts';
 import { createXhrTransport } from '../xhr-transport.ts';
 
 export function createPhoneTransport(serverUrl: string, pins: string[]): Transport {

@@ -1,7 +1,7 @@
 import { CameraView, useCameraPermissions } from 'expo-camera';
 import { type ReactNode, useEffect } from 'react';
 import { Linking } from 'react-native';
-import type { QrCameraProps, QrScanner } from '../../data/qr-scanner.ts';
+import type { QrCameraProps, QrScanner } from '../../data/ports/qr-scanner.ts';
 
 function Camera({ onScan, onFailure }: QrCameraProps): ReactNode {
   const [permission] = useCameraPermissions({ request: true });

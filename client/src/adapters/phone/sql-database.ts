@@ -1,7 +1,7 @@
 import type { SqlRow } from '@crm/domain/sql/rows';
 import { openDatabaseSync } from 'expo-sqlite';
 import { createOperationQueue } from '../../data/operation-queue.ts';
-import type { SqlDatabase } from '../../data/ports.ts';
+import type { SqlDatabase } from '../../data/ports/ports.ts';
 
 /** With the default of 2 MB, storing a sync page evicts the index pages that it is still changing. */
 const PAGE_CACHE_KIB = 32 * 1024;

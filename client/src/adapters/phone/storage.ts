@@ -1,6 +1,6 @@
 import * as SecureStore from 'expo-secure-store';
 import { Storage } from 'expo-sqlite/kv-store';
-import type { Preferences, SecretStore } from '../../data/ports.ts';
+import type { Preferences, SecretStore } from '../../data/ports/ports.ts';
 
 const SECRET_KEY = 'credentials';
 const INSTALLED_KEY = 'installed';

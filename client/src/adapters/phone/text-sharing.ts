@@ -1,6 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
 import { Share } from 'react-native';
-import type { TextSharing } from '../../data/text-sharing.ts';
+import type { TextSharing } from '../../data/ports/text-sharing.ts';
 
 export const phoneTextSharing: TextSharing = {
   async shareText(text) {

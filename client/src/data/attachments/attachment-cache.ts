@@ -3,9 +3,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Api } from '../api.ts';
 import type { Copy } from '../copy/copy.ts';
 import { receiveBytes, toServerPath } from '../file-transfers.ts';
-import type { FileContent, FileDirectory } from '../files.ts';
 import { createOperationQueue } from '../operation-queue.ts';
-import type { Ports } from '../ports.ts';
+import type { FileContent, FileDirectory } from '../ports/files.ts';
+import type { Ports } from '../ports/ports.ts';
 import { getStoredId, getStoredName, type StoredFileKey, storeFile } from './stored-files.ts';
 
 export interface AttachmentCacheState {

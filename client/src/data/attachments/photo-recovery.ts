@@ -1,7 +1,7 @@
 // Android may end the app to free memory while the camera app is in front.
 import type { AttachmentParent } from '@crm/domain/entities/attachment';
-import type { LocalFile } from '../files.ts';
-import type { Ports } from '../ports.ts';
+import type { LocalFile } from '../ports/files.ts';
+import type { Ports } from '../ports/ports.ts';
 
 const OPEN_PICKER_KEY = 'open-picker';
 

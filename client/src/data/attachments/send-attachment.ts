@@ -3,7 +3,7 @@ import type { FileDescription } from '@crm/domain/rules/attachment-files';
 import { isApiError } from '../api.ts';
 import type { Client } from '../client.ts';
 import { sendBytes, toServerPath, type TransferOptions } from '../file-transfers.ts';
-import type { FileContent } from '../files.ts';
+import type { FileContent } from '../ports/files.ts';
 import { sendWrite } from '../writes.ts';
 
 export interface Upload extends AttachmentParent, FileDescription {

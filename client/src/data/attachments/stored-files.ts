@@ -1,6 +1,6 @@
 import { UserFacingError } from '@crm/domain/api/errors';
 import { getFileExtension } from '@crm/domain/rules/attachment-files';
-import type { FileContent, FileDirectory } from '../files.ts';
+import type { FileContent, FileDirectory } from '../ports/files.ts';
 
 export interface StoredFileKey {
   /** The attachment's id. */

@@ -2,9 +2,9 @@ import { ApiError, type ErrorCode, UserFacingError } from '@crm/domain/api/error
 import { MILLISECONDS_PER_HOUR } from '@crm/domain/rules/durations';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { TransferOptions } from '../file-transfers.ts';
-import type { FileContent, FileDirectory } from '../files.ts';
-import type { Ports } from '../ports.ts';
-import type { SyncStatus } from '../tabs.ts';
+import type { FileContent, FileDirectory } from '../ports/files.ts';
+import type { Ports } from '../ports/ports.ts';
+import type { SyncStatus } from '../ports/tabs.ts';
 import type { Upload } from './send-attachment.ts';
 import { getStoredName, storeFile } from './stored-files.ts';
 

@@ -1,6 +1,6 @@
 import type { ColumnType } from '@crm/domain/schema/field';
 import { ENTITY_NAMES, type EntityName, getEntity, listColumns } from '@crm/domain/schema/registry';
-import type { SqlDatabase, SqlStatement } from '../ports.ts';
+import type { SqlDatabase, SqlStatement } from '../ports/ports.ts';
 import { COPY_INDEXES } from './copy-indexes.ts';
 
 const SQL_TYPES: Record<ColumnType, string> = {

@@ -1,4 +1,4 @@
-import type { SqlDatabase, SqlStatement } from '../ports.ts';
+import type { SqlDatabase, SqlStatement } from '../ports/ports.ts';
 
 /** Stored in the same transaction as each sync page. */
 export interface CopyState {

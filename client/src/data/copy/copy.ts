@@ -3,7 +3,7 @@ import type { EntityName, EntityTables } from '@crm/domain/schema/registry';
 import { decodeRows, type SqlRow, toSqliteValue } from '@crm/domain/sql/rows';
 import { createSqliteDialect } from '@crm/domain/sql/sqlite-dialect';
 import { Kysely } from 'kysely';
-import type { SqlDatabase, SqlStatement } from '../ports.ts';
+import type { SqlDatabase, SqlStatement } from '../ports/ports.ts';
 import { buildSchemaStatements, SCHEMA_SIGNATURE } from './copy-schema.ts';
 import { buildMetadataStatement, type CopyState, readMetadata } from './copy-state.ts';
 import { buildPageStatements, buildSweepStatements } from './page-statements.ts';

@@ -3,7 +3,7 @@ import { groupBy } from '@crm/domain/collections';
 import { foldText } from '@crm/domain/rules/search-text';
 import type { AnyRecord } from '@crm/domain/schema/entity';
 import { ENTITY_NAMES, type EntityName, getEntity, listColumns } from '@crm/domain/schema/registry';
-import type { SqlStatement } from '../ports.ts';
+import type { SqlStatement } from '../ports/ports.ts';
 import { listCopyColumns } from './copy-schema.ts';
 
 export interface TableStatement extends SqlStatement {

@@ -11,7 +11,7 @@ import Paperclip from 'lucide-react-native/icons/paperclip';
 import { Linking } from 'react-native';
 import { runRecoverablePicker } from '../../data/attachments/photo-recovery.ts';
 import type { Client } from '../../data/client.ts';
-import type { Files, LocalFile } from '../../data/files.ts';
+import type { Files, LocalFile } from '../../data/ports/files.ts';
 import { createRecordId } from '../../data/writes.ts';
 import { chooseOption } from '../../ui/dialogs/choose-option.tsx';
 import { confirmAction } from '../../ui/dialogs/confirm-action.tsx';

@@ -6,7 +6,7 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import { type ReactNode, useState } from 'react';
 import { useStore } from 'zustand';
 import { useClient, useIsOnline } from '../../data/client-context.tsx';
-import { ConnectionError } from '../../data/transport.ts';
+import { ConnectionError } from '../../data/ports/transport.ts';
 import { Bar } from '../../ui/bar.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { Column } from '../../ui/stack.tsx';

@@ -3,7 +3,7 @@ import { formatFileSize } from '@crm/domain/format/file-size';
 import { MAX_ATTACHMENT_BYTES } from '@crm/domain/rules/attachment-files';
 import { Children, type ReactNode } from 'react';
 import { useClient } from '../../data/client-context.tsx';
-import type { LocalFile } from '../../data/files.ts';
+import type { LocalFile } from '../../data/ports/files.ts';
 import { usePagedQuery } from '../../data/use-live-query.ts';
 import { CardList } from '../../ui/card.tsx';
 import { EmptyNote } from '../../ui/empty-state.tsx';

@@ -3,7 +3,7 @@ import { joinDetails } from '@crm/domain/format/labels';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { type Control, useController } from 'react-hook-form';
-import type { LocalFile } from '../../data/files.ts';
+import type { LocalFile } from '../../data/ports/files.ts';
 import { IconButton } from '../../ui/button.tsx';
 import { ListRow } from '../../ui/list/list-row.tsx';
 import { filterAttachableFiles } from './attach-files.ts';

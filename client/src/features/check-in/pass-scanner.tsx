@@ -3,7 +3,7 @@ import { useIsFocused } from 'expo-router';
 import { type ReactNode, useRef, useState } from 'react';
 import { AppState, StyleSheet, View } from 'react-native';
 import { useClient } from '../../data/client-context.tsx';
-import type { CameraFailure } from '../../data/qr-scanner.ts';
+import type { CameraFailure } from '../../data/ports/qr-scanner.ts';
 import { Notice } from '../../ui/notice.tsx';
 import { RADIUS } from '../../ui/theme.ts';
 import { showToast } from '../../ui/toast.tsx';

@@ -10,7 +10,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import { type ReactNode, useState } from 'react';
 import { useClient } from '../../data/client-context.tsx';
-import { ConnectionError } from '../../data/transport.ts';
+import { ConnectionError } from '../../data/ports/transport.ts';
 import { Button } from '../../ui/button.tsx';
 import { DateField } from '../../ui/form/date-time-field.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';

@@ -1,6 +1,6 @@
 import type { RecordOf } from '@crm/domain/schema/registry';
 import type { ReactNode } from 'react';
-import type { LocalFile } from '../../data/files.ts';
+import type { LocalFile } from '../../data/ports/files.ts';
 import { openDialog } from '../../ui/dialogs/dialog-host.tsx';
 import { FormDialog } from '../../ui/form/form-dialog.tsx';
 import { useRecordForm } from '../../ui/form/use-record-form.ts';

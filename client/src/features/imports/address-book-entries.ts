@@ -4,7 +4,7 @@ import type {
   AddressBook,
   AddressBookAccess,
   AddressBookContact,
-} from '../../data/address-book.ts';
+} from '../../data/ports/address-book.ts';
 
 /** Android binds one SQL parameter per contact, and allows 999 in all before Android 12. */
 const PAGE_SIZE = 900;

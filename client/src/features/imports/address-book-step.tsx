@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import BookUser from 'lucide-react-native/icons/book-user';
 import type { ReactNode } from 'react';
-import type { AddressBook } from '../../data/address-book.ts';
+import type { AddressBook } from '../../data/ports/address-book.ts';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { ScrollBody } from '../../ui/screen/screen.tsx';

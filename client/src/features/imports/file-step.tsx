@@ -3,7 +3,7 @@ import { formatFileSize } from '@crm/domain/format/file-size';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { type ReactNode, useState } from 'react';
 import { useClient } from '../../data/client-context.tsx';
-import type { LocalFile } from '../../data/files.ts';
+import type { LocalFile } from '../../data/ports/files.ts';
 import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';

@@ -8,7 +8,7 @@ import { formatCount } from '@crm/domain/format/count';
 import { getEntity } from '@crm/domain/schema/registry';
 import type { Client } from '../../data/client.ts';
 import { postFile, type TransferOptions } from '../../data/file-transfers.ts';
-import type { LocalFile } from '../../data/files.ts';
+import type { LocalFile } from '../../data/ports/files.ts';
 import { sendWrite } from '../../data/writes.ts';
 import { confirmAction } from '../../ui/dialogs/confirm-action.tsx';
 import { showToast } from '../../ui/toast.tsx';

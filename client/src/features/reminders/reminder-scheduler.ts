@@ -7,7 +7,7 @@ import {
 } from '@crm/domain/rules/reminders';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Client } from '../../data/client.ts';
-import type { LocalNotification, NotificationPermission } from '../../data/notifications.ts';
+import type { LocalNotification, NotificationPermission } from '../../data/ports/notifications.ts';
 import { formatInstant } from '../../ui/date-format.ts';
 import { getDeviceDate } from '../../ui/device-time.ts';
 import { listReminders, type ReminderRow } from './reminder-queries.ts';

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useRef } from 'react';
 import { useClient } from '../../data/client-context.tsx';
-import type { DateTimeInputHandle, DateTimeInputProps } from '../../data/ports.ts';
+import type { DateTimeInputHandle, DateTimeInputProps } from '../../data/ports/ports.ts';
 import type { FieldProps } from './field-frame.tsx';
 import type { InputCheck } from './use-form.ts';
 

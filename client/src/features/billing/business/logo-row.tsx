@@ -6,7 +6,7 @@ import { type ReactNode, useState } from 'react';
 import { sendAttachment } from '../../../data/attachments/send-attachment.ts';
 import { useClient, useIsOnline } from '../../../data/client-context.tsx';
 import type { Client } from '../../../data/client.ts';
-import type { LocalFile } from '../../../data/files.ts';
+import type { LocalFile } from '../../../data/ports/files.ts';
 import { useRecord } from '../../../data/record-queries.ts';
 import { useViewer } from '../../../data/viewer.ts';
 import { createRecordId, deleteRecord, sendWrite } from '../../../data/writes.ts';

@@ -1,4 +1,4 @@
-import type { SyncLoop } from './sync-loop.ts';
+import type { SyncLoop } from '../sync-loop.ts';
 
 /** Keeps the app's own files in a browser, so that it starts without a network. */
 export interface AppCache {
