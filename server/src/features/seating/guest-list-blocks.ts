@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { groupBy } from '@crm/domain/collections';
 import { formatCount } from '@crm/domain/format/count';
 import { joinDetails, RSVP_LABELS } from '@crm/domain/format/labels';
@@ -74,6 +75,8 @@ export async function buildEventList(
     .execute();
   const titlesByGuestId = new Map(guests.map(({ id }): [string, string[]] => [id, []]));
   for (const { id: functionId, title } of functions) {
+    // Each function's list can be thousands of rows, so other requests run in between.
+    await setImmediate();
     for (const guest of await listInvitedGuests(db, event.id, functionId)) {
       if (guest.isExpected) titlesByGuestId.get(guest.id)?.push(title);
     }
