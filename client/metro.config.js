@@ -12,9 +12,11 @@ const config = getDefaultConfig(__dirname);
 
 // Every phone build passes through here, whether EAS, Gradle, Xcode or `expo export` starts it.
 const { getTransformOptions } = config.transformer;
-config.transformer.getTransformOptions = (entryPoints, options, getDependencies) => {
+config.transformer.getTransformOptions = async (entryPoints, options, getDependencies) => {
   if (options.platform !== 'web') assertServerSettings(process.env);
-  return getTransformOptions(entryPoints, options, getDependencies);
+  const defaults = await getTransformOptions(entryPoints, options, getDependencies);
+  // A module is evaluated on first use, so a start skips the code of the screens that are not open.
+  return { ...defaults, transform: { ...defaults.transform, inlineRequires: true } };
 };
 
 // The settings are inlined into cached modules, so other values need other cache entries.
