@@ -100,8 +100,16 @@ async function createEventTables(db: Kysely<unknown>): Promise<void> {
     },
     ['eventId', 'vendorId'],
   );
-  await createWorkspaceIndex(db, 'event-services', ['eventId', 'vendorId', 'vendorDueOn']);
-  await createWorkspaceIndex(db, 'expenses', ['eventId', 'vendorId']);
+  // These two end in the amounts, so that balances are summed from the index alone.
+  await createWorkspaceIndex(db, 'event-services', [
+    'eventId',
+    'vendorId',
+    'vendorDueOn',
+    'vendorCost',
+    'taxRate',
+    'total',
+  ]);
+  await createWorkspaceIndex(db, 'expenses', ['eventId', 'vendorId', 'amount']);
   await createWorkspaceIndex(db, 'expenses', ['paidAt']);
 }
 
