@@ -110,7 +110,7 @@ function EventView({ storedEvent }: { storedEvent: RecordOf<'events'> }): ReactN
   const showsDetails = height >= MIN_HEIGHT_FOR_DETAILS;
   const tabMenuActions = showsDetails ? menuActions : [primaryAction, ...actions, ...menuActions];
   const minHeightForTiles = tab === EVENT_TABS[0] ? MIN_HEIGHT_FOR_DETAILS : MIN_HEIGHT_FOR_TILES;
-  const showsTiles = height >= minHeightForTiles * useFontScale();
+  const showsTiles = height >= minHeightForTiles * useFontScale() && !tab.hasOwnCounts;
   const tiles = <ProgressTiles event={event} onSelectTab={selectTab} />;
 
   return (
@@ -126,9 +126,7 @@ function EventView({ storedEvent }: { storedEvent: RecordOf<'events'> }): ReactN
       >
         {showsTiles && !isWide && tiles}
         <TabStrip tabs={TAB_OPTIONS} value={tab.key} onChange={selectTab} />
-        {showsTiles && isWide && !tab.hasOwnCounts && (
-          <View style={{ paddingTop: 8 }}>{tiles}</View>
-        )}
+        {showsTiles && isWide && <View style={{ paddingTop: 8 }}>{tiles}</View>}
         <tab.Content event={event} />
       </Screen>
     </View>

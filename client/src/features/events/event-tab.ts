@@ -12,7 +12,7 @@ export interface EventTab {
   key: string;
   label: string;
   Content: ComponentType<EventTabProps>;
-  /** On a wide screen, such a tab leaves out the event's progress tiles. */
+  /** Such a tab leaves out the event's progress tiles. */
   hasOwnCounts?: boolean;
   /** The actions that the screen offers while the tab is open. */
   getActions: (

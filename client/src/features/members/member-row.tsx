@@ -41,7 +41,7 @@ export function MemberRow({ member, onRemoved }: MemberRowProps): ReactNode {
     const isConfirmed = await confirmAction({
       title: `Remove ${displayName}?`,
       message:
-        'They lose access at once. Their open leads, events, tasks and appointments pass to you, and their name stays on what they did. The invite code is replaced.',
+        'They lose access at once. Their open leads, events, tasks and appointments pass to you, and their name stays on what they did. The invite code is replaced. Quote, invoice, RSVP and enquiry links that they shared stop working, so send those again.',
       confirmLabel: 'Remove',
       isDestructive: true,
     });

@@ -55,7 +55,8 @@ export function useSecondaryDestinations(): Destination[] {
 /** A screen outside every destination, such as an expense's form, keeps the previous one active. */
 export function useActivePath(): string {
   const sectionPath = `/${usePathname().split('/')[1]}`;
-  const [activePath, setActivePath] = useState(sectionPath);
+  // Such a screen usually belongs to an event, which decides when it is opened directly.
+  const [activePath, setActivePath] = useState('/events');
   if (sectionPath !== activePath && DESTINATION_PATHS.has(sectionPath)) setActivePath(sectionPath);
   return activePath;
 }
