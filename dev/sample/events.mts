@@ -34,12 +34,14 @@ export async function createEvents(
       name: 'River Trust gala',
       status: 'completed',
       clientContactId: contactLinks.soren.contactId,
+      clientCompanyId: contactLinks.soren.companyId,
       budget: toCents(36_000),
     },
     offsite: {
       name: 'Kestrel team offsite',
       status: 'cancelled',
       clientContactId: contactLinks.grace.contactId,
+      clientCompanyId: contactLinks.grace.companyId,
       ownerId: jon.member.id,
     },
   });

@@ -23,6 +23,8 @@ export const event = defineEntity({
     name: nameField,
     status: addDefault(defineEnum(EVENT_STATUSES), 'planned'),
     clientContactId: makeOptional(defineLink('contacts')),
+    /** When set, quotes and invoices are addressed to this company. */
+    clientCompanyId: makeOptional(defineLink('companies')),
     /** The client's spending limit. It is never counted as revenue. */
     budget: addDefault(amountField, 0),
     currency: workspaceCurrencyField,

@@ -41,22 +41,11 @@ async function findParentLinks(
       .where('id', '=', id)
       .executeTakeFirst();
   }
-  const event = await db
+  return db
     .selectFrom('events')
-    .leftJoin('leads', 'leads.id', 'events.leadId')
-    .leftJoin('contacts', 'contacts.id', 'events.clientContactId')
-    .select([
-      'events.name',
-      'events.ownerId',
-      'events.leadId',
-      'events.clientContactId as contactId',
-      'leads.companyId as leadCompanyId',
-      'contacts.companyId as employerId',
-    ])
-    .where('events.id', '=', id)
+    .select(['name', 'ownerId', 'clientContactId as contactId', 'clientCompanyId as companyId'])
+    .where('id', '=', id)
     .executeTakeFirst();
-  // A lead without a company is private, so its event is not billed to the contact's employer.
-  return event && { ...event, companyId: event.leadId ? event.leadCompanyId : event.employerId };
 }
 
 function buildClientDetails(

@@ -152,3 +152,32 @@ describe('deleting, first by the Member who created everything and then by the O
     assert.deepEqual(await listDeleteStatuses(`/v1/events/${eventId}`), [403, 204]);
   });
 });
+
+describe('the billed client', () => {
+  test("a private event is billed to its contact, not to the contact's company", async () => {
+    const company = await owner.createRecord('companies', { name: 'Northwind Labs' });
+    const contact = await owner.createRecord('contacts', {
+      firstName: 'Lena',
+      companyId: company.id,
+    });
+    const event = await owner.createRecord('events', {
+      name: 'Birthday',
+      clientContactId: contact.id,
+    });
+    const invoice = await createIssuedInvoice(owner, { eventId: event.id });
+    assert.equal(invoice.clientDetails.name, 'Lena');
+  });
+
+  test("a converted event is billed to its lead's company after the lead is deleted", async () => {
+    const company = await owner.createRecord('companies', { name: 'Northwind Labs' });
+    const lead = await owner.createRecord('leads', {
+      title: 'Launch',
+      stage: 'won',
+      companyId: company.id,
+    });
+    const event = await owner.call('POST', `/v1/leads/${lead.id}/convert`);
+    await owner.deleteRecord('leads', lead.id);
+    const invoice = await createIssuedInvoice(owner, { eventId: event.id });
+    assert.equal(invoice.clientDetails.name, 'Northwind Labs');
+  });
+});

@@ -55,6 +55,7 @@ export function listLinkedEvents(
       .where((eb) =>
         eb.or([
           eb('clientContactId', 'in', selectContactIds(db, filter)),
+          ...('companyId' in filter ? [eb('clientCompanyId', '=', filter.companyId)] : []),
           eb('leadId', 'in', selectLeadIds(db, filter)),
         ]),
       )

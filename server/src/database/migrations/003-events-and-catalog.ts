@@ -9,6 +9,7 @@ async function createEventTables(db: Kysely<unknown>): Promise<void> {
       name: 'text',
       status: 'text',
       clientContactId: 'text?',
+      clientCompanyId: 'text?',
       budget: 'bigint',
       currency: 'text',
       timeZone: 'text',
@@ -20,7 +21,7 @@ async function createEventTables(db: Kysely<unknown>): Promise<void> {
       firstDay: 'text?',
       lastDay: 'text?',
     },
-    ['status', 'leadId', 'clientContactId', 'ownerId'],
+    ['status', 'leadId', 'clientContactId', 'clientCompanyId', 'ownerId'],
   );
   await createWorkspaceIndex(db, 'events', ['firstDay']);
   await createEntityTable(db, 'event-days', { eventId: 'text', date: 'text' }, ['eventId', 'date']);
