@@ -8,6 +8,12 @@ import { defineStatement } from './statement.ts';
 
 const ROWS_PER_STATEMENT = 50;
 
+interface RecordChange {
+  /** Null when the record is created. */
+  previous: AnyRecord | null;
+  current: AnyRecord;
+}
+
 type CounterValue = { workspaceId: string; changeNumber: number };
 
 const advanceCounter = defineStatement<{ workspaceId: string }, { changeNumber: number }>(
@@ -79,18 +85,28 @@ export class ChangeWriter {
     return this.#nextNumber - 1;
   }
 
-  async saveRecords(entityName: EntityName, records: readonly AnyRecord[]): Promise<void> {
+  async saveRecords(entityName: EntityName, changes: readonly RecordChange[]): Promise<void> {
     const columns = listColumns(entityName);
-    for (const chunk of splitIntoChunks(records, ROWS_PER_STATEMENT)) {
+    for (const chunk of splitIntoChunks(changes, ROWS_PER_STATEMENT)) {
+      // SQLite rewrites the indexes of every assigned column, even when its value is the same.
+      const updatedColumns = columns
+        .map(({ name }) => name)
+        .filter((name) =>
+          chunk.some(({ previous, current }) => previous && previous[name] !== current[name]),
+        );
       const values: unknown[] = [];
-      for (const record of chunk) {
+      for (const { current } of chunk) {
         for (const { name, type } of columns) {
-          const value = record[name];
+          const value = current[name];
           values.push(type === 'json' && value !== null ? JSON.stringify(value) : value);
         }
         values.push(this.#takeNumber(entityName));
       }
-      await getUpsertStatement(entityName, chunk.length)(this.#connection, values);
+      await getUpsertStatement(
+        entityName,
+        chunk.length,
+        ...updatedColumns,
+      )(this.#connection, values);
     }
   }
 

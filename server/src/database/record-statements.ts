@@ -7,8 +7,11 @@ import {
   type SelectQueryBuilder,
   sql,
 } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import { defineStatement, type Statement } from './statement.ts';
 import type { ServerTables } from './tables.ts';
+
+const MAX_CACHED_STATEMENTS = 500;
 
 type UntypedTables = Record<string, Record<string, unknown>>;
 
@@ -24,13 +27,15 @@ function toUntyped(db: Kysely<ServerTables>): Kysely<UntypedTables> {
 }
 
 /** Caches one statement per combination of arguments. */
-function memoizeFactory<Args extends (string | number)[], Result>(
+function memoizeFactory<Args extends (string | number)[], Result extends object>(
   create: (...args: Args) => Result,
 ): (...args: Args) => Result {
-  const cache = new Map<string, Result>();
+  const cache = new LRUCache<string, Result>({ max: MAX_CACHED_STATEMENTS });
   return (...args) => {
     const key = args.join();
-    const result = cache.get(key) ?? create(...args);
+    const cached = cache.get(key);
+    if (cached) return cached;
+    const result = create(...args);
     cache.set(key, result);
     return result;
   };
@@ -87,12 +92,15 @@ export const getChangedStatement = memoizeFactory((entityName: EntityName) =>
 
 /** Takes a flat list of values: for each row, its columns and then its change number. */
 export const getUpsertStatement = memoizeFactory(
-  (entityName: EntityName, rowCount: number): Statement<unknown[], unknown> => {
+  (
+    entityName: EntityName,
+    rowCount: number,
+    ...updatedColumns: string[]
+  ): Statement<unknown[], unknown> => {
     const columnNames = [...listColumns(entityName).map((column) => column.name), 'changeNumber'];
-    const constantColumns = new Set(['id', 'workspaceId', 'createdBy', 'createdAt']);
-    const assignments = columnNames
-      .filter((name) => !constantColumns.has(name))
-      .map((name) => [name, sql.ref(`excluded.${name}`)] as const);
+    const assignments = [...updatedColumns, 'changeNumber'].map(
+      (name) => [name, sql.ref(`excluded.${name}`)] as const,
+    );
 
     return defineStatement<unknown[]>((db, bind) => {
       const rows = Array.from({ length: rowCount }, (_, rowIndex) =>

@@ -176,10 +176,7 @@ export class Transaction extends Store implements WriteContext {
     changes: Change<Name>[],
   ): Promise<void> {
     if (changes.length === 0) return;
-    await this.#writer.saveRecords(
-      entityName,
-      changes.map((change) => change.current),
-    );
+    await this.#writer.saveRecords(entityName, changes);
     // Checked after saving, so that a record may reference another one in the same chunk.
     await assertReferencesExist(this, entityName, changes);
 

@@ -75,7 +75,7 @@ export function writeNewWorkspace<Result>(
       context,
     ) as RecordOf<'workspaces'>;
     const writer = await ChangeWriter.createCounter(connection, id);
-    await writer.saveRecords('workspaces', [workspace]);
+    await writer.saveRecords('workspaces', [{ previous: null, current: workspace }]);
     return { writer, workspace };
   };
   return runWorkspaceTransaction(
