@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { type AppTheme, FONT_FAMILY, type Tone, useAppTheme } from './theme.ts';
+import { createStyles, FONT_FAMILY, type Tone } from './theme.ts';
 
 /** Like the platforms' own titles, a screen's title grows less than its body text. */
 const MAX_TITLE_FONT_SCALE = 1.4;
@@ -29,18 +29,26 @@ interface Props extends TextProps {
   isTabular?: boolean;
 }
 
-function getColor({ colors, tones }: AppTheme, tone: Props['tone']): string {
-  if (tone === undefined) return colors.onSurface;
-  return tone === 'muted' ? colors.onSurfaceVariant : tones[tone].text;
-}
+// In a browser, registered styles become cached classes; an inline colour is resolved per render.
+const useColorStyles = createStyles(({ colors, tones }) => ({
+  default: { color: colors.onSurface },
+  muted: { color: colors.onSurfaceVariant },
+  neutral: { color: tones.neutral.text },
+  primary: { color: tones.primary.text },
+  info: { color: tones.info.text },
+  accent: { color: tones.accent.text },
+  warning: { color: tones.warning.text },
+  success: { color: tones.success.text },
+  danger: { color: tones.danger.text },
+}));
 
 export function Text({ variant = 'body', tone, isTabular, style, ...props }: Props): ReactNode {
-  const color = getColor(useAppTheme(), tone ?? (variant === 'secondary' ? 'muted' : undefined));
+  const colorStyle = useColorStyles()[tone ?? (variant === 'secondary' ? 'muted' : 'default')];
   return (
     <NativeText
       maxFontSizeMultiplier={variant === 'title' ? MAX_TITLE_FONT_SCALE : undefined}
       {...props}
-      style={[styles.base, variantStyles[variant], isTabular && styles.tabular, { color }, style]}
+      style={[styles.base, variantStyles[variant], isTabular && styles.tabular, colorStyle, style]}
     />
   );
 }

@@ -11,7 +11,7 @@ import { usePendingUpdates } from '../../data/optimistic-updates.ts';
 import { type PagedRows, usePagedQuery } from '../../data/use-live-query.ts';
 import { DropZone } from '../../ui/drag-and-drop';
 import { FAB_CLEARANCE } from '../../ui/layout.ts';
-import { NO_SCROLL_ANCHORING } from '../../ui/list/record-list.tsx';
+import { FLASH_LIST_OPTIONS } from '../../ui/list/record-list.tsx';
 import { Row } from '../../ui/stack.tsx';
 import { Text } from '../../ui/text.tsx';
 import { runAction } from '../../ui/toast.tsx';
@@ -82,6 +82,7 @@ export function StageColumn({
       <DropZone onDrop={(leadId) => runAction(() => moveDroppedLead(leadId))}>
         {showsCards && rows && (
           <FlashList
+            {...FLASH_LIST_OPTIONS}
             data={rows}
             keyExtractor={(lead) => lead.id}
             renderItem={({ item }) => <LeadCard lead={item} />}
@@ -91,8 +92,6 @@ export function StageColumn({
               </Text>
             }
             onEndReached={loadMore}
-            onEndReachedThreshold={1.5}
-            maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
             showsVerticalScrollIndicator={false}
             contentContainerStyle={styles.cards}
           />

@@ -18,7 +18,7 @@ import { formatTime } from '../../ui/date-format.ts';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { FilterButton } from '../../ui/filter-button.tsx';
 import { FAB_CLEARANCE, useGutter } from '../../ui/layout.ts';
-import { NO_SCROLL_ANCHORING } from '../../ui/list/record-list.tsx';
+import { FLASH_LIST_OPTIONS } from '../../ui/list/record-list.tsx';
 import { RecordLoader } from '../../ui/screen/record-loader.tsx';
 import { Screen, Toolbar } from '../../ui/screen/screen.tsx';
 import { Column, Row } from '../../ui/stack.tsx';
@@ -83,6 +83,7 @@ function CueList({
         )}
       </Toolbar>
       <FlashList
+        {...FLASH_LIST_OPTIONS}
         data={visibleFunctions}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <FunctionSection eventFunction={item} {...listProps} />}
@@ -93,7 +94,6 @@ function CueList({
             {...listProps}
           />
         }
-        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom: FAB_CLEARANCE }}
       />
     </>

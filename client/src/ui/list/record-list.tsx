@@ -5,11 +5,15 @@ import { FAB_CLEARANCE, useGutter, useIsWide } from '../layout.ts';
 import { createStyles, RADIUS } from '../theme.ts';
 import { type Table, TableHeader, TableRow } from './table.tsx';
 
-/** With scroll anchoring on, FlashList jumps when rows are reordered. */
-export const NO_SCROLL_ANCHORING = { disabled: true };
-
-/** FlashList's default on phones. Its web default is twice that, which is slow for a wide table. */
-const DRAW_DISTANCE = 250;
+export const FLASH_LIST_OPTIONS = {
+  // With scroll anchoring on, FlashList jumps when rows are reordered.
+  maintainVisibleContentPosition: { disabled: true },
+  // FlashList's default on phones. Its web default is twice that, which is slow for a wide table.
+  drawDistance: 250,
+  // The default of 2 rows per layout pass needs seven passes to fill a phone's screen.
+  overrideProps: { initialDrawBatchSize: 12 },
+  onEndReachedThreshold: 1.5,
+};
 
 interface RecordListProps<Row> {
   /** Undefined while loading. */
@@ -51,6 +55,7 @@ export function RecordList<Row extends { id: string }>({
 
   return (
     <FlashList
+      {...FLASH_LIST_OPTIONS}
       ref={listRef}
       data={rows}
       keyExtractor={(row) => row.id}
@@ -86,10 +91,7 @@ export function RecordList<Row extends { id: string }>({
         </>
       }
       ListEmptyComponent={emptyState}
-      drawDistance={DRAW_DISTANCE}
       onEndReached={loadMore}
-      onEndReachedThreshold={1.5}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{
         paddingHorizontal: gutter,
