@@ -13,16 +13,11 @@ export const invitation = defineEntity({
     /** When omitted on a guest's first invitations, the server copies the guest's `rsvp`. */
     rsvp: rsvpField,
     tableId: makeOptional(defineLink('tables')),
-    /** Setting it to null undoes a check-in. Only the check-in action refuses a second arrival. */
-    checkedInAt: makeOptional(instantField),
+    checkedInAt: makeReadOnly(makeOptional(instantField)),
     checkedInBy: makeReadOnly(makeOptional(defineLink('members'))),
   },
-  derive({ rsvp, checkedInAt }, previous, { memberId }) {
+  derive({ rsvp }, previous) {
     const hasJustDeclined = rsvp === 'no' && previous !== null && previous.rsvp !== 'no';
-    const hasCheckInChanged = checkedInAt !== (previous?.checkedInAt ?? null);
-    return {
-      ...(hasJustDeclined && { tableId: null }),
-      ...(hasCheckInChanged && { checkedInBy: checkedInAt === null ? null : memberId }),
-    };
+    return hasJustDeclined ? { tableId: null } : {};
   },
 });

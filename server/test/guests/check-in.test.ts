@@ -60,10 +60,9 @@ describe('one invitation', () => {
     assert.equal((await member.send('POST', `${path}/check-in`)).status, 200);
   });
 
-  test('clearing checkedInAt undoes a check-in', async () => {
-    await owner.call('POST', `${path}/check-in`);
-    const invitation = await member.call('PATCH', path, { checkedInAt: null });
-    assert.partialDeepStrictEqual(invitation, { checkedInAt: null, checkedInBy: null });
+  test('a client cannot set checkedInAt', async () => {
+    const invitation = await member.call('PATCH', path, { checkedInAt: '2031-05-01T18:00:00Z' });
+    assert.equal(invitation.checkedInAt, null);
   });
 
   test('another workspace cannot check the guest in', async () => {
