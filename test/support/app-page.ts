@@ -42,11 +42,15 @@ export class AppPage {
   }
 
   /** Opens the list row or card that contains `text`. */
-  openRow(text) {
-    return this.filterActive(this.page.getByRole('button'))
-      .filter({ hasText: text })
-      .first()
-      .click();
+  async openRow(text) {
+    const rows = this.filterActive(this.page.getByRole('button')).filter({ hasText: text });
+    const row = await rows.first().elementHandle();
+    await rows.first().click();
+    // Navigation renders later; until it does, the next step would find this screen's controls.
+    await this.page.waitForFunction(
+      (element) => !element.checkVisibility() || element.closest('[inert]'),
+      row,
+    );
   }
 
   openTab(name) {
@@ -78,10 +82,15 @@ export class AppPage {
 
   async openDestination(name) {
     const isUnderMore = this.isPhone && !PHONE_TABS.includes(name);
-    await this.page
-      .getByRole('navigation')
-      .getByRole('tab', { name: isUnderMore ? 'More' : name })
-      .click();
+    const navigation = this.page.getByRole('navigation');
+    const tabName = isUnderMore ? 'More' : name;
+    await navigation.getByRole('tab', { name: tabName }).click();
+    // A changed form asks in a dialog before it lets the tab open.
+    await navigation
+      .getByRole('tab', { name: tabName, selected: true })
+      .or(this.dialog)
+      .first()
+      .waitFor();
     if (isUnderMore) await this.pressButton(name);
   }
 
